@@ -1,0 +1,70 @@
+import { readdirSync } from "node:fs";
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+
+const APP_LAYERS = ["navigation", "scenes", "components", "stores", "services"];
+
+// Each layer may import only those after it.
+const upwardImports = APP_LAYERS.slice(1).map((layer, index) => ({
+  target: `./app/src/${layer}`,
+  from: APP_LAYERS.slice(0, index + 1).map((above) => `./app/src/${above}`),
+}));
+
+const sceneToScene = readdirSync(new URL("./app/src/scenes", import.meta.url)).map((scene) => ({
+  target: `./app/src/scenes/${scene}`,
+  from: "./app/src/scenes",
+  except: [`./${scene}`],
+}));
+
+const acrossPackages = [
+  { target: "./core", from: ["./app", "./api"] },
+  { target: "./api/src", from: "./app" },
+  { target: "./app/src", from: "./api" },
+];
+
+const banned = (...paths) => ({ "no-restricted-imports": ["error", { paths }] });
+const ASYNC_STORAGE = { name: "@react-native-async-storage/async-storage", message: "Go through services/storage." };
+const ICON_BARREL = { name: "lucide-react-native", message: "Import each icon by path, or the bundle gets them all." };
+const RAW_PARTS = {
+  name: "react-native",
+  importNames: ["Text", "TextInput", "Alert", "Platform"],
+  message: "Use the shared kit, or a .web.js twin.",
+};
+
+export default [
+  { ignores: ["**/dist/", "**/.expo/", "app/ios/", "app/android/", "test-results/", ".data/"] },
+  js.configs.recommended,
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: "latest", globals: globals.node },
+    settings: {
+      react: { version: "19.2" },
+      "import/ignore": ["node_modules"],
+      "import/resolver": { typescript: { extensions: [".js", ".json"] } },
+    },
+    rules: {
+      "import/named": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: [...upwardImports, ...sceneToScene, ...acrossPackages] }],
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "react/no-unescaped-entities": "off",
+    },
+  },
+  { files: ["**/test/**"], languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a function named `use`.
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
+  { files: ["app/src/**"], ignores: ["app/src/services/storage/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL) },
+  { files: ["app/src/scenes/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL, RAW_PARTS) },
+  {
+    files: ["core/src/**"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["node:*", "react", "react-native"] }],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: "core has no clock: take the time as an input." },
+        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: "core has no clock: take the time as an input." },
+      ],
+    },
+  },
+];

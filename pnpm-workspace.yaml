@@ -1,0 +1,7 @@
+packages:
+  - app
+  - api
+  - core
+ignoredBuiltDependencies:
+  - esbuild
+  - unrs-resolver
