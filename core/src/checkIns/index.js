@@ -1,0 +1,2 @@
+export * from "./overflow.js";
+export * from "./vocabulary.js";

@@ -1,0 +1,58 @@
+import { z } from "zod";
+import { isDay } from "./days.js";
+
+/** Input that breaks a rule. The message is fit to show to the person who sent it. */
+export class InputError extends Error {
+  name = "InputError";
+
+  constructor(message, field = null) {
+    super(message);
+    this.field = field;
+  }
+}
+
+/** Parses with a zod schema, or throws an InputError that names the first bad field. */
+export function parseInput(schema, input) {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const { path, message } = result.error.issues[0];
+  const field = path.join(".");
+  throw new InputError(field ? `${field}: ${message}` : message, field || null);
+}
+
+/** The message for each bad field of a form; empty when the form is valid. */
+export function fieldErrors(schema, input) {
+  const issues = schema.safeParse(input).error?.issues ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]).reverse());
+}
+
+/** An emoji counts once, although JavaScript stores it as two units. */
+export const countCharacters = (text) => text.length - (text.match(/[\ud800-\udbff][\udc00-\udfff]/g)?.length ?? 0);
+
+export const firstCharacters = (text, count) => (text.length <= count ? text : [...text.slice(0, 2 * count)].slice(0, count).join(""));
+
+const fits = (max) => (text) => text.length <= max || (text.length <= 2 * max && countCharacters(text) <= max);
+
+export const textUpTo = (max, base = z.string()) => base.refine(fits(max), `Use at most ${max.toLocaleString("en-US")} characters`);
+
+export const uuidSchema = z.string().uuid("Must be a UUID").toLowerCase();
+export const slugSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/, "Use up to 64 small letters, digits and dashes");
+export const daySchema = z.string().refine(isDay, "Must be a real day, written YYYY-MM-DD");
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Must be a time, written HH:mm");
+export const utcOffsetSchema = z.number().int().min(-960).max(960);
+
+const EARLIEST = Date.parse("1900-01-01");
+const LATEST = Date.parse("9000-01-01");
+
+/** Always comes out in UTC with milliseconds, so that instants sort as text. */
+export const instantSchema = z
+  .string()
+  .datetime({ offset: true, message: "Must be an ISO 8601 date and time with a zone" })
+  .transform((text, context) => {
+    const time = Date.parse(text);
+    if (time >= EARLIEST && time < LATEST) return new Date(time).toISOString();
+    context.addIssue({ code: "custom", message: "That date is out of range" });
+    return z.NEVER;
+  });
+
+export const orNull = (schema) => schema.nullable().default(null);

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { FEELINGS, uniqueTags } from "../checkIns/vocabulary.js";
+import { instantSchema, orNull, textUpTo, utcOffsetSchema, uuidSchema } from "../input.js";
+
+export const CHECK_IN_LIMITS = { feelings: 5, tags: 3, tagLength: 40, note: 1000, importedTags: 500, importedTagLength: 200, importedNote: 100_000 };
+
+const MOOD_RULE = "Must be a whole number from 1 to 5";
+export const moodSchema = z.number({ message: MOOD_RULE }).int(MOOD_RULE).min(1, MOOD_RULE).max(5, MOOD_RULE);
+
+const tagUpTo = (length) => textUpTo(length, z.string().trim().min(1, "A tag can't be empty"));
+
+const feelingSchema = z
+  .string()
+  .toLowerCase()
+  .refine((feeling) => FEELINGS.includes(feeling), `Must be one of ${FEELINGS.join(", ")}`);
+
+// What an imported entry holds beyond the form's limits: the tags that didn't fit, and the whole of a long note.
+const importedSchema = z.object({
+  moodName: orNull(textUpTo(200)),
+  activities: z.array(tagUpTo(CHECK_IN_LIMITS.importedTagLength)).max(CHECK_IN_LIMITS.importedTags).default([]),
+  note: orNull(textUpTo(CHECK_IN_LIMITS.importedNote)),
+});
+
+export const checkIn = {
+  schema: z.object({
+    id: uuidSchema,
+    mood: moodSchema,
+    feelings: z
+      .array(z.unknown())
+      .max(CHECK_IN_LIMITS.feelings, `Choose up to ${CHECK_IN_LIMITS.feelings} feelings`)
+      .pipe(z.array(feelingSchema))
+      .transform((feelings) => [...new Set(feelings)])
+      .default([]),
+    tags: z
+      .array(z.unknown())
+      .max(CHECK_IN_LIMITS.tags, `Choose up to ${CHECK_IN_LIMITS.tags} tags`)
+      .pipe(z.array(tagUpTo(CHECK_IN_LIMITS.tagLength)))
+      .transform(uniqueTags)
+      .default([]),
+    note: orNull(textUpTo(CHECK_IN_LIMITS.note)),
+    createdAt: instantSchema,
+    utcOffsetMin: utcOffsetSchema.default(0),
+    imported: importedSchema.nullish(),
+  }),
+};

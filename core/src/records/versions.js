@@ -1,0 +1,13 @@
+import { RECORD_TYPES } from "./types.js";
+
+/** Text that sorts the versions of one record, the winner last. A delete beats an edit made in the same millisecond. */
+export function versionOf(type, record) {
+  const rank = RECORD_TYPES[type]?.rankOf?.(record) ?? 0;
+  return `${String(rank).padStart(3, "0")}|${record.updatedAt}|${record.deletedAt ? 1 : 0}`;
+}
+
+/** The `updatedAt` of a new version: always later than the version that it replaces, whatever the clock says. */
+export const nextUpdatedAt = (previous, now) => new Date(Math.max(now, previous ? Date.parse(previous.updatedAt) + 1 : now)).toISOString();
+
+/** The instant that a record is about. Lists are sorted by it. */
+export const momentOf = (record) => record.createdAt ?? record.completedAt ?? record.updatedAt;
