@@ -1,0 +1,42 @@
+import { hash, verify } from "@node-rs/argon2";
+import { MINUTE_MS } from "@wellness/core";
+import { HttpError } from "../../errors.js";
+import { randomToken } from "../../secrets.js";
+import { limitGuess } from "./guessing.js";
+import { endSessions } from "./sessions.js";
+import { findOrCreateUser, findUserByEmail, updateUser } from "./users.js";
+
+const FRESH_PROOF_MS = 15 * MINUTE_MS;
+
+let decoyHash;
+
+// Takes as long for an address with no account or no password, so that timing tells nothing.
+async function passwordMatches(user, password) {
+  decoyHash ??= hash(randomToken());
+  return verify(user?.passwordHash ?? (await decoyHash), password.normalize());
+}
+
+export async function userWithPassword(context, { email, password }, source) {
+  const user = await limitGuess(context, { secret: "password", email, source }, async () => {
+    let found = await findUserByEmail(context.db, email);
+    if (!found && context.demo) found = await findOrCreateUser(context, email, { passwordHash: await hash(password.normalize()) });
+    return (await passwordMatches(found, password)) && found;
+  });
+  if (user) return user;
+  throw new HttpError(401, "wrong_credentials", "That e-mail and password don't match. If you're new or forgot it, ask for an e-mail link.");
+}
+
+/** A session that has just proven the address needs no current password: that is how a forgotten one is replaced. */
+export async function changePassword(context, { user, session, source }, { password, currentPassword }) {
+  const justProven = session.addressProvenAt !== null && context.now() - session.addressProvenAt < FRESH_PROOF_MS;
+  if (!justProven) {
+    if (!user.passwordHash || !currentPassword) {
+      throw new HttpError(403, "proof_required", "Enter your current password, or confirm your address with an e-mail code first.");
+    }
+    const right = await limitGuess(context, { secret: "password", email: user.email, source }, () => passwordMatches(user, currentPassword));
+    if (!right) throw new HttpError(403, "wrong_password", "That isn't your current password.");
+  }
+  const updated = await updateUser(context.db, user, { passwordHash: await hash(password.normalize()) });
+  if (user.passwordHash) await endSessions(context, user.id, { except: session });
+  return updated;
+}

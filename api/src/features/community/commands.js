@@ -1,0 +1,1 @@
+export function addCommunityCommands(_program) {}

@@ -1,0 +1,25 @@
+import { accounts } from "./accounts/index.js";
+import { assessments } from "./assessments/index.js";
+import { billing } from "./billing/index.js";
+import { community } from "./community/index.js";
+import { content } from "./content/index.js";
+import { deletion } from "./deletion/index.js";
+import { health } from "./health/index.js";
+import { healthPlan } from "./healthPlan/index.js";
+import { operations } from "./operations/index.js";
+import { patterns } from "./patterns/index.js";
+import { portability } from "./portability/index.js";
+import { sync } from "./sync/index.js";
+
+/**
+ * A feature may have any of:
+ * - `routes`: declarations, as described in middlewares/routes.js
+ * - `settings`: zod schemas by environment variable
+ * - `start(context)`: runs before the server listens, and may return a function that stops it
+ * - `attach(context, httpServer)`: for sockets; returns a function that closes them
+ * - `jobs`: `{ name, schedule, run(context) }`, run on one server at each due time
+ * - `refineRecord`: by record type, `(context, record)` giving the record with the fields that the server decides
+ * - `exportData(context, userId)`: its part of a member's export, as an object
+ * - `eraseData(context, transaction, userId)`: what deleting an account needs beyond cascading foreign keys
+ */
+export const FEATURES = [health, sync, accounts, content, assessments, patterns, billing, healthPlan, community, portability, deletion, operations];

@@ -1,0 +1,1 @@
+export function addOperationsCommands(_program) {}

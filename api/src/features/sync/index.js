@@ -1,0 +1,46 @@
+import { randomBytes } from "node:crypto";
+import { InputError, SYNC_BODY_BYTES, syncPushSchema, uuidSchema } from "@wellness/core";
+import { z } from "zod";
+import { settleFact } from "../../db/facts.js";
+import { pullChanges } from "./pull.js";
+import { pushChanges, putRecord } from "./records.js";
+
+function putCheckIn({ context, user, params: { id }, body }) {
+  if (body.id && body.id !== id) throw new InputError("id: Must match the id in the address", "id");
+  return putRecord(context, user.id, "checkIn", { ...body, id });
+}
+
+export const sync = {
+  async start(context) {
+    context.syncEpoch = await settleFact(context.db, "syncEpoch", randomBytes(6).toString("hex"));
+  },
+  routes: [
+    {
+      method: "put",
+      path: "/checkins/:id",
+      summary: "Stores a check-in, and gives the version that is now stored",
+      access: "member",
+      params: z.object({ id: uuidSchema }),
+      body: z.object({ id: uuidSchema.optional() }).passthrough(),
+      bodyBytes: 1_000_000,
+      handle: putCheckIn,
+    },
+    {
+      method: "post",
+      path: "/sync",
+      summary: "Stores a batch of records, and names any that were refused",
+      access: "member",
+      body: syncPushSchema,
+      bodyBytes: SYNC_BODY_BYTES,
+      handle: ({ context, user, body }) => pushChanges(context, user.id, body.changes),
+    },
+    {
+      method: "get",
+      path: "/sync",
+      summary: "Records changed since the cursor; without one, all records, newest first",
+      access: "member",
+      query: z.object({ cursor: z.string().optional() }),
+      handle: async ({ context, user, query, response }) => void response.type("json").send(await pullChanges(context, user, query.cursor)),
+    },
+  ],
+};

@@ -1,0 +1,42 @@
+// A cursor is "epoch.change": everything up to that change has been sent. A new device first gets the account as it stood at
+// that change, newest first, and meanwhile the cursor also says how far back it has come: "epoch.change.moment.change".
+import { InputError } from "@wellness/core";
+import { sql } from "drizzle-orm";
+
+const PAGE_RECORDS = 2000;
+const PAGE_BYTES = 2_000_000;
+const FROM_THE_NEWEST = [Number.MAX_SAFE_INTEGER, 0];
+
+function readCursor(cursor) {
+  if (!/^[0-9a-z]+\.\d{1,15}(\.-?\d{1,15}\.\d{1,15})?$/.test(cursor)) throw new InputError("cursor: Send it back as you received it", "cursor");
+  const [epoch, ...numbers] = cursor.split(".");
+  const [upTo, ...olderThan] = numbers.map(Number);
+  return { epoch, upTo, olderThan: olderThan.length > 0 ? olderThan : null };
+}
+
+async function readPage(db, userId, condition, order) {
+  const { rows } = await db.execute(sql`
+    SELECT type, body, moment, change, found FROM (
+      SELECT *, count(*) OVER () AS found, sum(octet_length(body)) OVER (ORDER BY ${order}) - octet_length(body) AS bytes_before
+      FROM (SELECT type, body, moment, change FROM records WHERE user_id = ${userId} AND ${condition} ORDER BY ${order} LIMIT ${PAGE_RECORDS}) page
+    ) measured WHERE bytes_before < ${PAGE_BYTES} ORDER BY ${order}`);
+  return { rows, cutShort: rows.length === PAGE_RECORDS || rows.length < Number(rows[0]?.found ?? 0) };
+}
+
+/** The reply to a pull, as JSON text. `reset` tells the phone that the server may lack what it was sent before. */
+export async function pullChanges({ db, syncEpoch }, user, cursorText) {
+  const given = cursorText ? readCursor(cursorText) : null;
+  // A cursor from another epoch, or from the future, means that the database was restored.
+  const reset = !given || given.epoch !== syncEpoch || given.upTo > user.changeCount;
+  const { upTo, olderThan } = reset ? { upTo: user.changeCount, olderThan: FROM_THE_NEWEST } : given;
+
+  const { rows, cutShort } = olderThan
+    ? await readPage(db, user.id, sql`change <= ${upTo} AND (moment, change) < (${olderThan[0]}, ${olderThan[1]})`, sql`moment DESC, change DESC`)
+    : await readPage(db, user.id, sql`change > ${upTo}`, sql`change`);
+  const last = rows.at(-1);
+  const position = olderThan ? [upTo, ...(cutShort ? [last.moment, last.change] : [])] : [last?.change ?? upTo];
+  const more = cutShort || (olderThan !== null && upTo < user.changeCount);
+
+  const changes = rows.map(({ type, body }) => `{"type":"${type}","record":${body}}`).join(",");
+  return `{"changes":[${changes}],"cursor":"${[syncEpoch, ...position].join(".")}","more":${more},"reset":${reset}}`;
+}

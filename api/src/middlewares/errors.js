@@ -1,0 +1,24 @@
+import { InputError } from "@wellness/core";
+import { HttpError } from "../errors.js";
+
+function asHttpError(error) {
+  if (error instanceof HttpError) return error;
+  if (error instanceof InputError) return new HttpError(400, "invalid_input", error.message);
+  if (error.type === "entity.parse.failed") return new HttpError(400, "invalid_json", "The body is not valid JSON.");
+  if (error.type === "entity.too.large") return new HttpError(413, "body_too_large", `The body is too large: the limit is ${error.limit} bytes.`);
+  if (error.status >= 400 && error.status < 500) return new HttpError(error.status, "bad_request", error.expose ? error.message : "Bad request.");
+  return null;
+}
+
+export function notFound() {
+  throw new HttpError(404, "not_found", "There is nothing at this address.");
+}
+
+// Express knows an error handler by its four parameters.
+export const replyWithError = (log) => (err, request, response, _next) => {
+  const known = asHttpError(err);
+  if (!known) log.error({ err, method: request.method, route: request.route?.path }, "request failed");
+  if (response.headersSent) return response.destroy();
+  const { status, code, message, headers } = known ?? new HttpError(500, "server_error", "Something went wrong on our side. Please try again.");
+  response.status(status).set(headers).json({ error: { code, message } });
+};
