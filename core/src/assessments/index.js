@@ -1,1 +1,3 @@
-export {};
+export * from "./definition.js";
+export * from "./history.js";
+export * from "./scoring.js";

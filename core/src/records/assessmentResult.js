@@ -1,15 +1,33 @@
 import { z } from "zod";
-import { instantSchema, textUpTo, utcOffsetSchema, uuidSchema } from "../input.js";
+import { instantSchema, slugSchema, textUpTo, utcOffsetSchema, uuidSchema } from "../input.js";
 
 export const ASSESSMENT_KINDS = ["stress", "anxiety", "depression"];
+export const TOP_ANSWER = 3;
+export const MOST_QUESTIONS = 50;
+
+export const bandLabelSchema = textUpTo(40, z.string().trim().min(1, "Can't be empty"));
+
+const ANSWER_RULE = `Must be a whole number from 0 to ${TOP_ANSWER}`;
+const answerSchema = z.number({ message: ANSWER_RULE }).int(ANSWER_RULE).min(0, ANSWER_RULE).max(TOP_ANSWER, ANSWER_RULE);
+
+// The server scores the answers again, so whatever is sent in these fields is never a reason to refuse them.
+const scoredByThePhone = (schema) => schema.optional().catch(undefined);
 
 export const assessmentResult = {
   schema: z.object({
     id: uuidSchema,
     kind: z.enum(ASSESSMENT_KINDS),
-    answers: z.array(z.number().int().min(0).max(3)).min(1).max(50),
-    score: z.number().int().optional(),
-    band: textUpTo(40).optional(),
+    definitionId: slugSchema.optional(),
+    answers: z.array(z.unknown()).min(1).max(MOST_QUESTIONS).pipe(z.array(answerSchema)),
+    score: scoredByThePhone(
+      z
+        .number()
+        .int()
+        .min(0)
+        .max(MOST_QUESTIONS * TOP_ANSWER),
+    ),
+    band: scoredByThePhone(bandLabelSchema),
+    selfHarm: scoredByThePhone(z.boolean()),
     createdAt: instantSchema,
     utcOffsetMin: utcOffsetSchema.default(0),
   }),
