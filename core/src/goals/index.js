@@ -1,1 +1,2 @@
-export {};
+export { GOAL_TITLE_LIMIT, goalFormSchema } from "../records/goal.js";
+export * from "./week.js";

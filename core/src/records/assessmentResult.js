@@ -32,3 +32,5 @@ export const assessmentResult = {
     utcOffsetMin: utcOffsetSchema.default(0),
   }),
 };
+
+export const assessmentAnswersSchema = assessmentResult.schema.pick({ id: true, kind: true, answers: true, createdAt: true, utcOffsetMin: true });

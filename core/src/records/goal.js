@@ -1,16 +1,18 @@
 import { z } from "zod";
 import { daySchema, instantSchema, orNull, textUpTo, timeSchema, uuidSchema } from "../input.js";
 
-export const goal = {
-  schema: z.object({
-    id: uuidSchema,
-    title: textUpTo(80, z.string().trim().min(1, "Give your goal a name")),
-    timesPerWeek: z.number().int().min(1).max(7),
-    reminderTime: orNull(timeSchema),
-    archived: z.boolean().default(false),
-    createdAt: instantSchema.optional(),
-  }),
-};
+export const GOAL_TITLE_LIMIT = 80;
+
+const FREQUENCY_RULE = "Choose from 1 to 7 days a week";
+
+export const goalFormSchema = z.object({
+  title: textUpTo(GOAL_TITLE_LIMIT, z.string().trim().min(1, "Give your goal a name")),
+  timesPerWeek: z.number({ message: FREQUENCY_RULE }).int(FREQUENCY_RULE).min(1, FREQUENCY_RULE).max(7, FREQUENCY_RULE),
+  reminderTime: orNull(timeSchema),
+  archived: z.boolean().default(false),
+});
+
+export const goal = { schema: goalFormSchema.extend({ id: uuidSchema, createdAt: instantSchema.optional() }) };
 
 export const goalTickId = ({ goalId, date }) => `${goalId}:${date}`;
 
