@@ -1,0 +1,99 @@
+import { SLURS } from "./slurs.js";
+import { wordsIn } from "./phrases.js";
+
+// Words that people disguise to get past filters, as in "k1ll", "su*cide" and "diiie".
+const OFTEN_DISGUISED = [
+  ...wordsIn(`kill killing killed myself yourself urself self suicide suicidal die dying dead death unalive unaliving kms kys cut cutting harm
+    harming selfharm hurt hurting hang hanging overdose overdosed overdosing end ending life live alive pills want wanna sewerslide`),
+  ...SLURS,
+];
+const STANDS_FOR = { 0: "o", 1: "[il]", 3: "e", 4: "a", 5: "s", 7: "t", 8: "b", 9: "g", "!": "[il]", "|": "[il]", "@": "[au]", $: "s" };
+const LONGEST_WORD = 24;
+
+const SPELLINGS = new Map(
+  Object.entries({
+    "want to": "wanna wana wanta",
+    "going to": "gonna gunna finna",
+    "im going to": "imma ima",
+    myself: "myslef mysef meself myselfe mysself mself",
+    yourself: "urself yourselves yoself yerself urselves",
+    you: "u ya",
+    your: "ur",
+    are: "r",
+    cant: "cannot",
+    dont: "dnt",
+    nobody: "noone",
+    everyone: "everybody every1",
+    anyone: "anybody",
+    because: "cause cuz bc coz",
+    about: "abt bout",
+    tonight: "tonite 2nite 2night",
+    dying: "dieing",
+    suicide: "sewerslide sewercide sewerside",
+    suicidal: "sewerslidal sewercidal sewersidal",
+    "self harm": "selfharm",
+    "self harming": "selfharming",
+    "self harmed": "selfharmed",
+    "kill myself": "killmyself",
+    "kill yourself": "killyourself killurself",
+    // Words that only add stress would otherwise have to be allowed for between any two others.
+    "": `just really honestly actually literally genuinely seriously truly simply fucking fuckin fking fkn freaking damn bloody even still
+      kinda sorta lowkey totally completely finally already please pls plz rn tbh lol lmao maybe probably definitely very quietly`,
+  }).flatMap(([plain, others]) => wordsIn(others).map((other) => [other, plain])),
+);
+
+const JOINED = {
+  "i am": "im",
+  "i have": "ive",
+  "i would": "id",
+  "i will": "ill",
+  "it is": "its",
+  "there is": "theres",
+  "what is": "whats",
+  "you are": "youre",
+  "you would": "youd",
+  "can not": "cant",
+  "will not": "wont",
+  "no one": "nobody",
+  "any more": "anymore",
+  "my self": "myself",
+  "your self": "yourself",
+  "un alive": "unalive",
+  "good bye": "goodbye",
+  "sewer slide": "suicide",
+  "sewer slidal": "suicidal",
+  "want 2": "want to",
+};
+const JOINABLE = new RegExp(` (${Object.keys(JOINED).join("|")})(?= )`, "g");
+const NEGATED = / (do|does|did|is|was|were|would|could|should|have|had) not(?= )/g;
+
+const MISSPELT_SUICIDE = /^s(?:ui|iu|u|oo|ew|uu?ii?)[cs]{1,2}[iy]?e?d(?:e|(al|el|le))$/;
+const SPACED_LETTERS = /\b[a-z](?:([ .\-_/*])[a-z]\b)(?:\1[a-z]\b){1,40}/g;
+const TOKEN = /[a-z0-9$@](?:[a-z0-9$@]|[*!|#_]{1,4}(?=[a-z0-9]))*|[.!?;\n]|[,:"()]/g;
+
+function undisguise(word) {
+  if (word.length > LONGEST_WORD || !/[a-z]/.test(word) || !/[^a-z]|(.)\1\1/.test(word)) return word;
+  // "5kms" is a distance.
+  if (/^\d+kms$/.test(word)) return "distance";
+  const letters = word.replace(/([a-z])\1{2,}|[^a-z]/g, (found, stretched) => (stretched ? `${stretched}{1,2}` : (STANDS_FOR[found] ?? ".")));
+  const shape = new RegExp(`^${letters}$`);
+  return OFTEN_DISGUISED.find((known) => shape.test(known)) ?? word.replace(/[^a-z0-9]+/g, " ").trim();
+}
+
+function plainWord(token) {
+  if (".!?;\n".includes(token)) return ".";
+  if (',:"()'.includes(token)) return ",";
+  const word = undisguise(token);
+  const misspelt = MISSPELT_SUICIDE.exec(word);
+  return misspelt ? (misspelt[1] ? "suicidal" : "suicide") : (SPELLINGS.get(word) ?? word);
+}
+
+// "k i l l m y s e l f" comes out as the words that it spells.
+const KNOWN_WORD = new RegExp([...OFTEN_DISGUISED].sort((a, b) => b.length - a.length).join("|"), "g");
+const closeUp = (letters, gap) => letters.replaceAll(gap, "").replace(KNOWN_WORD, " $& ");
+
+/** Folded text as words in one spelling each, with a space on both sides. "." ends a sentence, and "," a clause. */
+export function plainWords(folded) {
+  const tokens = folded.replaceAll("'", "").replaceAll("w/o", "without").replace(SPACED_LETTERS, closeUp).match(TOKEN) ?? [];
+  return ` . ${tokens.map(plainWord).filter(Boolean).join(" ")} . `.replace(NEGATED, " $1nt").replace(JOINABLE, (_, words) => ` ${JOINED[words]}`);
+}
