@@ -24,10 +24,11 @@ async function copyEmptyCluster(destination) {
   cpSync(EMPTY_CLUSTER, destination, { recursive: true });
 }
 
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+/** Runs one statement on a PostgreSQL, and gives its rows. */
+export async function runSql(url, statement, values) {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement, values).finally(() => client.end())).rows;
 }
 
 /** An empty database: the settings that name it, and a function that removes it. */
@@ -39,10 +40,10 @@ export async function createTestDatabase({ embedded = !POSTGRES_URL } = {}) {
     return { environment: { DATA_DIR }, remove: removeFolder };
   }
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await administer(`CREATE DATABASE ${name}`);
+  await runSql(POSTGRES_URL, `CREATE DATABASE ${name}`);
   const DATABASE_URL = Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
   return {
     environment: { DATA_DIR, DATABASE_URL, SECRET_KEY: "a key that is only ever used in tests" },
-    remove: () => administer(`DROP DATABASE ${name} WITH (FORCE)`).finally(removeFolder),
+    remove: () => runSql(POSTGRES_URL, `DROP DATABASE ${name} WITH (FORCE)`).finally(removeFolder),
   };
 }

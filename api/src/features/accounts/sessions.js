@@ -1,5 +1,7 @@
 import { DAY_MS } from "@wellness/core";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, sql } from "drizzle-orm";
+import { grouped } from "../../db/grouping.js";
+import { perDatabase } from "../../db/prepared.js";
 import { HttpError } from "../../errors.js";
 import { hashToken, randomToken } from "../../secrets.js";
 import { deletedSessions, sessions, users } from "./tables.js";
@@ -19,23 +21,35 @@ export async function startSession({ db, now }, user, { addressProven = false } 
   return { token, user: presentUser(user) };
 }
 
+/** The one reply that makes a phone erase its data. */
+export const accountDeleted = () => new HttpError(401, "account_deleted", "This account was deleted.");
+
 async function refusal(db, tokenHash) {
   const [deleted] = await db.select().from(deletedSessions).where(eq(deletedSessions.tokenHash, tokenHash));
-  return deleted ? new HttpError(401, "account_deleted", "This account was deleted.") : new HttpError(401, "unauthorized", "Please sign in.");
+  return deleted ? accountDeleted() : new HttpError(401, "unauthorized", "Please sign in.");
 }
+
+// Nothing is cached, so a session that ends on any server is refused at its very next request.
+const sessionFinder = perDatabase((db) => {
+  const lookUp = db
+    .select({ user: users, session: sessions })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(sql`${sessions.tokenHash} = ANY (string_to_array(${sql.placeholder("tokenHashes")}, ' '))`)
+    .prepare("find_sessions");
+  return grouped(async (tokenHashes) => {
+    const found = new Map((await lookUp.execute({ tokenHashes: tokenHashes.join(" ") })).map((row) => [row.session.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => found.get(tokenHash));
+  });
+});
 
 /** Gives `{ user, session }` for a token, or answers 401. */
 export async function authenticate({ db, now }, token) {
   const tokenHash = hashToken(token);
-  const isThisSession = eq(sessions.tokenHash, tokenHash);
-  const [found] = await db
-    .select({ user: users, session: sessions })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(isThisSession);
+  const found = await sessionFinder(db)(tokenHash);
   if (!found || found.session.expiresAt <= now()) throw await refusal(db, tokenHash);
   const renewed = new Date(now() + SESSION_MS);
-  if (renewed - found.session.expiresAt > DAY_MS) await db.update(sessions).set({ expiresAt: renewed }).where(isThisSession);
+  if (renewed - found.session.expiresAt > DAY_MS) await db.update(sessions).set({ expiresAt: renewed }).where(eq(sessions.tokenHash, tokenHash));
   return found;
 }
 

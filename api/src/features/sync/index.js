@@ -1,7 +1,6 @@
-import { randomBytes } from "node:crypto";
 import { InputError, SYNC_BODY_BYTES, syncPushSchema, uuidSchema } from "@wellness/core";
 import { z } from "zod";
-import { settleFact } from "../../db/facts.js";
+import { seedEpoch } from "./epoch.js";
 import { pullChanges } from "./pull.js";
 import { pushChanges, putRecord } from "./records.js";
 
@@ -11,9 +10,7 @@ function putCheckIn({ context, user, params: { id }, body }) {
 }
 
 export const sync = {
-  async start(context) {
-    context.syncEpoch = await settleFact(context.db, "syncEpoch", randomBytes(6).toString("hex"));
-  },
+  start: async ({ db }) => void (await seedEpoch(db)),
   routes: [
     {
       method: "put",

@@ -2,6 +2,8 @@
 // that change, newest first, and meanwhile the cursor also says how far back it has come: "epoch.change.moment.change".
 import { InputError } from "@wellness/core";
 import { sql } from "drizzle-orm";
+import { preparedSql } from "../../db/prepared.js";
+import { readEpoch } from "./epoch.js";
 
 const PAGE_RECORDS = 2000;
 const PAGE_BYTES = 2_000_000;
@@ -14,29 +16,39 @@ function readCursor(cursor) {
   return { epoch, upTo, olderThan: olderThan.length > 0 ? olderThan : null };
 }
 
-async function readPage(db, userId, condition, order) {
-  const { rows } = await db.execute(sql`
-    SELECT type, body, moment, change, found FROM (
-      SELECT *, count(*) OVER () AS found, sum(octet_length(body)) OVER (ORDER BY ${order}) - octet_length(body) AS bytes_before
-      FROM (SELECT type, body, moment, change FROM records WHERE user_id = ${userId} AND ${condition} ORDER BY ${order} LIMIT ${PAGE_RECORDS}) page
-    ) measured WHERE bytes_before < ${PAGE_BYTES} ORDER BY ${order}`);
-  return { rows, cutShort: rows.length === PAGE_RECORDS || rows.length < Number(rows[0]?.found ?? 0) };
-}
+// The database joins a page into one text, which costs far less than sending it row by row.
+const pageReader = (name, condition, order) =>
+  preparedSql(
+    name,
+    sql`
+      WITH page AS (
+        SELECT type, body, moment, change, sum(octet_length(body)) OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) - octet_length(body) < ${sql.raw(String(PAGE_BYTES))} AS fits
+        FROM records WHERE user_id = ${sql.placeholder("userId")} AND ${condition} ORDER BY ${order} LIMIT ${sql.raw(String(PAGE_RECORDS))}
+      )
+      SELECT coalesce(string_agg('{"type":"' || type || '","record":' || body || '}', ',') FILTER (WHERE fits), '') AS changes,
+        count(*) = ${sql.raw(String(PAGE_RECORDS))} OR count(*) > count(*) FILTER (WHERE fits) AS "cutShort",
+        min(ARRAY[moment, change]) FILTER (WHERE fits) AS oldest,
+        max(change) FILTER (WHERE fits) AS latest
+      FROM page`,
+  );
+
+const [UP_TO, MOMENT, CHANGE] = ["upTo", "moment", "change"].map((name) => sql.placeholder(name));
+const readOlder = pageReader("read_older", sql`change <= ${UP_TO} AND (moment, change) < (${MOMENT}, ${CHANGE})`, sql`moment DESC, change DESC`);
+const readChanged = pageReader("read_changed", sql`change > ${UP_TO}`, sql`change`);
 
 /** The reply to a pull, as JSON text. `reset` tells the phone that the server may lack what it was sent before. */
-export async function pullChanges({ db, syncEpoch }, user, cursorText) {
+export async function pullChanges({ db }, user, cursorText) {
   const given = cursorText ? readCursor(cursorText) : null;
+  const epoch = await readEpoch(db);
   // A cursor from another epoch, or from the future, means that the database was restored.
-  const reset = !given || given.epoch !== syncEpoch || given.upTo > user.changeCount;
+  const reset = !given || given.epoch !== epoch || given.upTo > user.changeCount;
   const { upTo, olderThan } = reset ? { upTo: user.changeCount, olderThan: FROM_THE_NEWEST } : given;
 
-  const { rows, cutShort } = olderThan
-    ? await readPage(db, user.id, sql`change <= ${upTo} AND (moment, change) < (${olderThan[0]}, ${olderThan[1]})`, sql`moment DESC, change DESC`)
-    : await readPage(db, user.id, sql`change > ${upTo}`, sql`change`);
-  const last = rows.at(-1);
-  const position = olderThan ? [upTo, ...(cutShort ? [last.moment, last.change] : [])] : [last?.change ?? upTo];
+  const [{ changes, cutShort, oldest, latest }] = olderThan
+    ? await readOlder(db, { userId: user.id, upTo, moment: olderThan[0], change: olderThan[1] })
+    : await readChanged(db, { userId: user.id, upTo });
+  const position = olderThan ? [upTo, ...(cutShort ? oldest : [])] : [latest ?? upTo];
   const more = cutShort || (olderThan !== null && upTo < user.changeCount);
 
-  const changes = rows.map(({ type, body }) => `{"type":"${type}","record":${body}}`).join(",");
-  return `{"changes":[${changes}],"cursor":"${[syncEpoch, ...position].join(".")}","more":${more},"reset":${reset}}`;
+  return `{"changes":[${changes}],"cursor":"${[epoch, ...position].join(".")}","more":${more},"reset":${reset}}`;
 }
