@@ -1,1 +1,4 @@
-export {};
+export * from "./findPatterns.js";
+export * from "./overview.js";
+export { PATTERN_RULES } from "./rules.js";
+export { patternWords } from "./words.js";
