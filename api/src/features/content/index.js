@@ -1,1 +1,4 @@
-export const content = {};
+import { loadStarterLibrary } from "./publish.js";
+import { routes } from "./routes.js";
+
+export const content = { routes, start: loadStarterLibrary };

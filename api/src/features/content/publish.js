@@ -1,0 +1,67 @@
+import { fileURLToPath } from "node:url";
+import { sql } from "drizzle-orm";
+import { HttpError } from "../../errors.js";
+import { dropAudioExcept, storeAudio } from "./audio.js";
+import { checkConsistency, keyOf } from "./consistency.js";
+import { readDrafts } from "./drafts.js";
+import { readContentFolder } from "./folder.js";
+import { libraryRows } from "./library.js";
+import { libraryItems } from "./tables.js";
+
+export const STARTER_FOLDER = fileURLToPath(new URL("../../../content", import.meta.url));
+
+const FAULTS_SHOWN = 100;
+
+function refusal(faults) {
+  const lines = [`Nothing was published. Mend ${faults.length === 1 ? "this" : `these ${faults.length}`} first:`, ...faults.slice(0, FAULTS_SHOWN)];
+  return new HttpError(400, "invalid_content", lines.join("\n  "));
+}
+
+function outcomeOf(row, before) {
+  if (!before) return "added";
+  if (row.withdrawn === before.withdrawn && JSON.stringify(row.item) === JSON.stringify(before.item)) return "unchanged";
+  return row.withdrawn ? "withdrawn" : "changed";
+}
+
+async function applyDrafts(transaction, drafts, library) {
+  const counts = { added: 0, changed: 0, withdrawn: 0, unchanged: 0 };
+  for (const { kind, id, withdrawn, item, recording } of drafts) {
+    const before = library.get(keyOf({ kind, id }));
+    const row = { kind, id, withdrawn, item: withdrawn ? before.item : item, position: before?.position ?? library.size };
+    const outcome = outcomeOf(row, before);
+    counts[outcome]++;
+    if (outcome === "unchanged") continue;
+    library.set(keyOf(row), row);
+    await transaction
+      .insert(libraryItems)
+      .values(row)
+      .onConflictDoUpdate({ target: [libraryItems.kind, libraryItems.id], set: row });
+    if (recording) await storeAudio(transaction, item.audio.hash, recording);
+  }
+  const playable = [...library.values()].filter(({ item, withdrawn }) => item.audio && !withdrawn);
+  await dropAudioExcept(
+    transaction,
+    playable.map(({ item }) => item.audio.hash),
+  );
+  return counts;
+}
+
+/** Adds, replaces and withdraws items by id: all of them, or none if any has a fault. Gives how many had each outcome. */
+export async function publish({ db }, files, { onlyIfEmpty = false } = {}) {
+  const { drafts, faults } = await readDrafts(files);
+  if (drafts.length + faults.length === 0) throw refusal(["The folder holds no items. They go in JSON files, in folders such as tools/"]);
+  return db.transaction(async (transaction) => {
+    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('wellness content'))`);
+    const library = new Map((await libraryRows(transaction)).map((row) => [keyOf(row), row]));
+    if (onlyIfEmpty && library.size > 0) return null;
+    checkConsistency(drafts, library);
+    if (faults.length > 0) throw refusal(faults);
+    return applyDrafts(transaction, drafts, library);
+  });
+}
+
+/** Only a new database gets the starter library, so a restart never undoes an editor's work. */
+export async function loadStarterLibrary(context) {
+  if ((await context.db.$count(libraryItems)) > 0) return;
+  await publish(context, await readContentFolder(STARTER_FOLDER), { onlyIfEmpty: true });
+}

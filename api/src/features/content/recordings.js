@@ -1,0 +1,30 @@
+import { createHash } from "node:crypto";
+import { posix } from "node:path";
+
+const MIME_TYPES = { ".mp3": "audio/mpeg", ".m4a": "audio/mp4" };
+const RECORDING_BYTES = 30_000_000;
+
+async function measure(bytes, mimeType) {
+  const { parseBuffer } = await import("music-metadata");
+  const { format } = await parseBuffer(bytes, { mimeType }, { duration: true, skipCovers: true }).catch(() => ({ format: {} }));
+  if (!(format.duration >= 1)) return { problem: "is not MP3 or M4A audio of a second or more" };
+  // The header still promises the whole length when a copy was cut short.
+  if (bytes.length < (0.9 * format.duration * format.bitrate) / 8) return { problem: "ends early. Export or copy it again" };
+  return { durationSec: Math.round(format.duration) };
+}
+
+/** Finds and checks a meditation's `audioFile`. The item gains `durationSec` and `audio`, and the draft its `recording`. */
+export async function attachRecording(draft, jsonPath, files) {
+  const { audioFile, ...item } = draft.item;
+  const refuse = (problem) => (draft.fault("audioFile", `${audioFile} ${problem}`), { ...draft, item: undefined });
+  const mimeType = MIME_TYPES[posix.extname(audioFile).toLowerCase()];
+  if (!mimeType) return refuse("must be an .mp3 or .m4a file");
+  const wanted = posix.join(posix.dirname(jsonPath), audioFile).normalize();
+  const bytes = files.find(({ path }) => path.normalize() === wanted)?.bytes;
+  if (!bytes) return refuse("is not in the folder");
+  if (bytes.length > RECORDING_BYTES) return refuse(`is over ${RECORDING_BYTES / 1e6} MB`);
+  const { durationSec, problem } = await measure(bytes, mimeType);
+  if (problem) return refuse(problem);
+  const audio = { hash: createHash("sha256").update(bytes).digest("hex"), bytes: bytes.length, mimeType };
+  return { ...draft, item: { ...item, durationSec, audio }, recording: bytes };
+}

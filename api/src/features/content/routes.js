@@ -1,0 +1,52 @@
+import { slugSchema } from "@wellness/core";
+import { z } from "zod";
+import { HttpError } from "../../errors.js";
+import { isPremium } from "../entitlement/grants.js";
+import { sendAudio } from "./audio.js";
+import { catalogueFor } from "./catalogue.js";
+import { PUBLISH_BYTES } from "./folder.js";
+import { publishedItem } from "./library.js";
+import { publish } from "./publish.js";
+
+const fileSchema = z.object({ path: z.string().max(500), base64: z.string() });
+
+export const routes = [
+  {
+    method: "get",
+    path: "/content",
+    summary: "The library, without what the member's tier locks. With `have` set to the current version, only that version",
+    access: "account",
+    query: z.object({ have: z.string().max(100).optional() }),
+    async handle({ context, user, query }) {
+      const catalogue = await catalogueFor(context, await isPremium(context, user.id));
+      return catalogue.version === query.have ? { version: catalogue.version } : catalogue;
+    },
+  },
+  {
+    method: "get",
+    path: "/content/:id/audio/:hash",
+    summary: "A meditation's recording, whole or by range",
+    access: "account",
+    params: z.object({ id: slugSchema, hash: z.string() }),
+    async handle({ context, user, params, request, response }) {
+      const item = await publishedItem(context, "content", params.id);
+      if (item?.premium && !(await isPremium(context, user.id))) throw new HttpError(403, "premium_required", "This meditation is part of Premium.");
+      if (item?.audio?.hash !== params.hash) throw new HttpError(404, "not_found", "This recording is no longer in the library.");
+      await sendAudio(context.db, item.audio, request, response);
+    },
+  },
+  {
+    method: "post",
+    path: "/operator/content",
+    summary: "Publishes the files of a content folder, whole or not at all",
+    access: "operator",
+    body: z.object({ files: z.array(fileSchema).max(5000, "Publish at most 5,000 files at a time") }),
+    // Base64 adds a third.
+    bodyBytes: PUBLISH_BYTES * 1.4,
+    handle: ({ context, body }) =>
+      publish(
+        context,
+        body.files.map(({ path, base64 }) => ({ path, bytes: Buffer.from(base64, "base64") })),
+      ),
+  },
+];

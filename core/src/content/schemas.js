@@ -1,0 +1,78 @@
+import { z } from "zod";
+import { CONCERNS } from "../accounts.js";
+import { FEELINGS, STARTER_TAGS, tagKey } from "../checkIns/vocabulary.js";
+import { slugSchema, textUpTo } from "../input.js";
+import { TECHNIQUES } from "./techniques.js";
+
+export const CONTENT_TAGS = [...CONCERNS.map(({ id }) => id), ...FEELINGS, ...STARTER_TAGS.map(tagKey), "easy", "bedtime", "good-mood"];
+
+const words = (max) => textUpTo(max, z.string().trim().min(1, "Can't be empty"));
+const wholeNumber = (min, max) => z.number().int().min(min).max(max);
+const stepsOf = (step) => z.array(step).min(1, "Needs at least one step").max(100);
+
+const tagSchema = z
+  .string()
+  .transform(tagKey)
+  .refine(
+    (tag) => CONTENT_TAGS.includes(tag),
+    (tag) => ({ message: `"${tag}" is not a concern, a feeling, a starter tag, easy, bedtime or good-mood` }),
+  );
+
+// Fast breathing and long holds can bring on panic, so neither can be published.
+const breathingSchema = z.strictObject({ inSec: wholeNumber(3, 8), outSec: wholeNumber(3, 10), rounds: wholeNumber(1, 60) });
+
+const pageSchema = z.strictObject({ title: words(80), text: words(600) });
+
+const toolStepSchema = pageSchema
+  .extend({
+    ideas: z.array(words(120)).min(2).max(8).optional(),
+    timerSec: wholeNumber(5, 3600).optional(),
+    breathing: breathingSchema.optional(),
+  })
+  .refine(
+    ({ ideas, timerSec, breathing }) => [ideas, timerSec, breathing].filter(Boolean).length <= 1,
+    "Use only one of ideas, timerSec and breathing",
+  );
+
+const listed = { id: slugSchema, title: words(80), blurb: words(160), premium: z.boolean(), tags: z.array(tagSchema).max(30).default([]) };
+const practice = { ...listed, technique: z.enum(TECHNIQUES), evidence: words(600).optional() };
+const durationSec = wholeNumber(10, 7200);
+const always = (value) => z.literal(value).default(value);
+
+// These describe what an editor writes. They are strict, so that a misspelt field is reported and not dropped.
+
+export const toolSchema = z.discriminatedUnion("type", [
+  z.strictObject({ ...practice, type: z.literal("tool"), category: z.enum(["coping", "reframing"]), durationSec, steps: stepsOf(toolStepSchema) }),
+  z.strictObject({
+    ...practice,
+    type: z.literal("reframing"),
+    category: always("reframing"),
+    durationSec,
+    steps: z.array(pageSchema).length(6, "Needs one hint for each of the six steps of a thought record"),
+  }),
+]);
+
+/** Its steps are the script, and so the transcript. Its length is measured from the audio. */
+export const meditationSchema = z.strictObject({
+  ...practice,
+  type: always("meditation"),
+  category: always("meditation"),
+  audioFile: words(200),
+  voice: z.enum(["synthetic", "human"]),
+  steps: stepsOf(z.strictObject({ text: words(2000), pauseSec: wholeNumber(0, 300).default(0) })),
+});
+
+/** Its steps are its sections, in Markdown. */
+export const articleSchema = z.strictObject({
+  ...practice,
+  type: always("article"),
+  category: always("article"),
+  durationSec,
+  steps: stepsOf(pageSchema.extend({ text: words(10_000) })),
+});
+
+export const journeySchema = z.strictObject({ ...listed, hostName: words(40), steps: stepsOf(slugSchema) });
+
+export const boardSchema = z.strictObject({ id: slugSchema, topic: words(80), description: words(300) });
+
+export const chatGroupSchema = z.strictObject({ id: slugSchema, topic: words(80), channelName: slugSchema });
