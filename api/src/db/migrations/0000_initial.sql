@@ -53,6 +53,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "audio_pieces" (
+	"hash" text NOT NULL,
+	"piece" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "audio_pieces_hash_piece_pk" PRIMARY KEY("hash","piece")
+);
+--> statement-breakpoint
+CREATE TABLE "library_items" (
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"position" integer NOT NULL,
+	"item" json NOT NULL,
+	"withdrawn" boolean NOT NULL,
+	CONSTRAINT "library_items_kind_id_pk" PRIMARY KEY("kind","id")
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"user_id" uuid NOT NULL,
 	"source" text NOT NULL,

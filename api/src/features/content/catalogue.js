@@ -8,8 +8,8 @@ function presentContent({ audio, ...item }, premium) {
     ...item,
     locked,
     steps: locked ? [] : item.steps,
-    audioUrl: playable ? `/content/${item.id}/audio/${audio.hash}` : null,
-    ...(playable && { audioBytes: audio.bytes, audioType: audio.mimeType }),
+    audioUrl: playable ? `/content/${item.id}/audio/${audio.name}` : null,
+    ...(playable && { audioBytes: audio.bytes }),
   };
 }
 

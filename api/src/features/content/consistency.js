@@ -3,9 +3,8 @@ export const keyOf = ({ kind, id }) => `${kind}/${id}`;
 // Members' records find these by a field other than the id, so two live items can't share it.
 const UNIQUE_FIELD = { assessments: "kind", chatGroups: "channelName" };
 
-function checkWithdrawal({ kind, fault }, published) {
+function checkWithdrawal({ fault }, published) {
   if (!published) fault("id", "Nothing with this id is published, so it can't be withdrawn");
-  else if (kind === "assessments") fault("withdrawn", "An assessment can be replaced but not withdrawn, because members' scores rest on it");
 }
 
 function checkUniqueField(draft, library) {

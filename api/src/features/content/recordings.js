@@ -17,7 +17,8 @@ async function measure(bytes, mimeType) {
 export async function attachRecording(draft, jsonPath, files) {
   const { audioFile, ...item } = draft.item;
   const refuse = (problem) => (draft.fault("audioFile", `${audioFile} ${problem}`), { ...draft, item: undefined });
-  const mimeType = MIME_TYPES[posix.extname(audioFile).toLowerCase()];
+  const extension = posix.extname(audioFile).toLowerCase();
+  const mimeType = MIME_TYPES[extension];
   if (!mimeType) return refuse("must be an .mp3 or .m4a file");
   const wanted = posix.join(posix.dirname(jsonPath), audioFile).normalize();
   const bytes = files.find(({ path }) => path.normalize() === wanted)?.bytes;
@@ -25,6 +26,8 @@ export async function attachRecording(draft, jsonPath, files) {
   if (bytes.length > RECORDING_BYTES) return refuse(`is over ${RECORDING_BYTES / 1e6} MB`);
   const { durationSec, problem } = await measure(bytes, mimeType);
   if (problem) return refuse(problem);
-  const audio = { hash: createHash("sha256").update(bytes).digest("hex"), bytes: bytes.length, mimeType };
+  const hash = createHash("sha256").update(bytes).digest("hex");
+  // An iPhone tells a file's format by its extension.
+  const audio = { hash, name: hash + extension, bytes: bytes.length, mimeType };
   return { ...draft, item: { ...item, durationSec, audio }, recording: bytes };
 }

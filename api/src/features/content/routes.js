@@ -24,14 +24,14 @@ export const routes = [
   },
   {
     method: "get",
-    path: "/content/:id/audio/:hash",
+    path: "/content/:id/audio/:name",
     summary: "A meditation's recording, whole or by range",
     access: "account",
-    params: z.object({ id: slugSchema, hash: z.string() }),
+    params: z.object({ id: slugSchema, name: z.string() }),
     async handle({ context, user, params, request, response }) {
       const item = await publishedItem(context, "content", params.id);
       if (item?.premium && !(await isPremium(context, user.id))) throw new HttpError(403, "premium_required", "This meditation is part of Premium.");
-      if (item?.audio?.hash !== params.hash) throw new HttpError(404, "not_found", "This recording is no longer in the library.");
+      if (item?.audio?.name !== params.name) throw new HttpError(404, "not_found", "This recording is no longer in the library.");
       await sendAudio(context.db, item.audio, request, response);
     },
   },
