@@ -1,0 +1,24 @@
+// The phone's copy of the entitlement: `{ entitlement, serverTime, deviceTime }`. It counts the time that has passed since the
+// server's answer, and never reads the date off the phone, whose clock may be wrong or be moved.
+
+export const cacheEntitlement = (entitlement, deviceTime) => ({ entitlement, serverTime: Date.parse(entitlement.serverTime), deviceTime });
+
+/** `ranForMs` is what a clock that can't be set has counted since the last call; it stops while the app is closed. */
+export function ageCache(cache, deviceTime, ranForMs = 0) {
+  return { ...cache, deviceTime, serverTime: cache.serverTime + Math.max(deviceTime - cache.deviceTime, ranForMs, 0) };
+}
+
+/** The spec's Entitlement at a time, from the two sources' grants, each `{ expiresAt, ...details }` or null. */
+export function mergeGrants(grants, time) {
+  const [store, plan] = [grants.store, grants.plan].map((grant) => (grant ? { ...grant, active: Date.parse(grant.expiresAt) > time } : null));
+  const ends = [store, plan].filter((grant) => grant?.active).map((grant) => grant.expiresAt);
+  return {
+    tier: ends.length > 0 ? "premium" : "free",
+    source: plan?.active ? "plan" : store?.active ? "store" : "none",
+    expiresAt: ends.sort().at(-1) ?? null,
+    planCarrier: plan?.active ? plan.carrier : null,
+    therapyInNetwork: plan?.active ? plan.therapyInNetwork : null,
+    store,
+    plan,
+  };
+}
