@@ -3,7 +3,7 @@ import { subscriptions } from "../src/features/billing/tables.js";
 import { entitlementOf, notify, report, startServerWithStores, tierOf } from "./support/stores/index.js";
 
 let server, member;
-beforeAll(async () => (server = await startServerWithStores({ demo: false })));
+beforeAll(async () => (server = await startServerWithStores()));
 afterAll(() => server.stop());
 beforeEach(async () => {
   server.apple.outage = server.google.outage = null;
@@ -151,7 +151,7 @@ describe.each(["apple", "google"])("a subscription from %s", (store) => {
 
   test("can be restored to a new account after the old one is deleted", async () => {
     const purchase = await subscribe();
-    await member.post("/me/delete", { confirm: "DELETE" });
+    await member.post("/me/delete", { confirm: "DELETE" }).expect(200);
     expect((await notify(purchase)).status).toBe(200);
     const reborn = await server.signUp();
     expect((await report(reborn, purchase)).body.entitlement.tier).toBe("premium");

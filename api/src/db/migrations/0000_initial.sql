@@ -53,6 +53,22 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"status" text NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"sandbox" boolean NOT NULL,
+	"replaces" text,
+	"paid_until" timestamp (3) with time zone,
+	"access_until" timestamp (3) with time zone NOT NULL,
+	"asked_at" timestamp (3) with time zone NOT NULL,
+	"recheck_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_id_pk" PRIMARY KEY("store","id")
+);
+--> statement-breakpoint
 CREATE TABLE "audio_pieces" (
 	"hash" text NOT NULL,
 	"piece" integer NOT NULL,
@@ -91,10 +107,14 @@ CREATE TABLE "records" (
 --> statement-breakpoint
 ALTER TABLE "known_sources" ADD CONSTRAINT "known_sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "known_sources_user_id_index" ON "known_sources" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_replaces_index" ON "subscriptions" USING btree ("replaces");--> statement-breakpoint
+CREATE INDEX "subscriptions_recheck_at_index" ON "subscriptions" USING btree ("recheck_at");--> statement-breakpoint
 CREATE INDEX "records_user_id_change_index" ON "records" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "records_user_id_moment_change_index" ON "records" USING btree ("user_id","moment","change");
