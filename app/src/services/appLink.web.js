@@ -1,0 +1,1 @@
+export const openInPhoneApp = (path) => window.location.assign(`wellness://${path}`);

@@ -1,0 +1,14 @@
+import { getLocales } from "expo-localization";
+import english from "i18n-iso-countries/langs/en.json";
+
+export const countryName = (code) => [english.countries[code] ?? code].flat()[0];
+
+export const countryOptions = () =>
+  Object.keys(english.countries)
+    .map((code) => ({ value: code, label: countryName(code) }))
+    .sort((a, b) => a.label.localeCompare(b.label, "en"));
+
+export function deviceCountry() {
+  const region = getLocales()[0]?.regionCode;
+  return region in english.countries ? region : null;
+}

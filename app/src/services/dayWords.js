@@ -1,0 +1,24 @@
+import { addDays } from "@wellness/core";
+import dayjs from "dayjs";
+import { getCalendars } from "expo-localization";
+
+/** Formats a "YYYY-MM-DD" day with a dayjs pattern. */
+export const formatDay = (day, pattern = "MMM D, YYYY") => dayjs(`${day}T12:00`).format(pattern);
+
+/** "Today", "Yesterday", "Monday, May 4", and with the year when it is another. */
+export function relativeDay(day, today) {
+  if (day === today) return "Today";
+  if (day === addDays(today, -1)) return "Yesterday";
+  return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? "dddd, MMM D" : "ddd, MMM D, YYYY");
+}
+
+/** The day on which an instant falls here. */
+export const formatInstant = (instant, pattern = "MMM D, YYYY") => dayjs(instant).format(pattern);
+
+let timePattern;
+
+/** Writes "HH:mm" as this device does. */
+export function formatTime(time) {
+  timePattern ??= getCalendars()[0]?.uses24hourClock ? "HH:mm" : "h:mm a";
+  return dayjs(`2000-01-01T${time}`).format(timePattern);
+}

@@ -1,0 +1,2 @@
+/** Set when the app is built. */
+export const SERVER_URL = process.env.EXPO_PUBLIC_API_URL;

@@ -1,0 +1,4 @@
+import { deviceValue } from "./values";
+
+// A browser has no keychain.
+export const storedSecret = (name) => deviceValue(`secret/${name}`);

@@ -1,0 +1,113 @@
+import { momentOf, versionOf } from "@wellness/core";
+
+// Android can't read a value above about 2 MB, and a save rewrites its whole piece, so pieces stay small.
+const PIECE_ENTRIES = 32;
+const PIECE_CHARACTERS = 60_000;
+
+const sizeOf = (entry) => JSON.stringify(entry).length;
+
+function newestFirst(a, b) {
+  const [first, second] = [momentOf(a), momentOf(b)];
+  if (first !== second) return first < second ? 1 : -1;
+  return a.id < b.id ? 1 : -1;
+}
+
+function mergeSorted(many, few) {
+  if (few.length !== 1) return many.concat(few).sort(newestFirst);
+  // The usual case, one save, needs no pass of comparisons over the whole history.
+  const position = many.findIndex((record) => newestFirst(few[0], record) < 0);
+  const merged = many.concat(few);
+  if (position >= 0) merged.splice(position, 0, merged.pop());
+  return merged;
+}
+
+/** A piece is named "type/YYYY-MM/number". */
+export const describePiece = (name) => ({ type: name.split("/")[0], month: name.split("/")[1] });
+
+/**
+ * The stored pieces as they are held in memory, indexed for reading. An entry is `{ record, unsent?, refusal? }`:
+ * a record lies in the same value as its place in the queue, so neither can be stored without the other.
+ */
+export function createShelves() {
+  const pieces = new Map();
+  const types = new Map();
+
+  function shelf(type) {
+    if (!types.has(type)) types.set(type, { places: new Map(), unsent: new Map(), sorted: [], added: new Set(), replaced: new Set() });
+    return types.get(type);
+  }
+
+  const entry = (type, id) => shelf(type).places.get(id)?.entry;
+
+  function index(type, pieceName, stored) {
+    const { places, unsent, added, replaced } = shelf(type);
+    const { id } = stored.record;
+    const known = places.get(id);
+    if (known?.entry === stored) return;
+    // A record is in two pieces only if the app was killed while moving it.
+    if (known && versionOf(type, known.entry.record) > versionOf(type, stored.record)) return;
+    places.set(id, { pieceName, entry: stored });
+    if (stored.unsent) unsent.set(id, stored);
+    else unsent.delete(id);
+    if (known?.entry.record === stored.record) return;
+    if (known && !added.delete(known.entry.record)) replaced.add(known.entry.record);
+    if (!stored.record.deletedAt) added.add(stored.record);
+  }
+
+  return {
+    entry,
+
+    /** Takes in a piece that has been read or written. */
+    adopt(name, entries, size) {
+      pieces.set(name, { entries, size });
+      const { type } = describePiece(name);
+      for (const stored of entries) index(type, name, stored);
+    },
+
+    /** The pieces, by name, that must be written to hold these `{ type, entry }` changes. Memory is left as it is. */
+    arrange(changes) {
+      const drafts = new Map();
+      const lastTried = new Map();
+      const current = (name) => drafts.get(name) ?? pieces.get(name) ?? { entries: [], size: 0 };
+      const hasRoom = ({ entries, size }, needed) => entries.length === 0 || (entries.length < PIECE_ENTRIES && size + needed <= PIECE_CHARACTERS);
+
+      function pieceWithRoom(group, needed) {
+        let number = lastTried.get(group) ?? 0;
+        while (!hasRoom(current(`${group}/${number}`), needed)) number++;
+        lastTried.set(group, number);
+        return `${group}/${number}`;
+      }
+
+      for (const { type, entry: next } of changes) {
+        const needed = sizeOf(next);
+        const place = shelf(type).places.get(next.record.id);
+        let name = null;
+        if (place) {
+          const { entries, size } = current(place.pieceName);
+          const without = { entries: entries.filter((other) => other !== place.entry), size: size - sizeOf(place.entry) };
+          drafts.set(place.pieceName, without);
+          if (hasRoom(without, needed)) name = place.pieceName;
+        }
+        name ??= pieceWithRoom(`${type}/${momentOf(next.record).slice(0, 7)}`, needed);
+        const { entries, size } = current(name);
+        drafts.set(name, { entries: [...entries, next], size: size + needed });
+      }
+      // A piece that gained a moved record is written before the one that lost it.
+      return [...drafts].map(([name, { entries }]) => [name, entries]).reverse();
+    },
+
+    /** Undeleted records, newest first. It is the same array until one of them changes. */
+    list(type) {
+      const held = shelf(type);
+      if (held.added.size + held.replaced.size === 0) return held.sorted;
+      const kept = held.replaced.size > 0 ? held.sorted.filter((record) => !held.replaced.has(record)) : held.sorted;
+      held.sorted = mergeSorted(kept, [...held.added].sort(newestFirst));
+      held.added.clear();
+      held.replaced.clear();
+      return held.sorted;
+    },
+
+    unsent: () => [...types].flatMap(([type, { unsent }]) => [...unsent.values()].map((stored) => ({ type, ...stored }))),
+    all: () => [...types].flatMap(([type, { places }]) => [...places.values()].map((place) => ({ type, ...place.entry }))),
+  };
+}

@@ -1,0 +1,39 @@
+import { create } from "zustand";
+import { accountValue } from "../services/storage/values";
+import { followAccount } from "./accountLife";
+
+/**
+ * A zustand store that is kept on the device for the signed-in account, and emptied when it closes.
+ * `store.save(changes)` sets and stores, and rejects if the device can't. `fetchLatest(state)` gives changes from the server;
+ * it runs at each account refresh and on `store.refresh()`, and a reply that outlives its account is dropped.
+ */
+export function createAccountStore(name, initial, fetchLatest) {
+  const store = create(() => initial);
+  let stored = null;
+
+  store.save = async (changes) => {
+    if (!stored) return;
+    store.setState(changes);
+    await stored.write(store.getState());
+  };
+
+  store.refresh = async () => {
+    const askedFor = stored;
+    const changes = askedFor && (await fetchLatest?.(store.getState()));
+    if (changes && stored === askedFor) await store.save(changes);
+  };
+
+  followAccount({
+    async open(userId) {
+      const value = accountValue(userId, name);
+      store.setState({ ...initial, ...(await value.read()) }, true);
+      stored = value;
+    },
+    refresh: store.refresh,
+    close() {
+      stored = null;
+      store.setState(initial, true);
+    },
+  });
+  return store;
+}

@@ -1,0 +1,120 @@
+import { create } from "zustand";
+import { api, sessionToken } from "../services/api";
+import { createDiary } from "../services/storage/diary";
+import { keyValue } from "../services/storage/keyValue";
+import { exchange } from "../services/sync/exchange";
+import { createRetrier } from "../services/sync/retrying";
+import { followAccount } from "./accountLife";
+
+const NONE = [];
+// Lets the screen show a save before any more work starts, and gathers quick saves into one call.
+const SYNC_DELAY_MS = 300;
+const CLOSED = { revision: 0, complete: false, readError: null, syncError: null, waiting: 0, refused: 0, pulled: false };
+
+/** `complete`: every stored record has been read. `pulled`: this device has heard from the server at least once. */
+export const useDiaryStatus = create(() => CLOSED);
+
+let diary = null;
+let sync = null;
+let syncTimer;
+
+function publish({ complete }) {
+  const unsent = diary.unsent();
+  const refused = unsent.filter(({ refusal }) => refusal).length;
+  useDiaryStatus.setState(({ revision }) => ({
+    revision: revision + 1,
+    complete,
+    readError: null,
+    refused,
+    waiting: unsent.length - refused,
+    pulled: diary.cursor() !== null,
+  }));
+}
+
+/** Calls made for one account must never carry the next one's token. */
+function apiOf(account) {
+  const guarded =
+    (call) =>
+    (...parts) =>
+      account === diary && sessionToken() ? call(...parts) : Promise.reject(new Error("You have been signed out."));
+  return { get: guarded(api.get), post: guarded(api.post) };
+}
+
+/** Resolves as soon as there is enough to draw Home; older check-ins follow. */
+async function open(userId) {
+  await close();
+  await new Promise((resolve, reject) => {
+    const opened = createDiary({
+      keyValue,
+      userId,
+      now: Date.now,
+      onChange(state) {
+        if (diary !== opened) return;
+        publish(state);
+        resolve();
+        return state.complete || new Promise((drawn) => setTimeout(drawn, SYNC_DELAY_MS));
+      },
+    });
+    diary = opened;
+    sync = createRetrier(
+      () => exchange(opened, apiOf(opened)),
+      (syncError) => useDiaryStatus.setState({ syncError }),
+    );
+    opened.open().catch((readError) => {
+      useDiaryStatus.setState({ readError });
+      reject(readError);
+    });
+  });
+}
+
+async function close() {
+  const closing = diary;
+  clearTimeout(syncTimer);
+  sync?.stop();
+  [diary, sync] = [null, null];
+  useDiaryStatus.setState(CLOSED);
+  await closing?.close();
+}
+
+/** Sends what is waiting, refused records too, and pulls. Gives whether it got through. */
+export async function syncNow() {
+  const current = sync;
+  await diary?.retryRefused().catch((syncError) => useDiaryStatus.setState({ syncError }));
+  return (await current?.run()) ?? false;
+}
+
+followAccount({ open, close, refresh: syncNow });
+
+async function thenSync(change) {
+  if (!diary) throw new Error("You have been signed out.");
+  const stored = await change();
+  clearTimeout(syncTimer);
+  syncTimer = setTimeout(() => sync?.run(), SYNC_DELAY_MS);
+  return stored;
+}
+
+/**
+ * Stores records on the device, to be sent later, and gives them as stored. Rejects, with a message fit to show, on bad input or a full store.
+ * `keepTimes` keeps each record's own `updatedAt`, so that an import can't overwrite a later edit on another device.
+ */
+export const saveRecords = (type, records, options) => thenSync(() => diary.save(type, records, options));
+export const saveRecord = async (type, record) => (await saveRecords(type, [record]))[0];
+export const removeRecords = (type, ids) => thenSync(() => diary.remove(type, ids));
+export const removeRecord = (type, id) => removeRecords(type, [id]);
+
+/** Undeleted records, newest first. The array stays the same until one of them changes. */
+export const listRecords = (type) => diary?.list(type) ?? NONE;
+/** The record, which may be a tombstone. */
+export const findRecord = (type, id) => diary?.entry(type, id)?.record;
+/** Resolves once older check-ins have been read too. */
+export const wholeDiaryRead = () => diary.open();
+
+export const useRecords = (type) => useDiaryStatus(() => listRecords(type));
+
+export function useRecord(type, id) {
+  const record = useDiaryStatus(() => findRecord(type, id));
+  return record?.deletedAt ? undefined : record;
+}
+
+/** `{ unsent, refusal }` for one record. */
+export const useSyncState = (type, id) => useDiaryStatus(() => diary?.entry(type, id)) ?? {};
