@@ -12,6 +12,7 @@ export * from "./input.js";
 export * from "./patterns/index.js";
 export * from "./portability/index.js";
 export * from "./records/index.js";
+export * from "./reframing/index.js";
 export * from "./reminders/index.js";
 export * from "./screening/index.js";
 export * from "./suggestions/index.js";

@@ -1,0 +1,25 @@
+const UNTRANSFORMED = [
+  ".pnpm",
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@gorhom",
+  "@miblanchard",
+  "@notifee",
+  "nativewind",
+  "uuid",
+];
+
+const onPhone = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ["<rootDir>/test/**/*.test.js"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/setup.js"],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSFORMED.join("|")}))`],
+  moduleNameMapper: { "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js" },
+});
+
+export default { projects: [onPhone("ios"), onPhone("android")], testTimeout: 60_000, workerIdleMemoryLimit: "1500MB" };

@@ -1,0 +1,41 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import { ToastHost } from "./components/ToastHost";
+import { Router } from "./navigation/Router";
+import { restoreSession, useSession, watchOtherTabs } from "./stores/session";
+import { watchSurroundings } from "./stores/surroundings";
+import { FONT_FILES } from "./theme/fonts";
+import { COLUMN_WIDTH } from "./theme/tokens";
+
+SplashScreen.preventAutoHideAsync();
+
+export function App() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const started = useSession((state) => state.phase !== "starting");
+  const ready = started && Boolean(fontsLoaded || fontError);
+
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => watchSurroundings(), []);
+  useEffect(() => watchOtherTabs(), []);
+  useEffect(() => void (ready && SplashScreen.hide()), [ready]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <View className="flex-1 items-center bg-tint">
+            <View role="main" className="w-full flex-1 overflow-hidden bg-page" style={{ maxWidth: COLUMN_WIDTH }}>
+              {ready && <Router />}
+              <ToastHost />
+            </View>
+          </View>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

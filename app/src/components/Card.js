@@ -1,0 +1,34 @@
+import { View } from "react-native";
+import { Button } from "./Button";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+const SURFACES = {
+  plain: "border-line bg-card",
+  tint: "border-line bg-tint",
+  info: "border-info bg-info",
+  success: "border-success bg-success",
+  error: "border-error bg-error",
+  amber: "border-amber-line bg-amber",
+};
+
+/** With `onPress` the whole card is one button, so put no other control inside it. */
+export function Card({ surface = "plain", className = "", ...props }) {
+  const Box = props.onPress ? Tap : View;
+  return <Box className={`gap-3 rounded-card border p-4 ${SURFACES[surface]} ${className}`} {...props} />;
+}
+
+/** A titled part of a screen. `action` is `{ label, onPress }`. */
+export function Section({ title, action, children }) {
+  return (
+    <View className="gap-3 pt-2">
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Text variant="section" className="shrink">
+          {title}
+        </Text>
+        {action && <Button variant="text" className="-my-2 -mr-4" {...action} />}
+      </View>
+      {children}
+    </View>
+  );
+}

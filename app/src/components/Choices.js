@@ -1,0 +1,85 @@
+import Circle from "lucide-react-native/icons/circle";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import { View } from "react-native";
+import { Icon } from "./Icon";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+/** The list with the value added, or taken out if it was there. */
+export const toggled = (list, value) => (list.includes(value) ? list.filter((other) => other !== value) : [...list, value]);
+
+/** A checkbox, unless `role` says radio or button. */
+export function Chip({ label, selected = false, role = "checkbox", icon, ...props }) {
+  const tone = selected ? "onBrand" : "ink";
+  return (
+    <Tap
+      role={role}
+      aria-checked={role === "button" ? undefined : selected}
+      className={`min-h-[44px] min-w-[44px] max-w-full flex-row items-center justify-center gap-1.5 rounded-chip border px-3 py-1 ${selected ? "border-brand bg-brand" : "border-control bg-card"}`}
+      {...props}
+    >
+      {icon && <Icon as={icon} size={16} tone={tone} />}
+      <Text tone={tone} className="shrink">
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+export function Chips({ label, role = "group", children }) {
+  return (
+    <View role={role} aria-label={label} className="flex-row flex-wrap gap-2">
+      {children}
+    </View>
+  );
+}
+
+const MARKS = { checkbox: [Square, SquareCheck], radio: [Circle, CircleDot] };
+
+/** A full-width checkbox or radio button. */
+export function Option({ label, detail, selected, role = "checkbox", ...props }) {
+  return (
+    <Tap
+      role={role}
+      aria-checked={selected}
+      className={`min-h-14 flex-row items-center gap-3 rounded-chip border px-4 py-3 ${selected ? "border-brand bg-info" : "border-control bg-card"}`}
+      {...props}
+    >
+      <Icon as={MARKS[role][Number(Boolean(selected))]} size={22} tone={selected ? "brand" : "control"} />
+      <View className="flex-1">
+        <Text weight={detail ? "semibold" : "regular"}>{label}</Text>
+        {Boolean(detail) && (
+          <Text variant="caption" tone="hint">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Tap>
+  );
+}
+
+/** A pill track. `options` are `{ value, label }`. */
+export function Segments({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-[24px] border border-line bg-tint">
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            className={`min-h-[44px] grow items-center justify-center rounded-[24px] px-3 ${selected ? "bg-brand" : "bg-transparent"}`}
+          >
+            <Text weight="semibold" tone={selected ? "onBrand" : "soft"}>
+              {option.label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { TextInput, View } from "react-native";
+import { useColours } from "../theme/useColours";
+import { Text } from "./Text";
+
+export const CONTROL_BOX = "min-h-12 rounded-chip border border-control bg-card px-3";
+
+/** A label above a control, and its hint or error below. */
+export function Labelled({ label, hint, error, className = "", children }) {
+  return (
+    <View className={`gap-1 ${className}`}>
+      {Boolean(label) && <Text weight="semibold">{label}</Text>}
+      {children}
+      {Boolean(error || hint) && (
+        <Text variant="caption" tone={error ? "onError" : "hint"} weight={error ? "semibold" : "regular"} role={error ? "alert" : undefined}>
+          {error || hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A text field. Other props go to TextInput. `hideLabel` leaves the label to screen readers. */
+export function Field({ label, hideLabel, hint, error, className, inputClassName = "", ...props }) {
+  return (
+    <Labelled label={hideLabel ? null : label} hint={hint} error={error} className={className}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={useColours().hint}
+        textAlignVertical={props.multiline ? "top" : "center"}
+        className={`${CONTROL_BOX} py-2.5 font-regular text-body text-ink ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
+        {...props}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,55 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import { ActivityIndicator, View } from "react-native";
+import { useOnline } from "../stores/surroundings";
+import { useColours } from "../theme/useColours";
+import { Button } from "./Button";
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+const TEXT_TONES = { error: "onError", success: "onSuccess" };
+
+/** A short message on a Card surface: info, success, error or amber. `action` is a Button's props. */
+export function Notice({ surface = "info", icon, title, action, children }) {
+  const tone = TEXT_TONES[surface] ?? "ink";
+  return (
+    <Card surface={surface} role={surface === "error" ? "alert" : "status"}>
+      <View className="flex-row items-center gap-3">
+        {icon && <Icon as={icon} tone={tone} />}
+        <View className="flex-1">
+          {Boolean(title) && (
+            <Text weight="semibold" tone={tone}>
+              {title}
+            </Text>
+          )}
+          {Boolean(children) && <Text tone={tone}>{children}</Text>}
+        </View>
+      </View>
+      {action && <Button variant="outlined" {...action} />}
+    </Card>
+  );
+}
+
+/** Shows an error's message, if there is an error. */
+export function ErrorNotice({ error, onRetry }) {
+  if (!error) return null;
+  return (
+    <Notice surface="error" action={onRetry && { label: "Try again", onPress: onRetry }}>
+      {error.message}
+    </Notice>
+  );
+}
+
+/** Shows only while offline. `children` say what that means on this screen. */
+export function OfflineBanner({ children }) {
+  if (useOnline()) return null;
+  return (
+    <Notice icon={CloudOff} title="You're offline">
+      {children}
+    </Notice>
+  );
+}
+
+export function Spinner({ label = "Loading" }) {
+  return <ActivityIndicator aria-label={label} size="large" color={useColours().brand} className="py-8" />;
+}

@@ -1,0 +1,72 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
+import X from "lucide-react-native/icons/x";
+import { Modal, Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN_WIDTH } from "../theme/tokens";
+import { Button, IconButton } from "./Button";
+import { ErrorNotice } from "./Notice";
+import { Text } from "./Text";
+import { useAction } from "./useAction";
+
+const BACKDROP = [StyleSheet.absoluteFill, { backgroundColor: "rgba(5, 25, 28, 0.55)" }];
+
+const Background = ({ style }) => <View style={style} className="rounded-t-card bg-card" />;
+const Handle = () => <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />;
+
+/** A sheet sized to its content. It hides while another screen is on top. Typing belongs on a screen, not here. */
+export function Sheet({ open, title, onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const focused = useIsFocused();
+  if (!open || !focused) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView>
+        <Pressable aria-hidden tabIndex={-1} style={BACKDROP} onPress={onClose} />
+        <View className="w-full flex-1 self-center" pointerEvents="box-none" style={{ maxWidth: COLUMN_WIDTH }}>
+          <BottomSheet
+            enablePanDownToClose
+            onClose={onClose}
+            maxDynamicContentSize={height - top - 40}
+            animationConfigs={{ duration: 220 }}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView>
+              <View className="gap-3 px-4 pt-1" style={{ paddingBottom: bottom + 20 }}>
+                <View className="flex-row items-center">
+                  <Text variant="section" className="flex-1">
+                    {title}
+                  </Text>
+                  <IconButton icon={X} label="Close" onPress={onClose} className="-mr-2" />
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** Asks before something that can't be undone. It closes once `onConfirm` has finished, or shows why it failed. */
+export function ConfirmSheet({ confirmLabel, cancelLabel = "Cancel", danger = true, onConfirm, children, ...sheet }) {
+  const confirming = useAction(async () => {
+    await onConfirm();
+    sheet.onClose();
+  });
+  return (
+    <Sheet {...sheet}>
+      <Text>{children}</Text>
+      <ErrorNotice error={confirming.error} />
+      <Button label={confirmLabel} variant={danger ? "danger" : "filled"} busy={confirming.busy} onPress={confirming.run} />
+      <Button label={cancelLabel} variant="text" onPress={sheet.onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { View } from "react-native";
+import { Icon } from "../components/Icon";
+import { Tap } from "../components/Tap";
+import { Text } from "../components/Text";
+import { FLOATING_SHADOW } from "../theme/tokens";
+
+// Five labels share one row, so they stay at this size however large the person's text is.
+const LABEL_SIZE = { fontSize: 12, lineHeight: 16 };
+
+export function Dock({ state, descriptors, navigation, insets }) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 bottom-0 px-[10px]"
+      style={{ paddingBottom: Math.max(10, insets.bottom) }}
+      onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
+    >
+      <View role="tablist" className="flex-row rounded-card bg-band p-[5px]" style={FLOATING_SHADOW}>
+        {state.routes.map(({ key, name }, index) => {
+          const active = index === state.index;
+          const tone = active ? "ink" : "onBand";
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              aria-selected={active}
+              onPress={() => navigation.navigate(name)}
+              className={`min-h-[54px] grow items-center justify-center gap-0.5 rounded-tile px-1 ${active ? "bg-page" : "bg-transparent"}`}
+            >
+              <Icon as={descriptors[key].options.icon} size={22} tone={tone} />
+              <Text weight="semibold" tone={tone} allowFontScaling={false} style={LABEL_SIZE}>
+                {name}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useMemo } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { navigationRef, openWantedScreen } from "../services/navigator";
+import { useSession } from "../stores/session";
+import { useColours } from "../theme/useColours";
+import { linkingFor } from "./links";
+import { routesFor, stageOf } from "./routes";
+import { ScreenLayout } from "./ScreenLayout";
+
+const { Navigator, Screen } = createStackNavigator();
+
+// The same title on every screen, so that the browser's history says nothing of what was opened.
+const DOCUMENT_TITLE = { formatter: () => "Wellness" };
+
+export function Router() {
+  const stage = useSession(stageOf);
+  const routes = useMemo(() => routesFor(stage), [stage]);
+  const linking = useMemo(() => linkingFor(routes), [routes]);
+  const { page } = useColours();
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
+  const screenOptions = { headerShown: false, cardStyle: { flex: 1 }, ...(useReducedMotion() && { animation: "none" }) };
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={openWantedScreen}
+      onStateChange={openWantedScreen}
+    >
+      <Navigator screenOptions={screenOptions} screenLayout={(props) => <ScreenLayout {...props} />}>
+        {routes.map(({ name, component, options, signedOutToo }) => (
+          <Screen key={name} name={name} component={component} options={options} navigationKey={signedOutToo ? stage : undefined} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

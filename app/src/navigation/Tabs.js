@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import Compass from "lucide-react-native/icons/compass";
+import House from "lucide-react-native/icons/house";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import UserRound from "lucide-react-native/icons/user-round";
+import { CommunityScreen } from "../scenes/community/CommunityScreen";
+import { ExploreScreen } from "../scenes/explore/ExploreScreen";
+import { HomeScreen } from "../scenes/home/HomeScreen";
+import { ProfileScreen } from "../scenes/profile/ProfileScreen";
+import { ProgressScreen } from "../scenes/progress/ProgressScreen";
+import { Dock } from "./Dock";
+import { ScreenLayout } from "./ScreenLayout";
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+export const TABS = [
+  { name: "Home", path: "", icon: House, component: HomeScreen },
+  { name: "Progress", path: "progress", icon: ChartLine, component: ProgressScreen },
+  { name: "Explore", path: "explore", icon: Compass, component: ExploreScreen },
+  { name: "Community", path: "community", icon: MessagesSquare, component: CommunityScreen },
+  { name: "Profile", path: "profile", icon: UserRound, component: ProfileScreen },
+];
+
+export function Tabs() {
+  return (
+    <Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={(props) => <ScreenLayout {...props} hideWhenUnfocused />}
+      tabBar={(props) => <Dock {...props} />}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Screen key={name} name={name} component={component} options={{ icon }} />
+      ))}
+    </Navigator>
+  );
+}

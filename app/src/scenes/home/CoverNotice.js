@@ -1,0 +1,3 @@
+export function CoverNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function JourneyStep() {
+  return null;
+}

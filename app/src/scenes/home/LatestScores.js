@@ -1,0 +1,3 @@
+export function LatestScores() {
+  return null;
+}

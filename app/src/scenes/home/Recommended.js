@@ -1,0 +1,3 @@
+export function Recommended() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodaysGoals() {
+  return null;
+}

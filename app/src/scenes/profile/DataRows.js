@@ -1,0 +1,3 @@
+export function DataRows() {
+  return null;
+}

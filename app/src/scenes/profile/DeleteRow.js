@@ -1,0 +1,3 @@
+export function DeleteRow() {
+  return null;
+}

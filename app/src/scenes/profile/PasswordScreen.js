@@ -1,0 +1,78 @@
+import { passwordChangeSchema } from "@wellness/core";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { CodeForm } from "../../components/CodeForm";
+import { Field } from "../../components/Field";
+import { ErrorNotice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { useForm } from "../../components/useForm";
+import { useLeave } from "../../components/useLeave";
+import { api } from "../../services/api";
+import { showToast } from "../../services/toast";
+import { refreshProfile, renewSession, useUser } from "../../stores/session";
+
+const SECRET = { secureTextEntry: true, autoCapitalize: "none" };
+
+export function PasswordScreen({ route }) {
+  const { email, hasPassword } = useUser();
+  const leave = useLeave();
+  const [proven, setProven] = useState(Boolean(route.params?.proven));
+  const [awaitingCode, setAwaitingCode] = useState(false);
+
+  const mailCode = useAction(async () => {
+    await api.post("/auth/link", { email });
+    setAwaitingCode(true);
+  });
+  const form = useForm(passwordChangeSchema, { password: "" }, async (change) => {
+    await api.put("/me/password", change);
+    await refreshProfile();
+    showToast("Your password is saved.");
+    leave();
+  });
+
+  async function acceptProof(session) {
+    await renewSession(session);
+    setProven(true);
+    setAwaitingCode(false);
+  }
+
+  if (awaitingCode) {
+    return (
+      <Screen title="Check your e-mail" onBack={() => setAwaitingCode(false)}>
+        <CodeForm email={email} onProven={acceptProof} />
+      </Screen>
+    );
+  }
+
+  const asksForCurrent = hasPassword && !proven;
+  const offersCode = asksForCurrent || form.error?.code === "proof_required";
+  return (
+    <Screen
+      title={hasPassword ? "Change password" : "Set a password"}
+      footer={<Button label="Save password" busy={form.busy} onPress={form.submit} />}
+    >
+      <Text>{hasPassword ? "Changing it signs you out on your other devices." : "A password is optional: an e-mail link always works too."}</Text>
+      {asksForCurrent && (
+        <Field
+          label="Current password"
+          autoComplete="current-password"
+          {...SECRET}
+          {...form.field("currentPassword")}
+          onChangeText={(text) => form.set("currentPassword", text || undefined)}
+        />
+      )}
+      <Field
+        label="New password"
+        hint="At least 8 characters."
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+        {...SECRET}
+        {...form.field("password")}
+      />
+      <ErrorNotice error={mailCode.error ?? form.error} />
+      {offersCode && <Button label="Confirm with an e-mail code instead" variant="text" busy={mailCode.busy} onPress={mailCode.run} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import { useState } from "react";
+import { plural } from "../../components/plural";
+import { Row } from "../../components/Row";
+import { ConfirmSheet } from "../../components/Sheet";
+import { api } from "../../services/api";
+import { syncNow, useDiaryStatus, wholeDiaryRead } from "../../stores/diary";
+import { leaveAccount, signOut } from "../../stores/session";
+
+async function signOutEverywhere() {
+  await api.post("/auth/signout-everywhere");
+  await leaveAccount({ erase: true });
+}
+
+const WAYS = [
+  { title: "Sign out", icon: LogOut, leave: signOut, effect: "This clears your data from this device." },
+  {
+    title: "Sign out everywhere",
+    icon: MonitorSmartphone,
+    leave: signOutEverywhere,
+    effect: "This signs you out on every device, and clears this one.",
+  },
+];
+
+export function SignOutRows() {
+  const [asked, setAsked] = useState(null);
+  const unsent = useDiaryStatus(({ waiting, refused }) => waiting + refused);
+
+  function ask(way) {
+    syncNow();
+    // The count is whole only once every record has been read.
+    wholeDiaryRead().finally(() => setAsked(way));
+  }
+
+  const consequence =
+    unsent > 0
+      ? `${plural(unsent, "record hasn't", "records haven't")} reached your account yet, and would be lost.`
+      : "It all comes back when you sign in.";
+  return (
+    <>
+      {WAYS.map((way) => (
+        <Row key={way.title} icon={way.icon} title={way.title} onPress={() => ask(way)} />
+      ))}
+      {asked && (
+        <ConfirmSheet
+          open
+          title={`${asked.title}?`}
+          confirmLabel={unsent > 0 ? "Sign out and lose them" : asked.title}
+          cancelLabel="Stay signed in"
+          danger={unsent > 0}
+          onConfirm={asked.leave}
+          onClose={() => setAsked(null)}
+        >
+          {asked.effect} {consequence}
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { Button } from "../../components/Button";
+import { plural } from "../../components/plural";
+import { Row } from "../../components/Row";
+import { useAction } from "../../components/useAction";
+import { syncNow, useDiaryStatus } from "../../stores/diary";
+
+function describe({ waiting, refused, syncError }) {
+  if (refused > 0) return { title: `${plural(refused, "record")} refused by the server`, detail: "Still safe on this device." };
+  if (waiting > 0) return { title: `${plural(waiting, "record")} waiting to sync`, detail: syncError?.message };
+  return { title: "Everything is backed up", detail: syncError?.message };
+}
+
+export function SyncRow() {
+  const status = useDiaryStatus();
+  const sync = useAction(syncNow);
+  return (
+    <Row icon={status.waiting + status.refused > 0 ? CloudUpload : CloudCheck} {...describe(status)}>
+      <Button label="Sync" variant="text" className="-mr-4" busy={sync.busy} onPress={sync.run} />
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export function HelpfulTools() {
+  return null;
+}

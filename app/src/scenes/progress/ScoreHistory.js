@@ -1,0 +1,3 @@
+export function ScoreHistory() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeletionNotice() {
+  return null;
+}

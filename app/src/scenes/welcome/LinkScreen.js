@@ -1,0 +1,24 @@
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { ErrorNotice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { useAction } from "../../components/useAction";
+import { api } from "../../services/api";
+import { openInPhoneApp } from "../../services/appLink";
+import { beginSession } from "../../stores/session";
+
+/** The mailed link lands here. It takes a tap to spend it, since mail scanners open links too. */
+export function LinkScreen({ route }) {
+  const token = route.params?.token ?? "missing";
+  const signIn = useAction(async () => beginSession(await api.post("/auth/link/confirm", { token })));
+  return (
+    <Screen title="Sign in">
+      <EmptyState drawing="sunrise" title="One more tap">
+        Only go on if you asked for this link yourself.
+      </EmptyState>
+      <ErrorNotice error={signIn.error} />
+      <Button label="Sign in here" busy={signIn.busy} onPress={signIn.run} />
+      {openInPhoneApp && <Button label="Open the phone app instead" variant="text" onPress={() => openInPhoneApp(`signin#${token}`)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { ErrorNotice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { ConfirmSheet } from "../../components/Sheet";
+import { useAction } from "../../components/useAction";
+import { restoreSession, signOut, useSession } from "../../stores/session";
+
+export function StartFailedScreen() {
+  const error = useSession((state) => state.error);
+  const retry = useAction(restoreSession);
+  const [asking, setAsking] = useState(false);
+  return (
+    <Screen title="Something's stuck" onBack={null}>
+      <ErrorNotice error={error} />
+      <Button label="Try again" busy={retry.busy} onPress={retry.run} />
+      <Button label="Still stuck? Clear this device" variant="text" onPress={() => setAsking(true)} />
+      <ConfirmSheet open={asking} title="Clear this device?" confirmLabel="Clear and sign out" onConfirm={signOut} onClose={() => setAsking(false)}>
+        Everything that has synced comes back when you sign in. Anything that hasn't will be lost.
+      </ConfirmSheet>
+    </Screen>
+  );
+}

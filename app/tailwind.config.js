@@ -1,0 +1,18 @@
+import nativewind from "nativewind/preset";
+import { DARK, FONTS, LIGHT, RADII, TYPE_SIZES } from "./src/theme/tokens.js";
+
+const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+const variables = (palette) => Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${kebab(name)}`, colour]));
+
+export default {
+  content: ["./src/**/*.js"],
+  presets: [nativewind],
+  theme: {
+    colors: { transparent: "transparent", ...Object.fromEntries(Object.keys(LIGHT).map((name) => [kebab(name), `var(--${kebab(name)})`])) },
+    fontFamily: Object.fromEntries(Object.entries(FONTS).map(([name, family]) => [name, [family]])),
+    fontWeight: {},
+    fontSize: Object.fromEntries(Object.entries(TYPE_SIZES).map(([name, sizes]) => [name, sizes.map((size) => `${size / 16}rem`)])),
+    extend: { borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])) },
+  },
+  plugins: [({ addBase }) => addBase({ ":root": variables(LIGHT), "@media (prefers-color-scheme: dark)": { ":root": variables(DARK) } })],
+};

@@ -1,0 +1,44 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, cleanupAsync, render, screen, userEvent } from "@testing-library/react-native";
+import Toast from "react-native-toast-message";
+import { App } from "../../src/App";
+import { setApiSession } from "../../src/services/api";
+import { openScreen } from "../../src/services/navigator";
+import { storedSecret } from "../../src/services/storage/secrets";
+import { deviceValue } from "../../src/services/storage/values";
+import { closeAccount } from "../../src/stores/accountLife";
+import { useSession } from "../../src/stores/session";
+import { useSurroundings } from "../../src/stores/surroundings";
+
+/** Draws the whole app, as when its icon is tapped. */
+export async function launchApp() {
+  render(<App />);
+  await screen.findByRole("button", { name: "Get help" });
+}
+
+/** Launches the app on a phone that is signed in to the fake's account. */
+export async function launchSignedIn(fake, account = fake.account()) {
+  const { token, user } = fake.startSession(account);
+  await storedSecret("session").write(token);
+  await deviceValue("account").write({ user, unsentProfile: null });
+  await launchApp();
+}
+
+/** Ends the app and keeps what it stored. */
+export async function killApp() {
+  await act(async () => Toast.hide());
+  await cleanupAsync();
+  setApiSession(null);
+  await closeAccount({ erase: false });
+  useSession.setState(useSession.getInitialState());
+  useSurroundings.setState({ online: true });
+}
+
+export async function setOnline(fake, online) {
+  fake.offline = !online;
+  await act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isInternetReachable: online }));
+}
+
+export const goTo = (name, params) => act(async () => openScreen(name, params));
+
+export const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name }));

@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+
+jest.mock("@react-native-async-storage/async-storage", () => require("@react-native-async-storage/async-storage/jest/async-storage-mock"));
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: "DateTimePicker" }));
+jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom/bottom-sheet/mock") }));
+jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated", () => ({ ...require("react-native-reanimated/mock"), useReducedMotion: () => true }));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("expo-audio", () => ({}));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ regionCode: "US", languageTag: "en-US" }],
+  getCalendars: () => [{ uses24hourClock: true }],
+}));
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (name) => keychain.get(name) ?? null,
+    setItemAsync: async (name, value) => void keychain.set(name, value),
+    deleteItemAsync: async (name) => void keychain.delete(name),
+  };
+});
+jest.mock("../../src/services/serverAddress", () => ({ SERVER_URL: "http://127.0.0.1" }));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  require("expo-secure-store").keychain.clear();
+  await AsyncStorage.clear();
+});
