@@ -1,0 +1,53 @@
+// Turns what a file holds into checked records. A candidate is `{ type, record }`, with a `moodName` if the person decides its mood.
+import { NIL } from "uuid";
+import { fitToCheckIn } from "../checkIns/overflow.js";
+import { instantAt } from "../days.js";
+import { InputError } from "../input.js";
+import { parseRecord } from "../records/parse.js";
+import { identifyCheckIns } from "./identity.js";
+import { collectProblem } from "./readFile.js";
+
+const MOOD_UNTIL_MAPPED = 3;
+
+function checkInFrom({ day, time, moodName, mood, activities, note, own }, { offsetAt, now }) {
+  const utcOffsetMin = own?.utcOffsetMin ?? offsetAt(day, time);
+  const moment = Date.parse(instantAt(day, time, utcOffsetMin)) + (own?.msIntoMinute ?? 0);
+  const originalName = own && mood ? own.importedMood : moodName;
+  const fields = {
+    id: own?.id ?? NIL,
+    mood: mood ?? MOOD_UNTIL_MAPPED,
+    feelings: own?.feelings,
+    ...fitToCheckIn({ tags: activities, note, imported: originalName && { moodName: originalName } }),
+    createdAt: new Date(moment).toISOString(),
+    utcOffsetMin,
+    // Dated as when it was written, so it never beats an edit from a device that this one hasn't heard from yet.
+    updatedAt: new Date(Math.min(moment, now)).toISOString(),
+  };
+  return parseRecord("checkIn", fields, now);
+}
+
+export function candidatesFromRows(rows, { storedOf, ...clock }, problems) {
+  const linesById = new Map();
+  function toCandidate({ entry, line, untimed }) {
+    const id = entry.own?.id;
+    if (linesById.has(id)) throw new InputError(`This row has the same id as line ${linesById.get(id)}. Clear its id to import it as well.`);
+    const record = checkInFrom(entry, clock);
+    if (id) linesById.set(id, line);
+    const isMapped = !entry.own || entry.mood === null;
+    return { type: "checkIn", record, untimed, ...(isMapped && { moodName: entry.moodName, suggestedMood: entry.mood }) };
+  }
+  const candidates = rows.map((row) => collectProblem(problems, row.line, () => toCandidate(row))).filter(Boolean);
+
+  const unnamed = candidates.map(({ record }) => record).filter(({ id }) => id === NIL);
+  for (const [record, id] of identifyCheckIns(unnamed, storedOf("checkIn"), linesById)) record.id = id;
+  return candidates;
+}
+
+export function candidatesFromArchive(items, { now }, problems) {
+  const byKey = new Map();
+  for (const { type, record: input, place } of items) {
+    const record = collectProblem(problems, null, () => parseRecord(type, input, now), `Record ${place} under ${JSON.stringify(type.slice(0, 40))}: `);
+    if (record && !record.deletedAt) byKey.set(`${type} ${record.id}`, { type, record });
+  }
+  return [...byKey.values()];
+}

@@ -1,0 +1,74 @@
+// This app's CSV: Daylio's column names where they mean the same, and what it takes to bring a check-in back whole.
+import Papa from "papaparse";
+import { noteOf, tagsOf } from "../checkIns/overflow.js";
+import { MOODS, moodWord } from "../checkIns/vocabulary.js";
+import { dayOf, timeOf, wallClockOf } from "../days.js";
+import { InputError, uuidSchema } from "../input.js";
+import { quoted } from "./dates.js";
+import { splitList } from "./daylio.js";
+
+export const OWN_COLUMNS = ["full_date", "time", "mood", "mood_score", "feelings", "activities", "note", "imported_mood", "recorded_at", "id"];
+
+export const isOwnCsv = (columns) => columns.includes("mood_score");
+
+// A spreadsheet runs a cell that starts like this, unless an apostrophe leads. Matching apostrophes too makes the guard reversible.
+const LIKE_A_FORMULA = /^['\s]*[=+\-@\t\r＝＋－＠]/;
+// Excel reads a file as UTF-8 only after this mark.
+const BYTE_ORDER_MARK = "\ufeff";
+
+const unguard = (cell) => (cell.startsWith("'") && LIKE_A_FORMULA.test(cell) ? cell.slice(1) : cell);
+const joinList = (items) => items.map((item) => item.replaceAll("|", "\\|")).join(" | ");
+const readList = (cell) => splitList(unguard(cell)).map((item) => item.replaceAll("\\|", "|"));
+
+function recordedAt(checkIn) {
+  const offset = checkIn.utcOffsetMin ?? 0;
+  const hoursAndMinutes = new Date(Math.abs(offset) * 60_000).toISOString().slice(11, 16);
+  return new Date(wallClockOf(checkIn)).toISOString().replace("Z", `${offset < 0 ? "-" : "+"}${hoursAndMinutes}`);
+}
+
+/** The check-ins as CSV, in the order given. */
+export function writeCheckInsCsv(checkIns) {
+  const rows = checkIns.map((checkIn) => [
+    dayOf(checkIn),
+    timeOf(checkIn),
+    moodWord(checkIn.mood),
+    checkIn.mood,
+    joinList(checkIn.feelings),
+    joinList(tagsOf(checkIn)),
+    noteOf(checkIn),
+    checkIn.imported?.moodName,
+    recordedAt(checkIn),
+    checkIn.id,
+  ]);
+  return `${BYTE_ORDER_MARK}${Papa.unparse([OWN_COLUMNS, ...rows], { escapeFormulae: LIKE_A_FORMULA })}\r\n`;
+}
+
+function readScore(cells) {
+  const score = cells.mood_score.trim();
+  if (!score) return MOODS.find(({ word }) => word.toLowerCase() === cells.mood.trim().toLowerCase())?.value ?? null;
+  if (!/^[1-5]([.,]0+)?$/.test(score)) throw new InputError(`The mood_score ${quoted(score)} isn't a whole number from 1 to 5.`);
+  return Number(score[0]);
+}
+
+/** The day and time come from their own columns, which people edit; `recorded_at` adds the seconds and the zone. */
+function readSecondsAndZone(cell) {
+  const [, seconds, sign, hours, minutes] = /:(\d\d\.\d{3})([+-])(\d\d):(\d\d)$/.exec(cell.trim()) ?? [];
+  if (!seconds) return {};
+  const offset = Number(hours) * 60 + Number(minutes);
+  return { msIntoMinute: Math.round(Number(seconds) * 1000), utcOffsetMin: sign === "-" ? -offset : offset };
+}
+
+export function readOwnCells(cells) {
+  return {
+    moodName: cells.mood.trim() || cells.mood_score.trim(),
+    mood: readScore(cells),
+    activities: readList(cells.activities),
+    note: unguard(cells.note) || null,
+    own: {
+      id: uuidSchema.safeParse(cells.id.trim()).data,
+      feelings: readList(cells.feelings),
+      importedMood: unguard(cells.imported_mood) || null,
+      ...readSecondsAndZone(cells.recorded_at),
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { dayNumberOf, numberToDay } from "../days.js";
+import { InputError } from "../input.js";
+import { RECORD_TYPES } from "../records/types.js";
+import { nextUpdatedAt } from "../records/versions.js";
+import { candidatesFromArchive, candidatesFromRows } from "./candidates.js";
+import { contentKey, groupBy } from "./identity.js";
+import { byLine } from "./readFile.js";
+
+// An undo dates its tombstones to the start of time, "as if never there". That tells them from deletes made by hand, on any device.
+const NEVER_THERE = new Date(0).toISOString();
+
+/** The earliest stamp that replaces this version, so that a real edit made elsewhere in the meantime still wins. */
+const justAfter = (record) => nextUpdatedAt(record, Date.parse(record.updatedAt));
+
+function standingOf({ type, record }, here) {
+  if (!here || here.deletedAt === NEVER_THERE) return "fresh";
+  if (here.deletedAt) return "deleted";
+  const { rankOf } = RECORD_TYPES[type];
+  if (rankOf && rankOf(record) > rankOf(here)) return "fresh";
+  return type === "checkIn" && contentKey(record) !== contentKey(here) ? "differing" : "same";
+}
+
+function usualMood(checkIns) {
+  const [commonest] = [...groupBy(checkIns, ({ mood }) => mood).values()].sort((a, b) => b.length - a.length);
+  return commonest?.[0].mood;
+}
+
+/** Each name with its count, commonest first. The mood offered is the one that the name got in earlier imports, or else Daylio's. */
+function moodNamesOf(candidates, stored) {
+  const earlier = groupBy(stored.values(), (checkIn) => checkIn.imported?.moodName);
+  const named = candidates.filter(({ moodName }) => moodName !== undefined);
+  return [...groupBy(named, ({ moodName }) => moodName)]
+    .map(([name, group]) => ({ name, count: group.length, mood: usualMood(earlier.get(name) ?? []) ?? group[0].suggestedMood }))
+    .sort((a, b) => b.count - a.count);
+}
+
+function spanOf(candidates) {
+  const days = candidates.filter(({ type }) => type === "checkIn").map(({ record }) => dayNumberOf(record));
+  if (days.length === 0) return null;
+  return { from: numberToDay(days.reduce((a, b) => Math.min(a, b))), to: numberToDay(days.reduce((a, b) => Math.max(a, b))) };
+}
+
+/**
+ * What importing a file from `readImportFile` would do. Records that are here already are never changed.
+ * `storedOf(type)` is a Map by id, with tombstones; `offsetAt(day, time)` is the device's offset from UTC back then.
+ */
+export function planImport(file, { storedOf, offsetAt, now }) {
+  const problems = [...file.problems];
+  const candidates = file.items
+    ? candidatesFromArchive(file.items, { now }, problems)
+    : candidatesFromRows(file.rows, { storedOf, offsetAt, now }, problems);
+  const groups = groupBy(candidates, (candidate) => standingOf(candidate, storedOf(candidate.type).get(candidate.record.id)));
+  const [fresh, deleted, same, differing] = ["fresh", "deleted", "same", "differing"].map((standing) => groups.get(standing) ?? []);
+  return {
+    source: file.source,
+    span: spanOf(candidates),
+    fresh,
+    deleted,
+    alreadyHere: same.length + differing.length,
+    differing: differing.length,
+    untimed: fresh.filter(({ untimed }) => untimed).length,
+    moodNames: moodNamesOf([...fresh, ...deleted], storedOf("checkIn")),
+    problems: problems.sort(byLine),
+  };
+}
+
+/** The `{ type, record }` changes that carry out a plan. `moods` is a Map from each mood name to its mood. */
+export function changesForImport(plan, { storedOf, moods, restoreDeleted = false }) {
+  return [...plan.fresh, ...(restoreDeleted ? plan.deleted : [])].flatMap((candidate) => {
+    const { type, record, moodName } = candidate;
+    // Another device may have sent the record while the preview was open.
+    const here = storedOf(type).get(record.id);
+    const standing = standingOf(candidate, here);
+    if (standing !== "fresh" && !(standing === "deleted" && restoreDeleted)) return [];
+    if (moodName !== undefined && !moods.get(moodName)) throw new InputError(`Choose a mood for "${moodName}".`);
+    const mapped = moodName === undefined ? record : { ...record, mood: moods.get(moodName) };
+    return [{ type, record: here ? { ...mapped, updatedAt: justAfter(here) } : mapped }];
+  });
+}
+
+/** What an undo needs to know of each change. Types that merge by their furthest step can't go back, and are left out. */
+export const receiptFor = (changes) =>
+  changes.filter(({ type }) => !RECORD_TYPES[type].rankOf).map(({ type, record }) => [type, record.id, Date.parse(record.updatedAt)]);
+
+/** The tombstones that take an import back, and how many of its records are `kept` because they have been edited since. */
+export function changesForUndo(receipt, storedOf) {
+  const changes = [];
+  let kept = 0;
+  for (const [type, id, updatedAt] of receipt) {
+    const here = storedOf(type).get(id);
+    if (!here || here.deletedAt) continue;
+    if (Date.parse(here.updatedAt) === updatedAt) changes.push({ type, record: { id, updatedAt: justAfter(here), deletedAt: NEVER_THERE } });
+    else kept++;
+  }
+  return { changes, kept };
+}

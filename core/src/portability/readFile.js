@@ -1,0 +1,76 @@
+import { InputError } from "../input.js";
+import { readArchive } from "./archive.js";
+import { quoted, readDays, readTime, writtenDate, writtenTime } from "./dates.js";
+import { DAYLIO_COLUMNS, readDaylioCells } from "./daylio.js";
+import { requireImportSize } from "./limits.js";
+import { OWN_COLUMNS, isOwnCsv, readOwnCells } from "./ownCsv.js";
+import { readTable } from "./table.js";
+
+const TIME_WHEN_NONE = "12:00";
+const NOT_UTF8 = 'This file isn\'t UTF-8 text. Choose the CSV as it was exported, or save it from your spreadsheet as "CSV UTF-8".';
+const ZIPPED = "This is a Daylio backup or a spreadsheet workbook, which can't be read here. Export it as CSV, and choose that file.";
+
+export const byLine = (a, b) => a.line - b.line;
+
+/** A picked file's bytes as text. Text in another encoding is refused, because its accents would be lost. */
+export function decodeImportFile(bytes) {
+  if (String.fromCharCode(...bytes.subarray(0, 4)) === "PK\x03\x04") throw new InputError(ZIPPED);
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new InputError(NOT_UTF8);
+  }
+}
+
+function checkedText(text) {
+  requireImportSize(text.length);
+  if (text.trim() === "") throw new InputError("This file is empty.");
+  return text.replace(/^\ufeff+/, "");
+}
+
+function readEntry(cells, day, readCells) {
+  const [date, clock] = [writtenDate(cells), writtenTime(cells)];
+  if (!day) throw new InputError(date ? `${quoted(date)} isn't a date that exists. Write it like 2024-05-14.` : "This row has no date.");
+  const time = clock ? readTime(clock) : TIME_WHEN_NONE;
+  if (!time) throw new InputError(`${quoted(clock)} isn't a time of day. Write it like 21:30.`);
+  const entry = { day, time, ...readCells(cells) };
+  if (!entry.moodName) throw new InputError("This row has no mood.");
+  return entry;
+}
+
+/** Runs `read`, and turns a broken rule into one of the `problems`. */
+export function collectProblem(problems, line, read, prefix = "") {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof InputError)) throw error;
+    problems.push({ line, message: prefix + error.message });
+    return null;
+  }
+}
+
+function readCsv(text, dateOrder) {
+  const { columns, rows: tableRows, problems } = readTable(text, [...new Set([...DAYLIO_COLUMNS, ...OWN_COLUMNS])]);
+  const [source, readCells] = isOwnCsv(columns) ? ["csv", readOwnCells] : ["daylio", readDaylioCells];
+  const days = readDays(tableRows, dateOrder);
+  const rows = tableRows
+    .map(({ line, cells }, index) => ({
+      line,
+      untimed: !writtenTime(cells),
+      entry: collectProblem(problems, line, () => readEntry(cells, days[index], readCells)),
+    }))
+    .filter(({ entry }) => entry);
+  return { source, rows, problems: problems.sort(byLine) };
+}
+
+/** A CSV diary, from Daylio or from this app. `dateOrder` answers a DateOrderError. */
+export function readMoodFile(text, { dateOrder } = {}) {
+  const { rows, problems } = readCsv(checkedText(text), dateOrder);
+  return { entries: rows.map(({ entry }) => entry), problems };
+}
+
+/** Any file that can be imported, ready for `planImport`. Its `source` is "daylio", "csv" or "archive". */
+export function readImportFile(text, { dateOrder } = {}) {
+  const content = checkedText(text);
+  return /^\s*\{/.test(content) ? { source: "archive", items: readArchive(content), problems: [] } : readCsv(content, dateOrder);
+}

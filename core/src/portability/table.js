@@ -1,0 +1,91 @@
+// Finds the table in a CSV file, however a spreadsheet saved it.
+import Papa from "papaparse";
+import { InputError } from "../input.js";
+import { requireImportRows } from "./limits.js";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const HEADER_WITHIN_CHARACTERS = 20_000;
+// Each broken quote restarts the parser, so their number is bounded.
+const MOST_BROKEN_QUOTES = 200;
+
+const columnName = (cell) =>
+  cell
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, "_");
+
+const isBlank = (cell) => cell.trim() === "";
+const hasDates = (columns) => columns.includes("full_date") || columns.includes("date");
+
+function findHeader(text) {
+  let [line, missing] = [0, null];
+  for (const { 0: whole, 1: content, 2: ending, index } of text.slice(0, HEADER_WITHIN_CHARACTERS).matchAll(/([^\r\n]*)(\r*\n|\r|$)/g)) {
+    line++;
+    if (!/mood|date/i.test(content)) continue;
+    for (const delimiter of DELIMITERS) {
+      const columns = Papa.parse(content, { delimiter }).data[0].map(columnName);
+      const hasMoods = columns.includes("mood");
+      if (hasMoods && hasDates(columns)) return { columns, delimiter, newline: ending === "\r" ? "\r" : "\n", line, end: index + whole.length };
+      if (columns.length > 1 && (hasMoods || hasDates(columns))) missing ??= hasMoods ? "full_date" : "mood";
+    }
+  }
+  if (missing) throw new InputError(`This file has no "${missing}" column. Export it again, and keep the first row as it is.`);
+  throw new InputError('This doesn\'t look like a mood diary: no row names the columns "full_date" and "mood". Choose a CSV file from Daylio or from this app.');
+}
+
+function countBreaks(text, newline, from, to) {
+  let count = 0;
+  for (let at = text.indexOf(newline, from); at !== -1 && at < to; at = text.indexOf(newline, at + 1)) count++;
+  return count;
+}
+
+/** Calls `take(cells, line)` for each row. A broken quote would swallow the rows below it, so reading starts again on the next line. */
+function eachRow(text, { delimiter, newline, line: headerLine, end }, take) {
+  const brokenLines = [];
+  let [rest, line] = [text.slice(end), headerLine + 1];
+  while (rest) {
+    const part = rest;
+    let rowStart = 0;
+    rest = "";
+    const step = ({ data, errors, meta }, parser) => {
+      if (errors.length > 0) {
+        brokenLines.push(line++);
+        const lineEnd = part.indexOf(newline, rowStart);
+        rest = lineEnd === -1 ? "" : part.slice(lineEnd + 1);
+        return parser.abort();
+      }
+      take(data, line);
+      line += countBreaks(part, newline, rowStart, meta.cursor);
+      rowStart = meta.cursor;
+    };
+    Papa.parse(part, { delimiter, newline, step });
+    if (brokenLines.length > MOST_BROKEN_QUOTES) {
+      throw new InputError(`Too many rows have a stray quotation mark, starting on line ${brokenLines[0]}. Export the file again.`);
+    }
+  }
+  return brokenLines;
+}
+
+/** Gives `{ columns, rows, problems }`. A row is `{ line, cells }`, with the wanted cells by column name; a missing one is empty. */
+export function readTable(text, wantedColumns) {
+  const header = findHeader(text);
+  const { columns } = header;
+  const places = wantedColumns.map((name) => [name, columns.indexOf(name)]);
+  const moodPlace = columns.indexOf("mood");
+  const [rows, problems] = [[], []];
+
+  const brokenLines = eachRow(text, header, (values, line) => {
+    const repeatsHeader = columnName(values[moodPlace] ?? "") === "mood" && hasDates(values.map(columnName));
+    if (repeatsHeader || values.every(isBlank)) return;
+    requireImportRows(rows.length + problems.length + 1);
+    if (!values.slice(columns.length).every(isBlank)) {
+      problems.push({ line, message: `This row has ${values.length} cells, but there are only ${columns.length} columns.` });
+      return;
+    }
+    const cells = {};
+    for (const [name, place] of places) cells[name] = values[place] ?? "";
+    rows.push({ line, cells });
+  });
+  for (const line of brokenLines) problems.push({ line, message: "A quotation mark in this row is out of place or never closed." });
+  return { columns, rows, problems };
+}
