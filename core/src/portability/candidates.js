@@ -46,7 +46,12 @@ export function candidatesFromRows(rows, { storedOf, ...clock }, problems) {
 export function candidatesFromArchive(items, { now }, problems) {
   const byKey = new Map();
   for (const { type, record: input, place } of items) {
-    const record = collectProblem(problems, null, () => parseRecord(type, input, now), `Record ${place} under ${JSON.stringify(type.slice(0, 40))}: `);
+    const record = collectProblem(
+      problems,
+      null,
+      () => parseRecord(type, input, now),
+      `Record ${place} under ${JSON.stringify(type.slice(0, 40))}: `,
+    );
     if (record && !record.deletedAt) byKey.set(`${type} ${record.id}`, { type, record });
   }
   return [...byKey.values()];

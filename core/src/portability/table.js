@@ -30,7 +30,9 @@ function findHeader(text) {
     }
   }
   if (missing) throw new InputError(`This file has no "${missing}" column. Export it again, and keep the first row as it is.`);
-  throw new InputError('This doesn\'t look like a mood diary: no row names the columns "full_date" and "mood". Choose a CSV file from Daylio or from this app.');
+  throw new InputError(
+    'This doesn\'t look like a mood diary: no row names the columns "full_date" and "mood". Choose a CSV file from Daylio or from this app.',
+  );
 }
 
 function countBreaks(text, newline, from, to) {

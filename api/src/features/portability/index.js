@@ -1,1 +1,23 @@
-export const portability = {};
+import { profileChangeSchema, utcOffsetSchema } from "@wellness/core";
+import { exportAccount } from "./exportAccount.js";
+import { openSampleAccount } from "./sampleAccount.js";
+
+export const portability = {
+  routes: [
+    {
+      method: "get",
+      path: "/me/export",
+      summary: "Everything that is held on the member, as versioned JSON that the app imports again",
+      access: "account",
+      handle: ({ context, user }) => exportAccount(context, user),
+    },
+    {
+      method: "post",
+      path: "/auth/sample",
+      summary: "Under --demo only: signs in to a new account with six months of made-up check-ins",
+      access: "public",
+      body: profileChangeSchema.pick({ country: true }).extend({ utcOffsetMin: utcOffsetSchema.default(0) }),
+      handle: openSampleAccount,
+    },
+  ],
+};
