@@ -52,7 +52,7 @@ function readScore(cells) {
 
 /** The day and time come from their own columns, which people edit; `recorded_at` adds the seconds and the zone. */
 function readSecondsAndZone(cell) {
-  const [, seconds, sign, hours, minutes] = /:(\d\d\.\d{3})([+-])(\d\d):(\d\d)$/.exec(cell.trim()) ?? [];
+  const [, seconds, sign, hours, minutes] = /:\d\d:([0-5]\d(?:\.\d{1,3})?)([+-])(\d\d):?(\d\d)$/.exec(cell.trim()) ?? [];
   if (!seconds) return {};
   const offset = Number(hours) * 60 + Number(minutes);
   return { msIntoMinute: Math.round(Number(seconds) * 1000), utcOffsetMin: sign === "-" ? -offset : offset };

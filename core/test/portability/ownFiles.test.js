@@ -59,7 +59,7 @@ describe("CSV", () => {
     fc.assert(
       fc.property(fc.uniqueArray(checkIn, { selector: ({ id }) => id, maxLength: 4 }), (checkIns) => {
         expect(throughCsv(checkIns)).toEqual(checkIns.map(content));
-        for (const cell of Papa.parse(writeCheckInsCsv(checkIns)).data.flat()) expect(cell).not.toMatch(/^\s*[=+\-@]|^[\t\r]/);
+        for (const cell of Papa.parse(writeCheckInsCsv(checkIns), { delimiter: "," }).data.flat()) expect(cell).not.toMatch(/^\s*[=+\-@]|^[\t\r]/);
       }),
       { seed: 3, numRuns: 400 },
     );

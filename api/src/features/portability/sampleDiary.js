@@ -1,7 +1,7 @@
 // Six months in the life of a made-up lighthouse keeper. Work days and the days after a late night are lower, days outdoors and
 // with friends are higher, and things slowly improve. The same seed is used every time, so the patterns are always there to find.
 import { createHash, randomUUID } from "node:crypto";
-import { addDays, dayOf, feelingsFor, instantAt } from "@wellness/core";
+import { addDays, dayOf, feelingsFor, instantAt, scoreAssessment } from "@wellness/core";
 
 const DAYS = 183;
 const SEED = "lighthouse";
@@ -72,12 +72,11 @@ function answersFor({ items, selfHarmItemIndex }, score) {
 
 const resultsUpTo = (today, momentAt, definitions) =>
   definitions.flatMap((definition) =>
-    SCORES[definition.kind].map((score, month, { length }) => ({
-      id: randomUUID(),
-      kind: definition.kind,
-      answers: answersFor(definition, score),
-      ...momentAt(addDays(today, -5 - 34 * (length - 1 - month)), "19:30"),
-    })),
+    SCORES[definition.kind].map((score, month, { length }) => {
+      const answers = answersFor(definition, score);
+      const moment = momentAt(addDays(today, -5 - 34 * (length - 1 - month)), "19:30");
+      return { id: randomUUID(), kind: definition.kind, answers, ...scoreAssessment(definition, answers), ...moment };
+    }),
   );
 
 const thoughtRecordOn = (moment) => ({
