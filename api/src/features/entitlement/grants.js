@@ -16,9 +16,9 @@ export async function removeGrant(db, userId, source) {
 
 /** The spec's Entitlement by the server's clock, with each source's own state under `store` and `plan`. */
 export async function entitlementOf({ db, now }, userId) {
+  const time = now();
   const rows = await db.select().from(grants).where(eq(grants.userId, userId));
   const bySource = Object.fromEntries(rows.map(({ source, details, expiresAt }) => [source, { ...details, expiresAt: expiresAt.toISOString() }]));
-  const time = now();
   return { userId, ...mergeGrants(bySource, time), serverTime: new Date(time).toISOString() };
 }
 
