@@ -1,6 +1,5 @@
 import { EventEmitter, once } from "node:events";
-import { createServer } from "node:http";
-import { createApp } from "./app.js";
+import { createHttpServer } from "./app.js";
 import { openKeyring, requireMatchingMode } from "./db/facts.js";
 import { openDatabase } from "./db/open.js";
 import { OperatorError } from "./errors.js";
@@ -65,7 +64,7 @@ export async function startServer({ environment = process.env, demo = false, now
     };
     for (const start of fromFeatures("start")) cleanUps.push((await start(context)) ?? (() => {}));
 
-    const httpServer = createServer(createApp(context, fromFeatures("routes")));
+    const httpServer = createHttpServer(context, fromFeatures("routes"));
     cleanUps.push(() => drain(httpServer));
     for (const attach of fromFeatures("attach")) cleanUps.push(await attach(context, httpServer));
     await listen(httpServer, settings);

@@ -1,7 +1,8 @@
 import { InputError } from "@wellness/core";
 import { HttpError } from "../errors.js";
 
-function asHttpError(error) {
+/** The reply for an error that the caller caused, or null. */
+export function asHttpError(error) {
   if (error instanceof HttpError) return error;
   if (error instanceof InputError) return new HttpError(400, "invalid_input", error.message);
   if (error.type === "entity.parse.failed") return new HttpError(400, "invalid_json", "The body is not valid JSON.");

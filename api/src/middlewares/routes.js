@@ -1,9 +1,14 @@
 import { promisify } from "node:util";
 import { parseInput } from "@wellness/core";
 import express from "express";
+import { accountDeleted, isDeletedSession } from "../features/accounts/sessions.js";
 import { bearerToken, checkAccess } from "./access.js";
+import { asHttpError } from "./errors.js";
 
 const USUAL_BODY_BYTES = 100_000;
+
+// A request under way when its account is deleted trips over the missing rows. If this check fails too, the first error is the one to report.
+const wasDeletedMeanwhile = ({ db }, { tokenHash }) => isDeletedSession(db, tokenHash).catch(() => false);
 
 /**
  * Mounts a route from its declaration:
@@ -17,10 +22,16 @@ export function mountRoute(app, context, route) {
 
   app[route.method](route.path, async (request, response) => {
     response.setHeader("Cache-Control", "no-store");
-    const call = { context, request, response, ...(await checkAccess(route.access, context, bearerToken(request))) };
+    const { user, session } = await checkAccess(route.access, context, bearerToken(request));
+    const call = { context, request, response, user, session };
     if (route.body) await readJson(request, response);
     for (const part of ["params", "query", "body"]) if (route[part]) call[part] = parseInput(route[part], request[part] ?? {});
-    const reply = await route.handle(call);
-    if (!response.headersSent) response.status(route.status ?? 200).json(reply ?? {});
+    try {
+      const reply = await route.handle(call);
+      if (!response.headersSent) response.status(route.status ?? 200).json(reply ?? {});
+    } catch (error) {
+      if (session && !asHttpError(error) && (await wasDeletedMeanwhile(context, session))) throw accountDeleted();
+      throw error;
+    }
   });
 }

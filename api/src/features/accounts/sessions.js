@@ -24,10 +24,10 @@ export async function startSession({ db, now }, user, { addressProven = false } 
 /** The one reply that makes a phone erase its data. */
 export const accountDeleted = () => new HttpError(401, "account_deleted", "This account was deleted.");
 
-async function refusal(db, tokenHash) {
-  const [deleted] = await db.select().from(deletedSessions).where(eq(deletedSessions.tokenHash, tokenHash));
-  return deleted ? accountDeleted() : new HttpError(401, "unauthorized", "Please sign in.");
-}
+export const isDeletedSession = async (db, tokenHash) => (await db.$count(deletedSessions, eq(deletedSessions.tokenHash, tokenHash))) > 0;
+
+const refusal = async (db, tokenHash) =>
+  (await isDeletedSession(db, tokenHash)) ? accountDeleted() : new HttpError(401, "unauthorized", "Please sign in.");
 
 // Nothing is cached, so a session that ends on any server is refused at its very next request.
 const sessionFinder = perDatabase((db) => {

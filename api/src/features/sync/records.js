@@ -6,10 +6,12 @@ import { records } from "./tables.js";
 
 export { storeChanges };
 
+const hookFor = ({ features }, hook, type) => features.find((feature) => feature[hook]?.[type])?.[hook][type];
+
 /** Checks a record, and sets the fields that the server decides. Throws an InputError. */
 export async function acceptRecord(context, userId, type, input) {
-  const record = { ...parseRecord(type, input, context.now()), userId };
-  const refine = !record.deletedAt && context.features.find((feature) => feature.refineRecord?.[type])?.refineRecord[type];
+  const record = Object.assign(parseRecord(type, input, context.now()), { userId });
+  const refine = !record.deletedAt && hookFor(context, "refineRecord", type);
   return { type, record: refine ? await refine(context, record) : record };
 }
 
@@ -37,6 +39,7 @@ export async function pushChanges(context, userId, changes) {
     }
   }
   await storeChanges(context.db, userId, accepted);
+  for (const type of new Set(accepted.map((change) => change.type))) await hookFor(context, "afterStore", type)?.(context, userId);
   return { accepted: accepted.length, refused };
 }
 
