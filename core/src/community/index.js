@@ -1,1 +1,3 @@
-export {};
+export * from "./handles.js";
+export * from "./reports.js";
+export * from "./writing.js";

@@ -1,0 +1,65 @@
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { HttpError } from "../../errors.js";
+import { publishedItem } from "../content/library.js";
+import { blocks, hearts, items, pseudonyms } from "./tables.js";
+
+export const isModerator = (user) => user.roles.includes("moderator");
+
+export const gone = (what) => new HttpError(404, "not_found", `This ${what} is no longer here.`);
+
+// The only way out for an item, so that no account id can slip into a reply or an event.
+const SHAPES = {
+  post: ({ parentId, body, hearts, hearted = false, replyCount, createdAt }) => ({ boardId: parentId, body, hearts, hearted, replyCount, createdAt }),
+  reply: ({ parentId, body, createdAt }) => ({ postId: parentId, body, createdAt }),
+  message: ({ parentId, body, createdAt }) => ({ groupId: parentId, text: body, ts: createdAt.toISOString() }),
+};
+
+export const presentItem = (item) => ({ id: item.id, authorHandle: item.authorHandle, ...SHAPES[item.kind](item), hidden: item.hiddenBy !== null });
+
+/** Items with their author's present handle, and whether this member gave them a heart. */
+export const selectItems = (db, userId) =>
+  db
+    .select({
+      ...getTableColumns(items),
+      authorHandle: sql`(SELECT handle FROM ${pseudonyms} WHERE user_id = ${items}.author_id)`,
+      hearted: sql`(SELECT true FROM ${hearts} WHERE item_id = ${items}.id AND user_id = ${userId}) IS NOT NULL`,
+    })
+    .from(items);
+
+export const visibleTo = (user) =>
+  and(
+    isModerator(user) ? undefined : sql`${items.hiddenBy} IS NULL`,
+    sql`(${items.authorId} IS NULL OR ${items.authorId} NOT IN (SELECT blocked_id FROM ${blocks} WHERE user_id = ${user.id}))`,
+  );
+
+const isItem = (kind, id) => and(eq(items.id, id), eq(items.kind, kind));
+
+export async function visiblePost(db, user, id) {
+  const [post] = await selectItems(db, user.id).where(and(isItem("post", id), visibleTo(user)));
+  if (!post) throw gone("post");
+  return post;
+}
+
+/** Holds the item until the transaction ends, so that reports, reviews and hearts take turns. */
+export async function lockItem(transaction, user, kind, id) {
+  const [item] = await selectItems(transaction, user.id).where(isItem(kind, id)).for("update");
+  if (!item) throw gone(kind);
+  return item;
+}
+
+/** A post counts the replies that members can see. */
+export async function countReply(transaction, item, change) {
+  if (item.kind !== "reply") return;
+  await transaction
+    .update(items)
+    .set({ replyCount: sql`${items.replyCount} + ${change}` })
+    .where(eq(items.id, item.parentId));
+}
+
+export async function requireBoard(context, id) {
+  if (!(await publishedItem(context, "boards", id))) throw gone("board");
+}
+
+export async function requireChatGroup(context, id) {
+  if (!(await publishedItem(context, "chatGroups", id))) throw gone("chat group");
+}

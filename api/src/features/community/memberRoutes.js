@@ -1,0 +1,59 @@
+import { HANDLE_LENGTH, pseudonymSchema, reportSchema, uuidSchema } from "@wellness/core";
+import { z } from "zod";
+import { blockedHandles, setBlocked } from "./blocks.js";
+import { clearNotice, noticesFor } from "./notices.js";
+import { choosePseudonym, presentPseudonym, pseudonymOf } from "./pseudonyms.js";
+import { reportItem } from "./reports.js";
+
+export const byHandle = z.object({ handle: z.string().max(HANDLE_LENGTH.max).regex(/^[^\0]+$/, "Must be a handle") });
+
+const blockRoute = (method, blocked) => ({
+  method,
+  path: "/me/blocks/:handle",
+  summary: blocked ? "Hides all that a handle writes from this member" : "Unblocks a handle",
+  params: byHandle,
+  handle: ({ context, user, params }) => setBlocked(context, user.id, params.handle, blocked),
+});
+
+export const memberRoutes = [
+  {
+    method: "get",
+    path: "/me/community",
+    summary: "The member's pseudonym, the handles that they block, and notices about their hidden items",
+    handle: async ({ context: { db }, user }) => ({
+      pseudonym: presentPseudonym(await pseudonymOf(db, user.id)),
+      blocked: await blockedHandles(db, user.id),
+      notices: await noticesFor(db, user.id),
+    }),
+  },
+  {
+    method: "put",
+    path: "/me/pseudonym",
+    summary: "Picks or changes the pseudonym, accepting the house rules",
+    body: pseudonymSchema,
+    handle: async ({ context, user, body }) => presentPseudonym(await choosePseudonym(context, user.id, body.handle)),
+  },
+  blockRoute("put", true),
+  blockRoute("delete", false),
+  {
+    method: "delete",
+    path: "/me/notices/:id",
+    summary: "Marks a notice as seen",
+    params: z.object({ id: uuidSchema }),
+    handle: ({ context, user, params }) => clearNotice(context.db, user.id, params.id),
+  },
+  {
+    method: "post",
+    path: "/reports",
+    summary: "Reports a post, reply or message; open reports from three people hide it",
+    body: reportSchema,
+    handle: ({ context, user, body }) => reportItem(context, user, body),
+  },
+  {
+    method: "get",
+    path: "/contact",
+    summary: "The operator's published contact details",
+    access: "public",
+    handle: ({ context }) => ({ contact: context.settings.SUPPORT_CONTACT ?? null }),
+  },
+].map((route) => ({ access: "member", ...route }));

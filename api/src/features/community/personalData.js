@@ -1,0 +1,40 @@
+import { eq, inArray, sql } from "drizzle-orm";
+import { blockedHandles } from "./blocks.js";
+import { presentItem, selectItems } from "./items.js";
+import { presentPseudonym, pseudonymOf } from "./pseudonyms.js";
+import { hearts, items, reports } from "./tables.js";
+import { tombstone } from "./writing.js";
+
+const heartedBy = (db, userId) => db.select({ id: hearts.itemId }).from(hearts).where(eq(hearts.userId, userId));
+
+export async function exportData({ db }, userId) {
+  const pseudonym = await pseudonymOf(db, userId);
+  const written = await selectItems(db, userId).where(eq(items.authorId, userId)).orderBy(items.createdAt);
+  const ofKind = (kind) => written.filter((item) => item.kind === kind).map(presentItem);
+  const reported = await db
+    .select({ targetType: items.kind, targetId: items.id, reason: reports.reason, status: reports.status, createdAt: reports.createdAt })
+    .from(reports)
+    .innerJoin(items, eq(items.id, reports.itemId))
+    .where(eq(reports.reporterId, userId));
+  return {
+    community: {
+      pseudonym: pseudonym ? { ...presentPseudonym(pseudonym), termsAcceptedAt: pseudonym.termsAcceptedAt } : null,
+      posts: ofKind("post"),
+      replies: ofKind("reply"),
+      messages: ofKind("message"),
+      heartedPostIds: (await heartedBy(db, userId)).map(({ id }) => id),
+      blocked: await blockedHandles(db, userId),
+      reports: reported,
+    },
+  };
+}
+
+/** The pseudonym, hearts and blocks go with the account's row, and its reports lose their reporter. */
+export async function eraseData(_context, transaction, userId) {
+  await transaction
+    .update(items)
+    .set({ hearts: sql`${items.hearts} - 1` })
+    .where(inArray(items.id, heartedBy(transaction, userId)));
+  await transaction.delete(hearts).where(eq(hearts.userId, userId));
+  await tombstone(transaction, eq(items.authorId, userId));
+}

@@ -1,0 +1,53 @@
+import { InputError, REPORTS_TO_HIDE } from "@wellness/core";
+import { and, eq, ne } from "drizzle-orm";
+import { countReply, gone, lockItem } from "./items.js";
+import { items, reports } from "./tables.js";
+
+const REPORTING = { name: "report", points: 60, seconds: 3600 };
+
+/** Hides an item (`hiddenBy` is reports or moderator) or shows it again (null). Gives the item as it now is. */
+export async function setHidden(transaction, item, hiddenBy) {
+  if (item.hiddenBy === hiddenBy) return item;
+  const forHarm = and(eq(reports.itemId, item.id), eq(reports.reason, "harm"), ne(reports.status, "dismissed"));
+  // An offer of help stays until it is seen, even if the item is back.
+  const harm = item.notice === "harm" || (hiddenBy && (await transaction.$count(reports, forHarm)) > 0);
+  const notice = harm ? "harm" : hiddenBy && "hidden";
+  await transaction.update(items).set({ hiddenBy, notice }).where(eq(items.id, item.id));
+  if (!item.hiddenBy || !hiddenBy) await countReply(transaction, item, hiddenBy ? -1 : 1);
+  return { ...item, hiddenBy, notice };
+}
+
+/** Tells live rooms and the author, once the change is committed. */
+export function announceChange({ live }, before, after) {
+  if (before.hiddenBy === after.hiddenBy) return;
+  if (!after.hiddenBy) return live.show(after);
+  live.remove(after);
+  live.notifyAuthor(after);
+}
+
+/** One report for each person and item, for good: reporting again after a dismissal changes nothing. */
+export async function reportItem(context, user, { targetType, targetId, reason }) {
+  await context.limits.spend(REPORTING, user.id);
+  const { before, after, report } = await context.db.transaction(async (transaction) => {
+    const item = await lockItem(transaction, user, targetType, targetId);
+    if (!item.authorId) throw gone(targetType);
+    if (item.authorId === user.id) throw new InputError(`You can't report your own ${targetType}, but you can delete it.`);
+
+    const status = item.hiddenBy === "moderator" ? "actioned" : "open";
+    await transaction
+      .insert(reports)
+      .values({ itemId: item.id, reporterId: user.id, reason, status, createdAt: new Date(context.now()) })
+      .onConflictDoNothing();
+    const all = await transaction.select().from(reports).where(eq(reports.itemId, item.id));
+    // Deleted accounts don't count, or one person could make three reports by signing up again.
+    const people = all.filter((each) => each.status === "open" && each.reporterId).length;
+    const mustHide = !item.hiddenBy && people >= REPORTS_TO_HIDE;
+    return {
+      before: item,
+      after: mustHide ? await setHidden(transaction, item, "reports") : item,
+      report: all.find(({ reporterId }) => reporterId === user.id),
+    };
+  });
+  announceChange(context, before, after);
+  return { id: report.id, targetType, targetId, reason: report.reason, status: report.status };
+}
