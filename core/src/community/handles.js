@@ -31,10 +31,12 @@ function problemWith(handle) {
   const spellsAddress = /(dot|gmail|hotmail|yahoo)(com|org|net)|atgmail/.test(handleKey(handle).replaceAll("mall", "mail"));
   if (spellsAddress || findings.some(({ contact }) => contact)) return "Leave out contact details, so that you stay anonymous";
   const folded = foldText(handle);
-  if (!/^[a-z0-9][a-z0-9 ._-]*$/.test(folded) || folded.length !== handle.length) return "Use letters and digits, with spaces, dots, - or _ between them";
+  if (!/^[a-z0-9][a-z0-9 ._-]*$/.test(folded) || folded.length !== handle.length)
+    return "Use letters and digits, with spaces, dots, - or _ between them";
   if (handleKey(handle).length < 2) return "Use a few more letters or digits";
   if (findings.some(({ abuse }) => abuse)) return "Choose a name that won't hurt other members";
-  if ([handle, ...readings.flatMap(wordsIn)].some((word) => STAFF.test(handleKey(word)))) return "Choose a name that can't be taken for staff or a clinician";
+  if ([handle, ...readings.flatMap(wordsIn)].some((word) => STAFF.test(handleKey(word))))
+    return "Choose a name that can't be taken for staff or a clinician";
   return null;
 }
 

@@ -7,7 +7,8 @@ export const WRITING_LIMITS = { post: 2000, reply: 2000, message: 500 };
 /** What is left of a member's words once their account is deleted. */
 export const DELETED_TEXT = "[deleted]";
 
-export const SUSPENDED_NOTICE = "A moderator has suspended your pseudonym. You can read the community but not write in it. The rest of the app works as before.";
+export const SUSPENDED_NOTICE =
+  "A moderator has suspended your pseudonym. You can read the community but not write in it. The rest of the app works as before.";
 
 // Control characters, and those that reverse the direction of text, which could hide what screening looks for.
 const UNPRINTABLE = /[^\t\n -~\u00a0-\uffff]|[\u202d\u202e]/g;
@@ -26,7 +27,12 @@ export const chatMessageSchema = z.object({ id: uuidSchema.optional(), text: wri
 
 /** Why a text can't be shared, given what `screenText` found in it, or null. Crisis words are never a reason. */
 export function reasonToBlock({ contact, abuse }) {
-  if (abuse) return { code: "abusive", message: "This can't be shared, because it seems to hold a slur or to urge someone to harm themselves. Please reword it." };
-  if (contact) return { code: "contact_details", message: "To keep everyone anonymous, leave out e-mail addresses, phone numbers, links and account names." };
+  if (abuse)
+    return {
+      code: "abusive",
+      message: "This can't be shared, because it seems to hold a slur or to urge someone to harm themselves. Please reword it.",
+    };
+  if (contact)
+    return { code: "contact_details", message: "To keep everyone anonymous, leave out e-mail addresses, phone numbers, links and account names." };
   return null;
 }

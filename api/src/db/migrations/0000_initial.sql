@@ -69,6 +69,74 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_store_id_pk" PRIMARY KEY("store","id")
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_presence" (
+	"group_id" text NOT NULL,
+	"server_id" uuid NOT NULL,
+	"people" text[] NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_presence_group_id_server_id_pk" PRIMARY KEY("group_id","server_id")
+);
+--> statement-breakpoint
+CREATE TABLE "hearts" (
+	"item_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "hearts_item_id_user_id_pk" PRIMARY KEY("item_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "community_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"parent_id" text NOT NULL,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"hearts" integer DEFAULT 0 NOT NULL,
+	"reply_count" integer DEFAULT 0 NOT NULL,
+	"hidden_by" text,
+	"notice" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"target_type" text,
+	"target_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pseudonyms" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"handle" text NOT NULL,
+	"handle_key" text NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"terms_accepted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pseudonyms_handleKey_unique" UNIQUE("handle_key")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"item_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_one_each" UNIQUE("item_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
 CREATE TABLE "audio_pieces" (
 	"hash" text NOT NULL,
 	"piece" integer NOT NULL,
@@ -108,6 +176,16 @@ CREATE TABLE "records" (
 ALTER TABLE "known_sources" ADD CONSTRAINT "known_sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hearts" ADD CONSTRAINT "hearts_item_id_community_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."community_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hearts" ADD CONSTRAINT "hearts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_items" ADD CONSTRAINT "community_items_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pseudonyms" ADD CONSTRAINT "pseudonyms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_item_id_community_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."community_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "known_sources_user_id_index" ON "known_sources" USING btree ("user_id");--> statement-breakpoint
@@ -116,5 +194,15 @@ CREATE INDEX "sign_in_links_email_index" ON "sign_in_links" USING btree ("email"
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_replaces_index" ON "subscriptions" USING btree ("replaces");--> statement-breakpoint
 CREATE INDEX "subscriptions_recheck_at_index" ON "subscriptions" USING btree ("recheck_at");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "hearts_user_id_index" ON "hearts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "community_items_by_time" ON "community_items" USING btree ("kind","parent_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "community_items_by_hearts" ON "community_items" USING btree ("parent_id","hearts","created_at","id") WHERE kind = 'post';--> statement-breakpoint
+CREATE INDEX "community_items_author_id_index" ON "community_items" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_created_at_id_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_moderator_id_index" ON "moderation_actions" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_subject_id_index" ON "moderation_actions" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_open" ON "reports" USING btree ("item_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "records_user_id_change_index" ON "records" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "records_user_id_moment_change_index" ON "records" USING btree ("user_id","moment","change");

@@ -18,7 +18,8 @@ export const blockedHandles = async (db, userId) => (await blockedBy(db, userId)
 export async function setBlocked({ db, live }, userId, handle, blocked) {
   const { userId: blockedId } = await pseudonymNamed(db, handle);
   if (blockedId === userId) throw new InputError("You can't block yourself.");
-  if (blocked && (await db.$count(blocks, eq(blocks.userId, userId))) >= MOST_BLOCKS) throw new InputError(`You can block up to ${MOST_BLOCKS} members.`);
+  if (blocked && (await db.$count(blocks, eq(blocks.userId, userId))) >= MOST_BLOCKS)
+    throw new InputError(`You can block up to ${MOST_BLOCKS} members.`);
   if (blocked) await db.insert(blocks).values({ userId, blockedId }).onConflictDoNothing();
   else await db.delete(blocks).where(and(eq(blocks.userId, userId), eq(blocks.blockedId, blockedId)));
   live.setBlocked(userId, blockedId, blocked);

@@ -5,7 +5,12 @@ import { clearNotice, noticesFor } from "./notices.js";
 import { choosePseudonym, presentPseudonym, pseudonymOf } from "./pseudonyms.js";
 import { reportItem } from "./reports.js";
 
-export const byHandle = z.object({ handle: z.string().max(HANDLE_LENGTH.max).regex(/^[^\0]+$/, "Must be a handle") });
+export const byHandle = z.object({
+  handle: z
+    .string()
+    .max(HANDLE_LENGTH.max)
+    .regex(/^[^\0]+$/, "Must be a handle"),
+});
 
 const blockRoute = (method, blocked) => ({
   method,

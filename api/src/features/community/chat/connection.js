@@ -1,8 +1,7 @@
-import { chatMessageSchema, parseInput, slugSchema } from "@wellness/core";
+import { chatMessageSchema, InputError, parseInput, slugSchema } from "@wellness/core";
 import { z } from "zod";
 import { HttpError } from "../../../errors.js";
 import { checkAccess } from "../../../middlewares/access.js";
-import { asHttpError } from "../../../middlewares/errors.js";
 import { blockedBy } from "../blocks.js";
 import { requireChatGroup } from "../items.js";
 import { writeItem } from "../writing.js";
@@ -11,9 +10,10 @@ const joinSchema = z.object({ groupId: slugSchema });
 const MOST_WAITING_EVENTS = 200;
 
 function describeRefusal({ log }, err) {
-  const known = asHttpError(err);
-  if (!known) log.error({ err }, "chat event failed");
-  return { code: known?.code ?? "server_error", message: known?.message ?? "Something went wrong on our side. Please try again." };
+  if (err instanceof HttpError) return { code: err.code, message: err.message };
+  if (err instanceof InputError) return { code: "invalid_input", message: err.message };
+  log.error({ err }, "chat event failed");
+  return { code: "server_error", message: "Something went wrong on our side. Please try again." };
 }
 
 const callerOf = (context, socket) => checkAccess("member", context, String(socket.handshake.auth.token ?? ""));
