@@ -1,2 +1,5 @@
+export * from "./browse.js";
+export * from "./journeys.js";
+export * from "./pacing.js";
 export * from "./schemas.js";
 export * from "./techniques.js";

@@ -4,12 +4,12 @@ import { posix } from "node:path";
 const MIME_TYPES = { ".mp3": "audio/mpeg", ".m4a": "audio/mp4" };
 const RECORDING_BYTES = 30_000_000;
 
-async function measure(bytes, mimeType) {
+async function measure(bytes, mimeType, steps) {
   const { parseBuffer } = await import("music-metadata");
   const { format } = await parseBuffer(bytes, { mimeType }, { duration: true, skipCovers: true }).catch(() => ({ format: {} }));
   if (!(format.duration >= 1)) return { problem: "is not MP3 or M4A audio of a second or more" };
-  // The header still promises the whole length when a copy was cut short.
-  if (bytes.length < (0.9 * format.duration * format.bitrate) / 8) return { problem: "ends early. Export or copy it again" };
+  const pausesSec = steps.reduce((sum, { pauseSec }) => sum + pauseSec, 0);
+  if (format.duration < pausesSec) return { problem: "ends early: it is shorter than the pauses in its script" };
   return { durationSec: Math.round(format.duration) };
 }
 
@@ -24,7 +24,7 @@ export async function attachRecording(draft, jsonPath, files) {
   const bytes = files.find(({ path }) => path.normalize() === wanted)?.bytes;
   if (!bytes) return refuse("is not in the folder");
   if (bytes.length > RECORDING_BYTES) return refuse(`is over ${RECORDING_BYTES / 1e6} MB`);
-  const { durationSec, problem } = await measure(bytes, mimeType);
+  const { durationSec, problem } = await measure(bytes, mimeType, item.steps);
   if (problem) return refuse(problem);
   const hash = createHash("sha256").update(bytes).digest("hex");
   // An iPhone tells a file's format by its extension.
