@@ -1,1 +1,3 @@
-export {};
+export * from "./cover.js";
+export * from "./details.js";
+export * from "./notice.js";

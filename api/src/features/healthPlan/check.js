@@ -1,0 +1,27 @@
+import { PLAN_UNREACHABLE, offersPlanCheck, parseInput, planDetailsSchema } from "@wellness/core";
+import { HttpError } from "../../errors.js";
+import { askCarrier } from "./answers.js";
+import { requireCarrier } from "./carriers.js";
+import { startCover } from "./covers.js";
+import { limitPlanGuess } from "./guessing.js";
+import { collectAnswer } from "./inquiries.js";
+
+// Every no is this one reply. Saying that another account has the cover would tell a relative that its owner uses the app.
+const NOT_COVERED = { covered: false, therapyInNetwork: false, expiresAt: null };
+
+/** Only a yes changes anything, so a slip while correcting details can't end the cover that someone has. */
+export async function checkPlan(context, { user, source }, input) {
+  if (!offersPlanCheck(user.country)) throw new HttpError(403, "us_only", "Health plan cover is only offered in the United States.");
+  const carrier = await requireCarrier(context, input.carrier);
+  const details = parseInput(planDetailsSchema(carrier), input);
+  const guesser = { userId: user.id, source, member: `${carrier.id} ${details.memberId}` };
+
+  const cover = await limitPlanGuess(context, guesser, async ({ suspect }) => {
+    const answer = await (carrier.kind === "inquiry" ? collectAnswer(context, user.id, carrier, details) : askCarrier(context, carrier, details));
+    if (answer.outcome === "unreachable") throw new HttpError(503, "plan_unreachable", PLAN_UNREACHABLE);
+    // People move, so another ZIP code only counts against someone who may be guessing.
+    if (answer.outcome === "notCovered" || (answer.otherZip && suspect)) return null;
+    return startCover(context, { userId: user.id, carrier, details, answer });
+  });
+  return cover ? { covered: true, therapyInNetwork: cover.therapyInNetwork, expiresAt: cover.expiresAt } : NOT_COVERED;
+}
