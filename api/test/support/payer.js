@@ -79,6 +79,8 @@ export async function startPayer(members = []) {
 /** Makes the payer a carrier of a test server. A check with it needs `firstName` and `lastName` too. */
 export async function addPayerCarrier(server, payer, id = "lakeside", settings = {}) {
   const provider = { providerName: "Quiet Therapy", npi: "1234567893", therapyInNetwork: true };
-  await server.operator.put(`/operator/carriers/${id}`, { name: "Lakeside Health", url: payer.url, ...PAYER_ACCOUNT, ...provider, ...settings }).expect(200);
+  await server.operator
+    .put(`/operator/carriers/${id}`, { name: "Lakeside Health", url: payer.url, ...PAYER_ACCOUNT, ...provider, ...settings })
+    .expect(200);
   return id;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, addDays } from "../days.js";
+import { DAY_MS, HOUR_MS, dayToNumber, numberToDay } from "../days.js";
 
 export const PLAN_DAYS = {
   /** How long one yes lasts. */
@@ -25,10 +25,11 @@ export const recheckDeadline = (confirmedAt) => confirmedAt + days("term");
  * A span is `{ startsOn, endsOn }`: days that are included, or null for an open side.
  */
 export function spanAround(spans, today) {
-  const holding = (day) => spans.find(({ startsOn, endsOn }) => (startsOn ?? day) <= day && day <= (endsOn ?? day));
-  let last = null;
-  for (let span = holding(today); span; span = span.endsOn && holding(addDays(span.endsOn, 1))) last = span;
-  return last && { endsOn: last.endsOn };
+  const numbered = spans.map(({ startsOn, endsOn }) => [startsOn ? dayToNumber(startsOn) : -Infinity, endsOn ? dayToNumber(endsOn) : Infinity]);
+  let firstGap = dayToNumber(today);
+  for (const [first, last] of numbered.sort(([a], [b]) => (a < b ? -1 : 1))) if (first <= firstGap && firstGap <= last) firstGap = last + 1;
+  if (firstGap === dayToNumber(today)) return null;
+  return { endsOn: firstGap === Infinity ? null : numberToDay(firstGap - 1) };
 }
 
 function standingAfter(cover, answer, now) {

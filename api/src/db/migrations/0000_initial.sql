@@ -161,6 +161,51 @@ CREATE TABLE "grants" (
 	CONSTRAINT "grants_user_id_source_pk" PRIMARY KEY("user_id","source")
 );
 --> statement-breakpoint
+CREATE TABLE "plan_carriers" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"sealed_settings" text NOT NULL,
+	"roster_id" integer,
+	"draft_roster_id" integer
+);
+--> statement-breakpoint
+CREATE TABLE "plan_covers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"carrier_id" text NOT NULL,
+	"person_key" uuid,
+	"sealed_details" text NOT NULL,
+	"therapy_in_network" boolean NOT NULL,
+	"status" text NOT NULL,
+	"ends_on" text,
+	"confirmed_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"next_check_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_inquiries" (
+	"user_id" uuid NOT NULL,
+	"details_key" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"answer" jsonb,
+	CONSTRAINT "plan_inquiries_user_id_details_key_pk" PRIMARY KEY("user_id","details_key")
+);
+--> statement-breakpoint
+CREATE TABLE "roster_members" (
+	"roster_id" integer NOT NULL,
+	"person_key" uuid NOT NULL,
+	"zip_key" uuid,
+	"twin_key" uuid,
+	"starts_on" text,
+	"ends_on" text,
+	"therapy_in_network" boolean
+);
+--> statement-breakpoint
+CREATE TABLE "rosters" (
+	"id" serial PRIMARY KEY NOT NULL,
+	"row_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "records" (
 	"user_id" uuid NOT NULL,
 	"type" text NOT NULL,
@@ -187,6 +232,8 @@ ALTER TABLE "pseudonyms" ADD CONSTRAINT "pseudonyms_user_id_users_id_fk" FOREIGN
 ALTER TABLE "reports" ADD CONSTRAINT "reports_item_id_community_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."community_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grants" ADD CONSTRAINT "grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_covers" ADD CONSTRAINT "plan_covers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_inquiries" ADD CONSTRAINT "plan_inquiries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "known_sources_user_id_index" ON "known_sources" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -204,5 +251,8 @@ CREATE INDEX "moderation_actions_moderator_id_index" ON "moderation_actions" USI
 CREATE INDEX "moderation_actions_subject_id_index" ON "moderation_actions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("item_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "plan_covers_person_key_index" ON "plan_covers" USING btree ("person_key");--> statement-breakpoint
+CREATE INDEX "plan_covers_next_check_at_index" ON "plan_covers" USING btree ("next_check_at");--> statement-breakpoint
+CREATE INDEX "roster_members_roster_id_person_key_index" ON "roster_members" USING btree ("roster_id","person_key");--> statement-breakpoint
 CREATE INDEX "records_user_id_change_index" ON "records" USING btree ("user_id","change");--> statement-breakpoint
 CREATE INDEX "records_user_id_moment_change_index" ON "records" USING btree ("user_id","moment","change");

@@ -39,7 +39,13 @@ const memberRoutes = [
 ];
 
 const carrierParams = z.object({ id: slugSchema });
-const rosterParams = z.object({ id: z.coerce.number().int().positive().max(2 ** 31 - 1) });
+const rosterParams = z.object({
+  id: z.coerce
+    .number()
+    .int()
+    .positive()
+    .max(2 ** 31 - 1),
+});
 
 const describeCarrier = ({ id, name, kind, rosterId, settings }) => ({ id, name, kind, url: settings.url || null, hasRoster: Boolean(rosterId) });
 

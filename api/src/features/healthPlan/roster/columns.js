@@ -2,7 +2,8 @@ import { InputError } from "@wellness/core";
 import { plainCell, readDay, readEndDay, readMemberId, readTwin, readYesOrNo, readZip } from "./cells.js";
 
 const words = (text) => text.split(" ");
-const dateHeadings = (stems) => words(stems).flatMap((stem) => ["", "coverage", "plan", "eligibility"].flatMap((lead) => [`${lead}${stem}date`, lead + stem]));
+const dateHeadings = (stems) =>
+  words(stems).flatMap((stem) => ["", "coverage", "plan", "eligibility"].flatMap((lead) => [`${lead}${stem}date`, lead + stem]));
 
 // Headings are compared by their letters and digits alone. Where a file has two for one field, the earlier one here wins.
 const COLUMNS = [

@@ -19,7 +19,8 @@ function findLayout(head) {
   const [best] = candidates.sort((a, b) => a.header.missing.length - b.header.missing.length);
   if (!best) throw new OperatorError("The file is empty.");
   const { missing, doubled } = best.header;
-  if (missing.length > 0) throw new OperatorError(`The file has no column for: ${missing.join(", ")}. It needs a header like member_id,date_of_birth,zip.`);
+  if (missing.length > 0)
+    throw new OperatorError(`The file has no column for: ${missing.join(", ")}. It needs a header like member_id,date_of_birth,zip.`);
   if (doubled.length > 0) throw new OperatorError(`The file has two columns for: ${doubled.join(", ")}.`);
   return { ...best, newline };
 }

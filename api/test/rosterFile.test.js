@@ -1,0 +1,78 @@
+import { rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import fc from "fast-check";
+import { openRoster } from "../src/features/healthPlan/roster/file.js";
+import { scratchFolder } from "./support/database.js";
+
+const folder = scratchFolder();
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function read(contents) {
+  const file = join(folder, "roster.csv");
+  writeFileSync(file, contents);
+  const members = [];
+  for await (const piece of (await openRoster(file)).members()) members.push(...piece);
+  return members;
+}
+
+const HEADER = "member_id,dob,zip,end_date";
+const INES = { memberId: "LKS00420", dob: "1984-03-09", zip: "05401" };
+
+test.each([
+  ["a clean file", `${HEADER}\nLKS00420,1984-03-09,05401,\n`],
+  ["a title, blank rows and a spreadsheet's habits", "\ufeffMay file\r\n\r\nMember ID,Date of Birth,ZIP Code\r\nlks-00 420,3/9/1984,5401\r\n,,\r\n"],
+  ["pipes, other columns and ZIP+4", "ZIP|PLAN|SUBSCRIBER_ID|BIRTH_DATE\n54011234|Gold, 2|LKS00420|19840309"],
+  ["semicolons and quotes", '\ufeff"id";"dob";"zip"\r\n"LKS00420";"09-Mar-1984";"05401-1234"\r\n'],
+  ["tabs, times and old Mac line ends", "memberId\tdob\tzip\rLKS00420\t1984-03-09 00:00:00\t05401\r"],
+  ["cells guarded as text", `${HEADER}\n'LKS00420,"March 9, 1984",="05401",NULL`],
+  ["a header that is repeated", `${HEADER}\r\nLKS00420,03091984,05401\n${HEADER}\n`],
+  ["a subscriber's ID beside the member's own", "subscriber_id,member_id,dob,zip\nOTHER999,LKS00420,1984/03/09,05401"],
+])("reads %s", async (_what, contents) => {
+  expect(await read(contents)).toEqual([INES]);
+});
+
+test.each([
+  ["1.00420E+11,1984-03-09,05401", "line 2: the member ID is in scientific notation"],
+  ["420,1984-03-09,05401", "--id-length"],
+  [",1984-03-09,05401", "the member ID is missing"],
+  ["LKS00420,3/9/84,05401", "two-digit year"],
+  ["LKS00420,23/9/1984,05401", "month first"],
+  ["LKS00420,30750,05401", "the date of birth is not a date"],
+  ["LKS00420,1984-03-09,Vermont", "the ZIP code must be"],
+  ["LKS00420,1984-03-09,05401,soon", "the end date is not a date"],
+  ["LKS00420,1984-03-09,05401,,LKS00421", "more cells than the header"],
+  ['LKS00420,1984-03-09,05401,"\n"\n\nLKS00421,"1984-03-09,05401\nLKS00422,1984-03-09,05401', "line 5: a quotation mark"],
+])("refuses the row %j", async (row, message) => {
+  await expect(read(`${HEADER}\n${row}`)).rejects.toThrow(message);
+});
+
+test.each([
+  ["nothing", "", "empty"],
+  ["no birth dates", "member_id,zip\nLKS00420,05401", "no column for: date of birth"],
+  ["two of a column", "member_id,dob,zip,ZIP\nLKS00420,1984-03-09,05401,05402", "two columns for: ZIP code"],
+  ["UTF-16", Buffer.from(`${HEADER}\n`, "utf16le"), "Save it as CSV UTF-8"],
+  ["an open quote early in a large file", `${HEADER}\n"${"LKS00420,1984-03-09,05401,\n".repeat(100_000)}`, "line 2: a quotation mark"],
+])("refuses a file with %s", async (_what, contents, message) => {
+  await expect(read(contents)).rejects.toThrow(message);
+});
+
+test("any roster reads the same however it was saved, across the pieces that it is read in", async () => {
+  const day = fc
+    .date({ min: new Date("1920-01-01"), max: new Date("2025-12-31"), noInvalidDate: true })
+    .map((date) => date.toISOString().slice(0, 10));
+  const member = fc.record({ memberId: fc.stringMatching(/^[A-Z0-9]{5,20}$/), dob: day, zip: fc.stringMatching(/^\d\d[1-9]\d\d$/) });
+  const dayForms = [(dob) => dob, (dob) => dob.replaceAll("-", ""), (dob) => `${+dob.slice(5, 7)}/${+dob.slice(8)}/${dob.slice(0, 4)}`];
+  const style = fc.record({
+    delimiter: fc.constantFrom(",", "|", ";", "\t"),
+    newline: fc.constantFrom("\n", "\r\n"),
+    quote: fc.constantFrom("", '"'),
+    writeDay: fc.constantFrom(...dayForms),
+  });
+  const property = fc.asyncProperty(fc.array(member, { minLength: 1 }), style, async (few, { delimiter, newline, quote, writeDay }) => {
+    const members = Array.from({ length: 4000 }, (_, index) => few[index % few.length]);
+    const rows = [["id", "name", "dob", "zip"], ...members.map(({ memberId, dob, zip }) => [memberId, "Zoë 李", writeDay(dob), Number(zip)])];
+    const text = rows.map((cells) => cells.map((cell) => quote + cell + quote).join(delimiter)).join(newline);
+    expect(await read(text)).toEqual(members);
+  });
+  await fc.assert(property, { seed: 270, numRuns: 40 });
+});
