@@ -3,6 +3,8 @@ import { join } from "node:path";
 import { tryLock } from "fs-native-extensions";
 import { OperatorError } from "../errors.js";
 
+export class FolderInUseError extends OperatorError {}
+
 function openLockFile(folder) {
   try {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
@@ -17,5 +19,5 @@ export function lockFolder(folder) {
   const descriptor = openLockFile(folder);
   if (tryLock(descriptor)) return () => closeSync(descriptor);
   closeSync(descriptor);
-  throw new OperatorError(`The data folder ${folder} is in use by another wellness process. Stop it, or choose another DATA_DIR.`);
+  throw new FolderInUseError(`The data folder ${folder} is in use by another wellness process. Stop it, or choose another DATA_DIR.`);
 }

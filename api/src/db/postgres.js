@@ -4,11 +4,20 @@ import pg from "pg";
 import { OperatorError } from "../errors.js";
 import { MIGRATIONS } from "./migrations.js";
 
-async function migrateAlone(pool) {
+// A running server always has a connection, because it checks the deletion ledger more often than an idle one is closed.
+async function requireNoServer(client) {
+  const { rowCount } = await client.query(`SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND application_name = current_setting('application_name') AND pid <> pg_backend_pid()`);
+  if (rowCount > 0) throw new OperatorError("A wellness server is using the database in DATABASE_URL. Stop every server first.");
+}
+
+async function prepareDatabase(pool, alone) {
   const client = await pool.connect().catch((error) => {
     throw new OperatorError(`Can't connect to the database in DATABASE_URL (${error.message || error.code}).`);
   });
   try {
+    if (alone) await requireNoServer(client);
+    // Servers that start together take turns, and the later ones find nothing left to do.
     await client.query("SELECT pg_advisory_lock(hashtext('wellness migrations'))");
     await migrate(drizzle({ client }), MIGRATIONS);
   } finally {
@@ -17,13 +26,13 @@ async function migrateAlone(pool) {
   }
 }
 
-export async function openPostgres(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 8000 });
+export async function openPostgres(connectionString, log, alone) {
+  const pool = new pg.Pool({ connectionString, application_name: "wellness", max: 20, keepAlive: true, connectionTimeoutMillis: 8000 });
   // Without listeners, a database restart would end the process. The query that was running still rejects.
   pool.on("error", (err) => log.warn({ err }, "database connection lost"));
   pool.on("connect", (client) => client.on("error", () => {}));
   try {
-    await migrateAlone(pool);
+    await prepareDatabase(pool, alone);
   } catch (error) {
     await pool.end();
     throw error;

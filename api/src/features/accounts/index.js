@@ -1,7 +1,7 @@
 import { DAY_MS } from "@wellness/core";
-import { lt } from "drizzle-orm";
+import { eq, inArray, lt } from "drizzle-orm";
 import { routes } from "./routes.js";
-import { knownSources, sessions, signInLinks } from "./tables.js";
+import { knownSources, sessions, signInLinks, users } from "./tables.js";
 
 async function forgetExpired({ db, now }) {
   const yearAgo = new Date(now() - 365 * DAY_MS);
@@ -11,4 +11,10 @@ async function forgetExpired({ db, now }) {
   await db.delete(sessions).where(lt(sessions.expiresAt, yearAgo));
 }
 
-export const accounts = { routes, jobs: [{ name: "forget-expired-sign-ins", schedule: "17 * * * *", run: forgetExpired }] };
+// Links belong to an address, which may have no account yet, so no foreign key removes them.
+async function eraseData(_context, transaction, userId) {
+  const address = transaction.select({ email: users.email }).from(users).where(eq(users.id, userId));
+  await transaction.delete(signInLinks).where(inArray(signInLinks.email, address));
+}
+
+export const accounts = { routes, eraseData, jobs: [{ name: "forget-expired-sign-ins", schedule: "17 * * * *", run: forgetExpired }] };

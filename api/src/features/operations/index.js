@@ -1,1 +1,18 @@
-export const operations = {};
+import { randomUUID } from "node:crypto";
+import { open, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { pipeline } from "node:stream/promises";
+import { writeBackup } from "./backup.js";
+
+// Written to a file first: the embedded database serves nobody else during a transaction, so it must not wait on the caller.
+async function sendBackup({ context, response }) {
+  const path = join(context.settings.DATA_DIR, `backup-${randomUUID()}.tmp`);
+  const file = await writeBackup(context, path)
+    .then(() => open(path))
+    .finally(() => rm(path, { force: true }));
+  await pipeline(file.createReadStream(), response.type("application/gzip"));
+}
+
+export const operations = {
+  routes: [{ method: "get", path: "/operator/backup", summary: "The whole database, as a backup file", access: "operator", handle: sendBackup }],
+};
