@@ -4,8 +4,8 @@ import { fileURLToPath } from "node:url";
 
 const CLI = fileURLToPath(new URL("../../src/cli.js", import.meta.url));
 
-function launch(words, environment) {
-  const child = spawn(process.execPath, [CLI, ...words], { env: { PATH: process.env.PATH, ...environment } });
+function launch(words, environment, cli = CLI) {
+  const child = spawn(process.execPath, [cli, ...words], { env: { PATH: process.env.PATH, ...environment } });
   const output = { stdout: "", stderr: "" };
   for (const name of ["stdout", "stderr"]) child[name].setEncoding("utf8").on("data", (text) => (output[name] += text));
   return { child, output, ended: once(child, "close").then(([code]) => ({ code, ...output })) };
@@ -19,8 +19,8 @@ export function runCommand(words, environment, input = "") {
 }
 
 /** Starts `wellness serve` as a process of its own, and gives `{ url, output, kill(signal) }` once it listens. */
-export async function spawnServer(environment, { demo = true } = {}) {
-  const { child, output, ended } = launch(["serve", ...(demo ? ["--demo"] : [])], { PORT: "0", ...environment });
+export async function spawnServer(environment, { demo = true, cli } = {}) {
+  const { child, output, ended } = launch(["serve", ...(demo ? ["--demo"] : [])], { PORT: "0", ...environment }, cli);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on("data", () => {
       const address = /running at (http\S+)/.exec(output.stdout);

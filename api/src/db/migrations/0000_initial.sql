@@ -153,6 +153,13 @@ CREATE TABLE "library_items" (
 	CONSTRAINT "library_items_kind_id_pk" PRIMARY KEY("kind","id")
 );
 --> statement-breakpoint
+CREATE TABLE "deletions" (
+	"account_hash" text PRIMARY KEY NOT NULL,
+	"token_hashes" text[] NOT NULL,
+	"pending" boolean NOT NULL,
+	"noted_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "grants" (
 	"user_id" uuid NOT NULL,
 	"source" text NOT NULL,
@@ -251,6 +258,8 @@ CREATE INDEX "moderation_actions_moderator_id_index" ON "moderation_actions" USI
 CREATE INDEX "moderation_actions_subject_id_index" ON "moderation_actions" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_open" ON "reports" USING btree ("item_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "deletions_noted_at_index" ON "deletions" USING btree ("noted_at");--> statement-breakpoint
+CREATE INDEX "deletions_account_hash_index" ON "deletions" USING btree ("account_hash") WHERE pending;--> statement-breakpoint
 CREATE INDEX "plan_covers_person_key_index" ON "plan_covers" USING btree ("person_key");--> statement-breakpoint
 CREATE INDEX "plan_covers_next_check_at_index" ON "plan_covers" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "roster_members_roster_id_person_key_index" ON "roster_members" USING btree ("roster_id","person_key");--> statement-breakpoint
