@@ -1,0 +1,14 @@
+import { refreshLibrary, useLibraryError } from "../stores/library";
+import { EmptyState } from "./EmptyState";
+import { Spinner } from "./Notice";
+
+/** Stands in for something that the library doesn't hold yet: a spinner, or why the fetch failed and a way to try again. */
+export function LibraryPending({ title = "The library hasn't loaded yet" }) {
+  const error = useLibraryError();
+  if (!error) return <Spinner label="Loading the library" />;
+  return (
+    <EmptyState drawing="notebook" title={title} action={{ label: "Try again", onPress: refreshLibrary }}>
+      {error.message}
+    </EmptyState>
+  );
+}

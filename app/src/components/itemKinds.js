@@ -1,0 +1,23 @@
+import { isJourney } from "@wellness/core";
+import BookOpen from "lucide-react-native/icons/book-open";
+import Headphones from "lucide-react-native/icons/headphones";
+import Leaf from "lucide-react-native/icons/leaf";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import Route from "lucide-react-native/icons/route";
+import Wind from "lucide-react-native/icons/wind";
+
+const KINDS = {
+  coping: { icon: Leaf, label: "Coping" },
+  breathing: { icon: Wind, label: "Breathing" },
+  reframing: { icon: Lightbulb, label: "Reframing" },
+  meditation: { icon: Headphones, label: "Meditation" },
+  article: { icon: BookOpen, label: "Reading" },
+  journey: { icon: Route, label: "Journey" },
+};
+
+/** The icon and word for a library item or journey. */
+export function kindOf(item) {
+  if (isJourney(item)) return KINDS.journey;
+  if (item.category === "coping" && item.technique === "breathing") return KINDS.breathing;
+  return KINDS[item.category] ?? KINDS.coping;
+}
