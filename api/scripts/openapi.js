@@ -1,9 +1,9 @@
 // Writes docs/openapi.json from the route declarations and core's schemas. With --check it only says whether the file is current.
 import { readFileSync, writeFileSync } from "node:fs";
 import { isDeepStrictEqual } from "node:util";
-import { OpenAPIRegistry, OpenApiGeneratorV31, extendZodWithOpenApi } from "@asteasolutions/zod-to-openapi";
 import { RECORD_TYPES, instantSchema } from "@wellness/core";
 import { z } from "zod";
+import { ignoreOverride, zodToJsonSchema } from "zod-to-json-schema";
 import { FEATURES } from "../src/features/index.js";
 
 const FILE = new URL("../../docs/openapi.json", import.meta.url);
@@ -17,49 +17,65 @@ const WHO_MAY_CALL = {
   operator: "Needs the operator token.",
 };
 
-extendZodWithOpenApi(z);
-const registry = new OpenAPIRegistry();
-for (const name of ["session", "operator"]) registry.registerComponent("securitySchemes", name, { type: "http", scheme: "bearer" });
-
-const json = (schema) => ({ "application/json": { schema } });
-const errorSchema = registry.register("Error", z.object({ error: z.object({ code: z.string(), message: z.string() }) }));
-
-const stamps = { updatedAt: instantSchema.optional(), deletedAt: instantSchema.nullish() };
-const records = Object.fromEntries(
-  Object.entries(RECORD_TYPES).map(([type, { schema }]) => [type, registry.register(type[0].toUpperCase() + type.slice(1), schema.extend(stamps))]),
-);
-const tombstone = registry.register("Tombstone", z.object({ id: z.string(), updatedAt: stamps.updatedAt, deletedAt: instantSchema }));
-const changeOf = ([type, record]) => z.object({ type: z.literal(type), record: record.or(tombstone) });
-const changes = z.array(registry.register("Change", z.union(Object.entries(records).map(changeOf))));
+const stamps = { updatedAt: instantSchema.nullish(), deletedAt: instantSchema.nullish() };
+const records = Object.fromEntries(Object.entries(RECORD_TYPES).map(([type, { schema }]) => [type, schema.extend(stamps)]));
+const tombstone = z.object({ id: z.string(), ...stamps, deletedAt: instantSchema });
+const change = z.union(Object.entries(records).map(([type, record]) => z.object({ type: z.literal(type), record: record.or(tombstone) })));
+const failure = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
+const NAMED = { ...records, tombstone, change, failure };
 
 // These routes check each record by its type after the body is read, so their declarations can't name the records.
 const RECORD_ROUTES = {
   "put /checkins/:id": { body: records.checkIn.partial({ id: true }), reply: records.checkIn.or(tombstone) },
   "post /sync": {
-    body: z.object({ changes }),
-    reply: z.object({ accepted: z.number().int(), refused: z.array(errorSchema.extend({ index: z.number().int() })) }),
+    body: z.object({ changes: z.array(change) }),
+    reply: z.object({ accepted: z.number().int(), refused: z.array(failure.extend({ index: z.number().int() })) }),
   },
-  "get /sync": { reply: z.object({ changes, cursor: z.string(), more: z.boolean(), reset: z.boolean() }) },
+  "get /sync": { reply: z.object({ changes: z.array(change), cursor: z.string(), more: z.boolean(), reset: z.boolean() }) },
 };
 
-for (const route of FEATURES.flatMap((feature) => feature.routes ?? [])) {
-  const { method, path, summary, access, params, query, body, reply, status = 200 } = { ...route, ...RECORD_ROUTES[`${route.method} ${route.path}`] };
-  registry.registerPath({
-    method,
-    path: path.replace(/:(\w+)/g, "{$1}"),
-    summary,
-    description: WHO_MAY_CALL[access],
-    security: access === "public" ? [] : [{ [access === "operator" ? "operator" : "session"]: [] }],
-    request: { params, query, body: body && { required: true, content: json(body) } },
-    responses: {
-      [status]: { description: "Done", content: reply && json(reply) },
-      default: { description: "Refused or failed", content: json(errorSchema) },
-    },
-  });
+function toJsonSchema(schema) {
+  function override(definition) {
+    const name = Object.keys(NAMED).find((key) => NAMED[key]._def === definition && NAMED[key] !== schema);
+    return name ? { $ref: `#/components/schemas/${name}` } : ignoreOverride;
+  }
+  const { $schema, ...converted } = zodToJsonSchema(schema, { $refStrategy: "none", removeAdditionalStrategy: "strict", override });
+  return converted;
 }
 
-const generated = new OpenApiGeneratorV31(registry.definitions).generateDocument({ openapi: "3.1.0", info: { title: "Wellness API", version } });
-const text = `${JSON.stringify(generated, null, 2)}\n`;
+const json = (schema) => ({ "application/json": { schema: toJsonSchema(schema) } });
+
+function parameters(place, schema) {
+  const { properties = {}, required = [] } = schema ? toJsonSchema(schema) : {};
+  return Object.entries(properties).map(([name, value]) => ({ name, in: place, required: required.includes(name), schema: value }));
+}
+
+const operation = ({ summary, access, params, query, body, reply, status = 200 }) => ({
+  summary,
+  description: WHO_MAY_CALL[access],
+  security: access === "public" ? [] : [{ [access === "operator" ? "operator" : "session"]: [] }],
+  parameters: [...parameters("path", params), ...parameters("query", query)],
+  requestBody: body && { content: json(body) },
+  responses: { [status]: { description: "Done", content: reply && json(reply) }, default: { $ref: "#/components/responses/failure" } },
+});
+
+const paths = {};
+for (const route of FEATURES.flatMap((feature) => feature.routes ?? [])) {
+  const methods = (paths[route.path.replace(/:(\w+)/g, "{$1}")] ??= {});
+  methods[route.method] = operation({ ...route, ...RECORD_ROUTES[`${route.method} ${route.path}`] });
+}
+
+const bearer = { type: "http", scheme: "bearer" };
+const text = JSON.stringify({
+  openapi: "3.1.0",
+  info: { title: "Wellness API", version },
+  paths,
+  components: {
+    securitySchemes: { session: bearer, operator: bearer },
+    responses: { failure: { description: "Refused or failed", content: { "application/json": { schema: { $ref: "#/components/schemas/failure" } } } } },
+    schemas: Object.fromEntries(Object.entries(NAMED).map(([name, schema]) => [name, toJsonSchema(schema)])),
+  },
+});
 
 if (!process.argv.includes("--check")) {
   writeFileSync(FILE, text);
