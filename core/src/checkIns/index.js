@@ -1,2 +1,5 @@
+export * from "./form.js";
+export * from "./history.js";
 export * from "./overflow.js";
+export * from "./search.js";
 export * from "./vocabulary.js";

@@ -1,13 +1,20 @@
+import { DiaryTrouble } from "../../components/DiaryTrouble";
+import { OfflineBanner } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { CoverNotice } from "./CoverNotice";
 import { JourneyStep } from "./JourneyStep";
 import { LatestScores } from "./LatestScores";
 import { Recommended } from "./Recommended";
+import { TodaysCheckIn } from "./TodaysCheckIn";
 import { TodaysGoals } from "./TodaysGoals";
+import { WeekStrip } from "./WeekStrip";
 
 export function HomeScreen() {
   return (
-    <Screen title="Home">
+    <Screen title="Home" band={<WeekStrip />}>
+      <DiaryTrouble />
+      <TodaysCheckIn />
+      <OfflineBanner>Check-ins and tools still work, and will sync later.</OfflineBanner>
       <CoverNotice />
       <Recommended />
       <JourneyStep />

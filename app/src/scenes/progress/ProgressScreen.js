@@ -1,14 +1,38 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { Segments } from "../../components/Choices";
 import { Screen } from "../../components/Screen";
-import { HelpfulTools } from "./HelpfulTools";
-import { Patterns } from "./Patterns";
-import { ScoreHistory } from "./ScoreHistory";
+import { useRecords } from "../../stores/diary";
+import { useToday } from "../../stores/surroundings";
+import { Calendar } from "./calendar/Calendar";
+import { DiaryList } from "./diary/DiaryList";
+import { Trends } from "./trends/Trends";
+
+const VIEWS = { Trends, Diary: DiaryList, Calendar };
+const OPTIONS = Object.keys(VIEWS).map((name) => ({ value: name, label: name }));
+
+// The tab stays mounted, and a save made elsewhere shouldn't wait for its sums.
+function useHeldWhileAway(value) {
+  const focused = useIsFocused();
+  const [held, setHeld] = useState(value);
+  if (focused && held !== value) setHeld(value);
+  return focused ? value : held;
+}
 
 export function ProgressScreen() {
+  const [view, setView] = useState("Trends");
+  const checkIns = useHeldWhileAway(useRecords("checkIn"));
+  const today = useToday();
+  const Shown = VIEWS[view];
+  const switcher = (
+    <View className="px-4 pb-3">
+      <Segments label="View" options={OPTIONS} value={view} onChange={setView} />
+    </View>
+  );
   return (
-    <Screen title="Progress">
-      <Patterns />
-      <HelpfulTools />
-      <ScoreHistory />
+    <Screen title="Progress" band={switcher} scroll={view !== "Diary"}>
+      <Shown checkIns={checkIns} today={today} />
     </Screen>
   );
 }

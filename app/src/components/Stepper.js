@@ -1,0 +1,18 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { IconButton } from "./Button";
+import { Text } from "./Text";
+
+/** A title between two arrows. `onStep` gets -1 or 1. */
+export function Stepper({ title, unit, atEnd, onStep }) {
+  return (
+    <View className="flex-row items-center">
+      <IconButton icon={ChevronLeft} label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+      <Text variant="heading" aria-live="polite" className="flex-1 text-center">
+        {title}
+      </Text>
+      <IconButton icon={ChevronRight} label={`Next ${unit}`} disabled={atEnd} onPress={() => onStep(1)} />
+    </View>
+  );
+}

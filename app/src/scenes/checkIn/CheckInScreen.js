@@ -1,0 +1,85 @@
+import { checkInFormLimits, countCharacters, feelingWord, feelingsFor, screenText, usualTags } from "@wellness/core";
+import Trash from "lucide-react-native/icons/trash-2";
+import { useDeferredValue, useMemo, useState } from "react";
+import { Button } from "../../components/Button";
+import { ChipPicker } from "../../components/ChipPicker";
+import { Field } from "../../components/Field";
+import { HelpCard } from "../../components/HelpCard";
+import { MoodPicker } from "../../components/MoodPicker";
+import { ErrorNotice, Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { useAction } from "../../components/useAction";
+import { useLeave } from "../../components/useLeave";
+import { showFailure, showToast } from "../../services/toast";
+import { listRecords, removeRecord, saveRecord } from "../../stores/diary";
+import { MOOD_COLOURS } from "../../theme/tokens";
+import { TagsField, withTypedTag } from "./TagsField";
+import { useCheckInForm } from "./useCheckInForm";
+import { WhenField } from "./WhenField";
+
+function NoteField({ note, limit, error, onChange }) {
+  const length = countCharacters(note);
+  const settled = useDeferredValue(note);
+  const soundsLikeCrisis = useMemo(() => screenText(settled).crisis, [settled]);
+  const hint =
+    length > 0.8 * limit ? `${length.toLocaleString("en-US")} of ${limit.toLocaleString("en-US")} characters` : "Never shown to other members.";
+  return (
+    <>
+      <Field label="Note" placeholder="Anything you'd like to remember" multiline value={note} hint={hint} error={error} onChangeText={onChange} />
+      {soundsLikeCrisis && <HelpCard />}
+    </>
+  );
+}
+
+export function CheckInScreen({ navigation, route }) {
+  const { form, original, resumed, errors, change, startOver, dropDraft, save } = useCheckInForm(route.params ?? {});
+  const [usual] = useState(() => usualTags(listRecords("checkIn")));
+  const leave = useLeave();
+  const limits = checkInFormLimits(original);
+  const [finished, setFinished] = useState(false);
+
+  const saving = useAction(async () => {
+    const stored = await save({ tags: withTypedTag(form, usual, limits.tags) });
+    if (!stored) return;
+    setFinished(true);
+    if (!original) return navigation.replace("Suggested", { checkInId: stored.id });
+    showToast("Your changes are saved.");
+    leave();
+  });
+
+  const deleting = useAction(async () => {
+    await removeRecord("checkIn", original.id);
+    dropDraft();
+    setFinished(true);
+    showToast("Check-in deleted.", { action: { label: "Undo", onPress: () => saveRecord("checkIn", original).catch(showFailure) } });
+    leave();
+  });
+
+  const firstError = Object.values(errors)[0];
+  const footer = (
+    <>
+      <ErrorNotice error={saving.error ?? deleting.error ?? (firstError && { message: firstError })} />
+      <Button label="Save" busy={saving.busy || finished} onPress={saving.run} />
+    </>
+  );
+
+  return (
+    <Screen title={original ? "Edit check-in" : "Check in"} headerFill={MOOD_COLOURS[form.mood]?.fill} footer={footer}>
+      {resumed && <Notice action={{ label: original ? "Drop these changes" : "Start over", onPress: startOver }}>We kept what you'd started.</Notice>}
+      <MoodPicker label="Your mood" value={form.mood} onChange={(mood) => change({ mood })} />
+      <WhenField value={form.when} editing={Boolean(original)} error={errors.when} onChange={(when) => change({ when })} />
+      <ChipPicker
+        title="Which feelings fit?"
+        noun="feelings"
+        options={feelingsFor(form.mood ?? 3)}
+        labelOf={feelingWord}
+        chosen={form.feelings}
+        limit={limits.feelings}
+        onChange={(feelings) => change({ feelings })}
+      />
+      <TagsField form={form} usual={usual} limit={limits.tags} onChange={change} />
+      <NoteField note={form.note} limit={limits.note} error={errors.note} onChange={(note) => change({ note })} />
+      {original && <Button label="Delete check-in" variant="text" icon={Trash} busy={deleting.busy || finished} onPress={deleting.run} />}
+    </Screen>
+  );
+}

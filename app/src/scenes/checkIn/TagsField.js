@@ -1,0 +1,54 @@
+import { CHECK_IN_LIMITS, tagKey, tidyTag, uniqueTags } from "@wellness/core";
+import Plus from "lucide-react-native/icons/plus";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { ChipPicker } from "../../components/ChipPicker";
+import { Chip } from "../../components/Choices";
+import { Field } from "../../components/Field";
+
+const spelledAsIn = (known, tag) => known.find((other) => tagKey(other) === tagKey(tag)) ?? tag;
+
+/** The chosen tags with the one being typed, which takes the spelling that the person already uses. */
+export function withTypedTag({ tags, typedTag }, usual, limit) {
+  const tag = tidyTag(typedTag ?? "");
+  return tag && tags.length < limit ? uniqueTags([...tags, spelledAsIn(usual, tag)]) : tags;
+}
+
+export function TagsField({ form, usual, limit, onChange }) {
+  const { tags, typedTag } = form;
+  const options = uniqueTags([...usual.map((tag) => spelledAsIn(tags, tag)), ...tags]);
+  const hasRoom = tags.length < limit;
+  const typing = typeof typedTag === "string" && hasRoom;
+  const add = () => onChange({ tags: withTypedTag(form, usual, limit), typedTag: null });
+  return (
+    <>
+      <ChipPicker
+        title="What's it about?"
+        noun="tags"
+        options={options}
+        chosen={tags}
+        limit={limit}
+        folded={7}
+        onChange={(next) => onChange({ tags: next })}
+      >
+        {!typing && (
+          <Chip role="button" icon={Plus} label="Your own" aria-label="Your own tag" disabled={!hasRoom} onPress={() => onChange({ typedTag: "" })} />
+        )}
+      </ChipPicker>
+      {typing && (
+        <View className="flex-row items-end gap-2">
+          <Field
+            label="New tag"
+            className="flex-1"
+            autoFocus
+            maxLength={CHECK_IN_LIMITS.tagLength}
+            value={typedTag}
+            onChangeText={(text) => onChange({ typedTag: text })}
+            onSubmitEditing={add}
+          />
+          <Button label="Add" variant="outlined" onPress={add} />
+        </View>
+      )}
+    </>
+  );
+}

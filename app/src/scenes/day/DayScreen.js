@@ -1,0 +1,47 @@
+import { addDays, checkInsBetween, diaryDays, moodWord } from "@wellness/core";
+import Plus from "lucide-react-native/icons/plus";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { CheckInRow } from "../../components/DayCard";
+import { EmptyState } from "../../components/EmptyState";
+import { plural } from "../../components/plural";
+import { Screen } from "../../components/Screen";
+import { Stepper } from "../../components/Stepper";
+import { Text } from "../../components/Text";
+import { formatDay, relativeDay } from "../../services/dayWords";
+import { useRecords } from "../../stores/diary";
+import { useToday } from "../../stores/surroundings";
+
+export function DayScreen({ navigation, route }) {
+  const { day } = route.params;
+  const today = useToday();
+  const [logged] = diaryDays(checkInsBetween(useRecords("checkIn"), day, day));
+  const add = day <= today && (
+    <Button label="Add a check-in" icon={Plus} variant="outlined" onPress={() => navigation.navigate("CheckIn", { day })} />
+  );
+  return (
+    <Screen title={relativeDay(day, today)} footer={add}>
+      <Stepper
+        unit="day"
+        title={formatDay(day, "MMMM D, YYYY")}
+        atEnd={day >= today}
+        onStep={(step) => navigation.setParams({ day: addDays(day, step) })}
+      />
+      {!logged && (
+        <EmptyState drawing="notebook" title="Nothing logged on this day">
+          Gaps are fine. You can still add how it was.
+        </EmptyState>
+      )}
+      {logged?.checkIns.length > 1 && (
+        <Text tone="hint" className="text-center">
+          {plural(logged.checkIns.length, "check-in")}, averaging {logged.mean.toFixed(1)} ({moodWord(logged.mean).toLowerCase()})
+        </Text>
+      )}
+      {logged?.checkIns.map((checkIn) => (
+        <Card key={checkIn.id}>
+          <CheckInRow checkIn={checkIn} whole />
+        </Card>
+      ))}
+    </Screen>
+  );
+}

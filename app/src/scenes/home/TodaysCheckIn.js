@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { checkInsBetween, diaryDays } from "@wellness/core";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import { View } from "react-native";
+import { Card } from "../../components/Card";
+import { DayCard } from "../../components/DayCard";
+import { MoodPicker } from "../../components/MoodPicker";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import { relativeDay } from "../../services/dayWords";
+import { useCheckInDrafts } from "../../stores/checkInDrafts";
+import { useDiaryStatus, useRecords } from "../../stores/diary";
+import { useToday } from "../../stores/surroundings";
+
+function promptFor({ isEmpty, pulled, checkedInToday }) {
+  if (isEmpty && pulled) return { title: "Check in to get started", detail: "Tap the face that's closest to how you feel. It takes a few seconds." };
+  return { title: checkedInToday ? "How are you now?" : "How are you today?" };
+}
+
+export function TodaysCheckIn() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const checkIns = useRecords("checkIn");
+  const pulled = useDiaryStatus((status) => status.pulled);
+  const drafts = useCheckInDrafts((state) => state.drafts);
+  const [logged] = diaryDays(checkInsBetween(checkIns, today, today));
+  const { title, detail } = promptFor({ isEmpty: checkIns.length === 0, pulled, checkedInToday: Boolean(logged) });
+  return (
+    <>
+      <Card surface="tint">
+        <View>
+          <Text variant="section">{title}</Text>
+          {detail && <Text tone="hint">{detail}</Text>}
+        </View>
+        <MoodPicker label="Check in with your mood" value={null} onChange={(mood) => navigation.navigate("CheckIn", { mood })} />
+      </Card>
+      {Object.entries(drafts).map(([key, { form, startedAt, editing }]) => (
+        <Row
+          key={key}
+          icon={PencilLine}
+          title={editing ? "Finish editing a check-in" : "Finish your check-in"}
+          detail={relativeDay((form.when ?? startedAt).day, today)}
+          onPress={() => navigation.navigate("CheckIn", editing ? { id: key } : { day: key })}
+        />
+      ))}
+      {logged && <DayCard {...logged} />}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { addDays, dailyMeans } from "@wellness/core";
+import { View } from "react-native";
+import { DayCell } from "../../components/DayCell";
+import { formatDay } from "../../services/dayWords";
+import { useRecords } from "../../stores/diary";
+import { useToday } from "../../stores/surroundings";
+
+export function WeekStrip() {
+  const today = useToday();
+  const week = [-6, -5, -4, -3, -2, -1, 0].map((offset) => addDays(today, offset));
+  const means = dailyMeans(useRecords("checkIn"), week[0], today);
+  return (
+    <View role="group" aria-label="The last seven days" className="flex-row px-1.5 pb-3">
+      {week.map((day) => (
+        <DayCell key={day} day={day} mean={means.get(day)} caption={formatDay(day, "dd")} isToday={day === today} tone="onBand" />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { dailyMeans, dayToNumber, startOfWeek } from "@wellness/core";
+import { View } from "react-native";
+import { DayCell } from "../../../components/DayCell";
+import { Text } from "../../../components/Text";
+import { daysOfMonth } from "./months";
+
+const WEEKDAYS = ["Mo", "Tu", "We", "Th", "Fr", "Sa", "Su"];
+
+function Plain({ caption, weight }) {
+  return (
+    <Text variant="label" tone="hint" weight={weight} className="flex-1 text-center">
+      {caption}
+    </Text>
+  );
+}
+
+export function MonthGrid({ checkIns, month, today }) {
+  const days = daysOfMonth(month);
+  const means = dailyMeans(checkIns, days[0], days.at(-1));
+  const lead = dayToNumber(days[0]) - dayToNumber(startOfWeek(days[0]));
+  const weeks = Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) =>
+    WEEKDAYS.map((_name, place) => days[week * 7 + place - lead]),
+  );
+
+  function cell(day, place) {
+    const caption = day && Number(day.slice(8));
+    if (!day || (day > today && !means.has(day))) return <Plain key={place} caption={caption} />;
+    return <DayCell key={place} day={day} mean={means.get(day)} caption={caption} isToday={day === today} />;
+  }
+
+  return (
+    <View className="-mx-3 gap-1.5">
+      <View aria-hidden className="flex-row">
+        {WEEKDAYS.map((name) => (
+          <Plain key={name} caption={name} weight="semibold" />
+        ))}
+      </View>
+      {weeks.map((week, index) => (
+        <View key={index} className="min-h-8 flex-row">
+          {week.map(cell)}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { addDays, moodPeriod } from "@wellness/core";
+import { memo, useMemo, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Segments } from "../../../components/Choices";
+import { DiaryTrouble } from "../../../components/DiaryTrouble";
+import { Notice } from "../../../components/Notice";
+import { plural } from "../../../components/plural";
+import { Text } from "../../../components/Text";
+import { HelpfulTools } from "../HelpfulTools";
+import { Patterns } from "../Patterns";
+import { ScoreHistory } from "../ScoreHistory";
+import { MoodChart } from "./MoodChart";
+import { PeriodFacts, PeriodMean } from "./PeriodFacts";
+
+const ENOUGH_FOR_A_TREND = 3;
+const RANGES = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
+const SAMPLE_MEANS = [4, 3.5, 4, 3, 2, 3, 2.5];
+
+function NothingYet({ today }) {
+  const navigation = useNavigation();
+  const days = SAMPLE_MEANS.map((mean, index) => ({ day: addDays(today, -index), mean }));
+  return (
+    <Card>
+      <View aria-hidden className="opacity-30">
+        <MoodChart period={{ from: days.at(-1).day, length: 7, days, mean: 3 }} labelled={false} />
+      </View>
+      <Text variant="heading" className="text-center">
+        Do {ENOUGH_FOR_A_TREND} check-ins to see your trend
+      </Text>
+      <Text tone="hint" className="text-center">
+        Each takes a few seconds, and earlier days count too.
+      </Text>
+      <Button label="Check in" onPress={() => navigation.navigate("CheckIn")} />
+    </Card>
+  );
+}
+
+function Periods({ checkIns, today }) {
+  const navigation = useNavigation();
+  const [length, setLength] = useState(7);
+  const period = useMemo(() => moodPeriod(checkIns, today, length), [checkIns, today, length]);
+  const toGo = ENOUGH_FOR_A_TREND - checkIns.length;
+  return (
+    <>
+      <Card>
+        <Segments label="Range" options={RANGES} value={length} onChange={setLength} />
+        <PeriodMean period={period} />
+        <MoodChart period={period} onOpenDay={(day) => navigation.navigate("Day", { day })} />
+      </Card>
+      {toGo > 0 && <Notice title={`${plural(toGo, "more check-in")} to go`}>With {ENOUGH_FOR_A_TREND} check-ins, a trend starts to show.</Notice>}
+      {period.count > 0 && <PeriodFacts period={period} />}
+    </>
+  );
+}
+
+export const Trends = memo(function Trends({ checkIns, today }) {
+  return (
+    <>
+      <DiaryTrouble />
+      {checkIns.length > 0 ? <Periods checkIns={checkIns} today={today} /> : <NothingYet today={today} />}
+      <Patterns />
+      <HelpfulTools />
+      <ScoreHistory />
+    </>
+  );
+});

@@ -1,0 +1,83 @@
+import { addDays, dayNumberOf, dayToNumber, numberToDay, wallClockOf } from "../days.js";
+import { tagsOf } from "./overflow.js";
+import { MOODS, STARTER_TAGS, tagKey } from "./vocabulary.js";
+
+const RECENT_CHECK_INS = 300;
+
+const average = (numbers) => (numbers.length > 0 ? numbers.reduce((sum, number) => sum + number, 0) / numbers.length : null);
+
+function countAtOrAfter(newestFirst, day) {
+  let [low, high] = [0, newestFirst.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (newestFirst[middle].createdAt >= day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The check-ins from one day to another, both included. The list must be newest first; the cost doesn't grow with the rest of it. */
+export function checkInsBetween(newestFirst, from, to) {
+  const [first, last] = [dayToNumber(from), dayToNumber(to)];
+  // A day where the person stood is within a day of the same date in UTC.
+  const near = newestFirst.slice(countAtOrAfter(newestFirst, addDays(to, 2)), countAtOrAfter(newestFirst, addDays(from, -1)));
+  return near.filter((checkIn) => dayNumberOf(checkIn) >= first && dayNumberOf(checkIn) <= last);
+}
+
+/** `{ day, mean, checkIns }` for each day that has any, newest first throughout. */
+export function diaryDays(checkIns) {
+  const byDay = new Map();
+  for (const checkIn of checkIns) {
+    const dayNumber = dayNumberOf(checkIn);
+    if (!byDay.get(dayNumber)?.push(checkIn)) byDay.set(dayNumber, [checkIn]);
+  }
+  return [...byDay]
+    .sort(([a], [b]) => b - a)
+    .map(([dayNumber, ofDay]) => ({
+      day: numberToDay(dayNumber),
+      mean: average(ofDay.map(({ mood }) => mood)),
+      checkIns: ofDay.sort((a, b) => wallClockOf(b) - wallClockOf(a)),
+    }));
+}
+
+/** Each day's mean mood, by day. */
+export const dailyMeans = (newestFirst, from, to) => new Map(diaryDays(checkInsBetween(newestFirst, from, to)).map(({ day, mean }) => [day, mean]));
+
+/** `{ name, count }`, commonest first. Spellings of one name count together, under the first one met. */
+function commonest(names) {
+  const counts = new Map();
+  const keys = new Map();
+  for (const name of names) {
+    if (!keys.has(name)) keys.set(name, tagKey(name));
+    const key = keys.get(name);
+    if (!counts.has(key)) counts.set(key, { name, count: 0 });
+    counts.get(key).count++;
+  }
+  return [...counts.values()].sort((a, b) => b.count - a.count);
+}
+
+export const feelingCounts = (checkIns) => commonest(checkIns.flatMap(({ feelings }) => feelings));
+export const tagCounts = (checkIns) => commonest(checkIns.flatMap(tagsOf));
+
+/** The tags to offer: the person's usual ones first, then the starters. */
+export const usualTags = (newestFirst) =>
+  commonest([...newestFirst.slice(0, RECENT_CHECK_INS).flatMap(tagsOf), ...STARTER_TAGS]).map(({ name }) => name);
+
+/** The `length` days that end with `today`. Means are means of days, so a busy day counts once and an empty one not at all. */
+export function moodPeriod(newestFirst, today, length) {
+  const from = addDays(today, 1 - length);
+  const checkIns = checkInsBetween(newestFirst, from, today);
+  const days = diaryDays(checkIns);
+  return {
+    from,
+    to: today,
+    length,
+    days,
+    count: checkIns.length,
+    mean: average(days.map(({ mean }) => mean)),
+    meanBefore: average([...dailyMeans(newestFirst, addDays(from, -length), addDays(from, -1)).values()]),
+    spread: MOODS.map(({ value }) => ({ mood: value, count: checkIns.filter(({ mood }) => mood === value).length })),
+    feelings: feelingCounts(checkIns),
+    tags: tagCounts(checkIns),
+  };
+}
