@@ -47,10 +47,10 @@ const LATEST = Date.parse("9000-01-01");
 /** Always comes out in UTC with milliseconds, so that instants sort as text. */
 export const instantSchema = z
   .string()
-  .datetime({ offset: true, message: "Must be an ISO 8601 date and time with a zone" })
+  .regex(z.datetimeRegex({ offset: true }), "Must be an ISO 8601 date and time with a zone")
   .transform((text, context) => {
     const time = Date.parse(text);
-    if (time >= EARLIEST && time < LATEST) return new Date(time).toISOString();
+    if (time >= EARLIEST && time < LATEST) return text.length === 24 && text[19] === "." && text[23] === "Z" ? text : new Date(time).toISOString();
     context.addIssue({ code: "custom", message: "That date is out of range" });
     return z.NEVER;
   });

@@ -83,7 +83,7 @@ export function createDiary({ keyValue, userId, now, onChange }) {
   function localChange(type, input, keepTimes) {
     const parsed = parseRecord(type, input, now());
     const previous = shelves.entry(type, parsed.id)?.record;
-    const updatedAt = nextUpdatedAt(previous, keepTimes ? Date.parse(parsed.updatedAt) : now());
+    const updatedAt = keepTimes ? parsed.updatedAt : nextUpdatedAt(previous, now());
     // Fields that this version doesn't know are kept.
     const record = { ...parsed, ...(!parsed.deletedAt && { ...previous, ...parsed }), updatedAt, userId };
     return previous && versionOf(type, record) < versionOf(type, previous) ? [] : [{ type, entry: { record, unsent: true } }];
