@@ -12,7 +12,7 @@ const SPELLS = [
   { scatter: 0.2, fade: 0.82 },
   { scatter: 0.6, fade: 0.8 },
 ];
-const DRIFTS = [0.0003, 0.005, 0.04];
+const DRIFTS = [0.0025, 0.012, 0.05];
 const UNKNOWN_LEVEL = 1e6;
 
 // With few days that have several check-ins, their variance leans on this guess.

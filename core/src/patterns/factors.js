@@ -1,9 +1,9 @@
 // A factor is something that mood might go with: `{ kind, subject, rows, chance }`. `rows` are the days that have it, and `chance` is
 // its part of the false alarm budget.
 import { weekdayOf } from "../days.js";
-import { FALSE_ALARM_BUDGET, PARTS_OF_DAY, PATTERN_RULES } from "./rules.js";
+import { FALSE_ALARM_BUDGET, PARTS_OF_DAY, PATTERN_RULES, budgetShareAt } from "./rules.js";
 
-const WELL_KNOWN_DAYS = 30;
+const WELL_KNOWN_DAYS = 10;
 
 export function rowsWhere(days, holds) {
   const rows = [];
@@ -17,7 +17,7 @@ function family(kind, members, dayCount) {
     .map((member) => ({ kind, ...member, known: Math.min(member.rows.length, member.otherDays ?? dayCount - member.rows.length, WELL_KNOWN_DAYS) }))
     .filter(({ known }) => known >= PATTERN_RULES.solidDaysEachSide);
   const total = testable.reduce((sum, { known }) => sum + known, 0);
-  for (const factor of testable) factor.chance = (FALSE_ALARM_BUDGET[kind] * factor.known) / total;
+  for (const factor of testable) factor.chance = (FALSE_ALARM_BUDGET[kind] * budgetShareAt(dayCount) * factor.known) / total;
   return testable;
 }
 

@@ -8,8 +8,6 @@ const SHORTLIST = 10;
 const ROUNDS = 2;
 const DAYS_PER_FACTOR = 7;
 const MOST_FACTORS = 12;
-// A factor that comes this near its bar is allowed for, though it gets no card.
-const NEAR_MISS = 0.45;
 // A rival is a factor that overlaps with this one and explains mood almost as well. A twin overlaps too much ever to be told apart.
 const RIVAL = { likeness: 0.4, lead: 1.5 };
 const TWIN_LIKENESS = 0.9;
@@ -30,9 +28,9 @@ function shortlist(factors, pulls) {
   return [...best.map(({ factor }) => factor), ...factors.filter(({ kind }) => kind === "timeOfDay")];
 }
 
-/** Adds the best factor while one nears its bar, and drops any that a later one explains away. */
+/** Adds the best factor while one clears its bar, and drops any that a later one explains away. */
 function select(regression, bars, limit) {
-  const lead = (column) => Math.abs(regression.scoreOf(column)) - bars[column] + NEAR_MISS;
+  const lead = (column) => Math.abs(regression.scoreOf(column)) - bars[column];
   const tried = new Set(regression.included);
   while (regression.included.size < limit) {
     const [best] = [...bars.keys()].filter((column) => !tried.has(column) && lead(column) > 0).sort((a, b) => lead(b) - lead(a));

@@ -1,1 +1,3 @@
-export {};
+export { whatHelped } from "./helped.js";
+export { SAFETY_RULES, assessSafety } from "./safety.js";
+export * from "./suggestTools.js";

@@ -1,0 +1,63 @@
+import { noteOf } from "../checkIns/index.js";
+import { DAY_MS } from "../days.js";
+import { latestDays } from "../patterns/diary.js";
+import { screenText } from "../screening/index.js";
+
+export const SAFETY_RULES = {
+  selfHarmDays: 14,
+  crisisWordsDays: 3,
+  lowRun: { days: 3, mean: 1.5 },
+  // The PHQ-9 and GAD-7 share these two cut-offs.
+  professionalFrom: 10,
+  professionalFirstFrom: 15,
+  scoreDays: 60,
+};
+
+const daysBefore = (now, days) => new Date(now - days * DAY_MS).toISOString();
+
+/** The latest result of each kind, unless it is too old to describe the person. */
+export function currentResults(assessmentResults, now) {
+  const since = daysBefore(now, SAFETY_RULES.scoreDays);
+  const oldestFirst = assessmentResults
+    .filter(({ createdAt, deletedAt }) => !deletedAt && createdAt >= since)
+    .sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+  return [...new Map(oldestFirst.map((result) => [result.kind, result])).values()];
+}
+
+function hasCrisisWords({ checkIns, thoughtRecords, now }) {
+  const since = daysBefore(now, SAFETY_RULES.crisisWordsDays);
+  // Words count from when they were written, which is later than `createdAt` for a backdated or edited record. An import writes nothing new.
+  const isRecent = (record) => (record.createdAt >= since || (record.updatedAt >= since && !record.imported)) && !record.deletedAt;
+  const texts = [
+    ...checkIns.filter(isRecent).map(noteOf),
+    ...thoughtRecords.filter(isRecent).flatMap(({ situation, thought, balancedThought }) => [situation, thought, balancedThought]),
+  ];
+  return texts.some((text) => text && screenText(text).crisis);
+}
+
+function hasSelfHarmAnswer({ assessmentResults, now }) {
+  const since = daysBefore(now, SAFETY_RULES.selfHarmDays);
+  return assessmentResults.some(({ selfHarm, createdAt, deletedAt }) => selfHarm && !deletedAt && createdAt >= since);
+}
+
+function hasLowRun({ checkIns }) {
+  const { days, mean } = SAFETY_RULES.lowRun;
+  const latest = latestDays(checkIns, null, days);
+  return latest.length === days && latest.reduce((sum, day) => sum + day.mood, 0) <= days * mean + 1e-9;
+}
+
+const URGENT = { crisisWords: hasCrisisWords, selfHarm: hasSelfHarmAnswer, lowRun: hasLowRun };
+
+/**
+ * Whether people should come before tools. `now` is in milliseconds.
+ * - `urgent`: crisisWords, selfHarm, lowRun or null
+ * - `professional`: first, suggested or null
+ * - `peopleFirst`: either of those, so no lock or upsell may show
+ */
+export function assessSafety({ checkIns = [], thoughtRecords = [], assessmentResults = [], now }) {
+  const urgent = Object.keys(URGENT).find((reason) => URGENT[reason]({ checkIns, thoughtRecords, assessmentResults, now })) ?? null;
+  const clinical = currentResults(assessmentResults, now).filter(({ kind }) => kind !== "stress");
+  const reaches = (cutOff) => clinical.some(({ score }) => score >= cutOff);
+  const professional = reaches(SAFETY_RULES.professionalFirstFrom) ? "first" : reaches(SAFETY_RULES.professionalFrom) ? "suggested" : null;
+  return { urgent, professional, peopleFirst: Boolean(urgent || professional) };
+}

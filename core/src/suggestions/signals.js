@@ -1,0 +1,125 @@
+// Each signal looks at one tool and gives `{ weight, because? }` entries. `because` is a clause that can be shown to the person.
+import { CONCERNS } from "../accounts.js";
+import { definitionOf } from "../assessments/index.js";
+import { tagKey } from "../checkIns/index.js";
+import { techniqueLabel } from "../content/index.js";
+import { patternWords } from "../patterns/index.js";
+import { currentResults } from "./safety.js";
+import { BUILDING, techniquesFor } from "./techniques.js";
+
+const CONCERN_OF_KIND = { anxiety: "anxiety", depression: "low-mood", stress: "stress" };
+const MOST_FOR_HELPING = 5;
+
+const when = (holds, weight, because) => (holds ? [{ weight, because }] : []);
+
+/** The current results that are above their lowest band, the highest band first. */
+export function raisedScores({ assessmentResults, assessments, now }) {
+  return currentResults(assessmentResults, now)
+    .map((result) => {
+      const bands = definitionOf(result, assessments)?.bands ?? [];
+      return { ...result, height: bands.findIndex(({ max }) => result.score <= max) / (bands.length - 1) };
+    })
+    .filter(({ height, score }) => score > 0 && height > 0)
+    .sort((a, b) => b.height - a.height);
+}
+
+function scores({ tags }, { raised }) {
+  return raised.flatMap(({ kind, band, height }, rank) =>
+    when(tags.includes(CONCERN_OF_KIND[kind]), rank === 0 ? 1.5 + height : height / 2, `your last ${kind} score was in the ${band} range`),
+  );
+}
+
+function concerns({ tags }, moment) {
+  const named = CONCERNS.filter(({ id }) => moment.concerns.includes(id) && tags.includes(id));
+  return named.map(({ label }, rank) =>
+    rank === 0 ? { weight: 1.5, because: `you asked for help with ${label.toLowerCase().replace("myself", "yourself")}` } : { weight: 0.3 },
+  );
+}
+
+function feelingFit({ tags, technique }, feeling) {
+  const fit = (tags.includes(feeling) ? 2.2 : 0) + ([1.4, 0.9][techniquesFor(feeling).indexOf(technique)] ?? 0);
+  return feeling === "panicky" ? 2 * fit : fit;
+}
+
+function feelings(tool, moment) {
+  const fits = moment.feelings.map((feeling) => ({ feeling, fit: feelingFit(tool, feeling) })).filter(({ fit }) => fit > 0);
+  const [best, ...rest] = fits.sort((a, b) => b.fit - a.fit);
+  if (!best) return [];
+  const named = rest[0]?.fit > 2 ? `${best.feeling} and ${rest[0].feeling}` : best.feeling;
+  return [{ weight: best.fit + 0.25 * rest.reduce((sum, { fit }) => sum + fit, 0), because: `you felt ${named}` }];
+}
+
+function mood({ tags, technique }, moment) {
+  const isLow = moment.mood <= 2;
+  return [
+    ...when(isLow && tags.includes("easy"), moment.mood === 1 ? 2 : 0.8, "it asks little on a hard day"),
+    ...when(isLow && moment.feelings.length === 0 && tags.includes("low-mood"), technique === "activation" ? 2.2 : 1.2, "your mood was low"),
+    ...when(isLow && tags.includes("good-mood"), -4),
+    ...when(moment.mood >= 4 && tags.includes("good-mood"), 2.5, "you're in a good moment to build on"),
+  ];
+}
+
+function contextTags({ tags, technique }, moment) {
+  const tag = moment.tags.find((name) => tags.includes(tagKey(name)));
+  return when(tag, technique === "problem-solving" && moment.mood <= 3 ? 1.4 : 1, `you tagged ${tag}`);
+}
+
+/** From 0 to about 1.5: how well a tool answers a pattern, through its tag or the feelings that come with it. */
+export function patternFit(tool, { kind, subject, direction, feelings: felt }) {
+  const topic = kind === "timeOfDay" ? subject === "night" && "bedtime" : (kind === "tag" || kind === "nextDay") && tagKey(subject);
+  const isOnTopic = tool.tags.includes(topic);
+  if (direction === "higher") return BUILDING.includes(tool.technique) ? 0.3 + 0.7 * isOnTopic : 0;
+  if (tool.tags.includes("good-mood")) return 0;
+  const forFeelings = Math.min(0.5, Math.max(0, ...felt.map(({ name }) => feelingFit(tool, name))) / 7);
+  return isOnTopic + forFeelings || 0.3 * (tool.technique === "activation");
+}
+
+function holdsNow({ kind, subject }, moment) {
+  if (kind === "tag") return moment.tags.some((tag) => tagKey(tag) === tagKey(subject));
+  const isWeekend = moment.weekday === 0 || moment.weekday === 6;
+  return { weekday: subject === moment.weekday, weekend: isWeekend, timeOfDay: subject === moment.partOfDay, shift: true }[kind];
+}
+
+function patternClause(pattern) {
+  const verb = pattern.kind === "shift" ? "has been" : pattern.evidence === "solid" ? "is often" : "may be";
+  return `your mood ${verb} ${pattern.direction} ${patternWords(pattern).often}`;
+}
+
+// Only the best fitting pattern counts. An early hint counts only on a day with its tag, and a solid tag pattern a little on any day.
+function patterns(tool, moment) {
+  const bearing = (pattern) => {
+    const isSolid = pattern.evidence === "solid";
+    if (holdsNow(pattern, moment)) return isSolid ? 2 : 1.05;
+    return isSolid && ["tag", "nextDay"].includes(pattern.kind) && tool.tags.includes(tagKey(pattern.subject)) ? 0.7 : 0;
+  };
+  const [best] = moment.patterns
+    .map((pattern) => ({ pattern, weight: bearing(pattern) && bearing(pattern) * patternFit(tool, pattern) }))
+    .sort((a, b) => b.weight - a.weight);
+  return best?.weight > 0 ? [{ weight: best.weight, because: patternClause(best.pattern) }] : [];
+}
+
+function hour({ tags, technique }, { isBedtime }) {
+  const forBedtime = tags.includes("bedtime");
+  if (!isBedtime) return when(forBedtime && technique === "sleep-habits", -2);
+  return forBedtime ? when(true, 1.5, "it suits the end of the day") : when(technique === "activation" || technique === "connection", -1);
+}
+
+/** What has helped before, and a nudge toward what hasn't been tried, without which nothing better would ever be found. */
+export function experience({ technique }, { records }) {
+  const record = records.get(technique);
+  if (!record) return when(records.size > 0, 1.2);
+  const hasHelped = record.rated >= 2 && record.better > record.rated / 2 && record.change > 0;
+  const because = hasHelped ? `${techniqueLabel(technique).toLowerCase()} has helped you before` : undefined;
+  return [{ weight: Math.max(-2, Math.min(MOST_FOR_HELPING, 7 * record.edge)), because }];
+}
+
+/** In the order in which their clauses read best. */
+export const SIGNALS = [feelings, scores, concerns, contextTags, patterns, mood, experience, hour];
+
+/** The two weightiest reasons as one sentence. */
+export function reasonFrom(entries) {
+  const spoken = entries.filter(({ because, weight }) => because && weight > 0);
+  const strongest = [...spoken].sort((a, b) => b.weight - a.weight).slice(0, 2);
+  const sentence = spoken.flatMap((entry) => (strongest.includes(entry) ? [entry.because] : [])).join(", and ");
+  return sentence ? sentence[0].toUpperCase() + sentence.slice(1) : null;
+}

@@ -1,0 +1,44 @@
+// Which technique suits which state, and which could make it worse. The matching is our own judgement; docs/patterns.md has the table.
+
+const STATES = [
+  { feelings: ["sad", "numb", "unmotivated", "bored"], techniques: ["activation", "thought-record"] },
+  { feelings: ["hopeless"], techniques: ["thought-record", "activation"] },
+  { feelings: ["worried", "anxious"], techniques: ["worry-time", "problem-solving"] },
+  { feelings: ["overwhelmed"], techniques: ["problem-solving"] },
+  { feelings: ["tense", "stressed", "restless"], techniques: ["breathing", "muscle-relaxation"] },
+  { feelings: ["panicky"], techniques: ["grounding", "breathing"] },
+  { feelings: ["ashamed"], techniques: ["self-compassion"] },
+  { feelings: ["lonely"], techniques: ["connection"] },
+  { feelings: ["angry", "irritable"], techniques: ["breathing", "assertion"] },
+  { feelings: ["exhausted", "tired"], techniques: ["boundaries", "sleep-habits"] },
+];
+
+/** The techniques for a feeling, the first choice first. */
+export const techniquesFor = (feeling) => STATES.find(({ feelings }) => feelings.includes(feeling))?.techniques ?? [];
+
+export const RELAXING = ["breathing", "muscle-relaxation", "body-scan"];
+
+/** Techniques that bring more of something good into a day. */
+export const BUILDING = ["activation", "connection", "savouring", "values", "gratitude"];
+
+const FLAT = ["sad", "numb", "unmotivated", "hopeless"];
+
+/** Relaxing can deepen a low, flat mood, so it never leads then. Panic has to settle first, though. */
+export function isFlat({ mood, feelings }) {
+  if (feelings.includes("panicky")) return false;
+  return feelings.length > 0 ? feelings.some((feeling) => FLAT.includes(feeling)) : mood <= 2;
+}
+
+export function isSafeNow({ technique, tags }, { mood, feelings, isBedtime, safety }) {
+  const needsEase = Boolean(safety.urgent) || safety.professional === "first";
+  const isPanicky = feelings.includes("panicky");
+  const ruledOut = {
+    "thought-record": isPanicky || Boolean(safety.urgent),
+    "body-scan": isPanicky,
+    "muscle-relaxation": isPanicky,
+    "worry-time": isBedtime,
+    "graded-steps": needsEase,
+    gratitude: mood === 1,
+  };
+  return !ruledOut[technique] && (!needsEase || tags.includes("easy"));
+}
