@@ -8,6 +8,8 @@ const SHORTLIST = 10;
 const ROUNDS = 2;
 const DAYS_PER_FACTOR = 7;
 const MOST_FACTORS = 12;
+// An effect of the time of day inflates the very scatter that it is measured against, so it enters the first round more easily.
+const HEAD_START = 0.6;
 // A rival is a factor that overlaps with this one and explains mood almost as well. A twin overlaps too much ever to be told apart.
 const RIVAL = { likeness: 0.4, lead: 1.5 };
 const TWIN_LIKENESS = 0.9;
@@ -79,7 +81,7 @@ export function findSolidFactors({ days, spacing, factors, mood }) {
       carryOver.surprises(mood),
       tested.map((factor) => carryOver.surprises(seriesOf(factor))),
     );
-    const bars = tested.map(({ chance }) => barFor(chance));
+    const bars = tested.map(({ kind, chance }) => barFor(chance) - (round === 1 && kind === "timeOfDay" ? HEAD_START : 0));
     select(regression, bars, limit);
 
     const columns = [...regression.included];

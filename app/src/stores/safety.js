@@ -1,0 +1,29 @@
+import { MINUTE_MS, assessSafety } from "@wellness/core";
+import { useRecords } from "./diary";
+import { useSurroundings } from "./surroundings";
+
+const TICK_MS = 5 * MINUTE_MS;
+
+/** The time, in steps of a few minutes. It is looked at whenever the surroundings are. */
+export const useRoughTime = () => useSurroundings(() => Math.floor(Date.now() / TICK_MS) * TICK_MS);
+
+let last = {};
+
+// Many cards ask at once, and share one answer.
+function safetyOf(inputs) {
+  if (Object.keys(inputs).some((name) => inputs[name] !== last.inputs?.[name])) last = { inputs, safety: assessSafety(inputs) };
+  return last.safety;
+}
+
+/** `{ urgent, professional, peopleFirst }`. It is worked out on the phone and at once, so that help is never late. */
+export function useSafety() {
+  return safetyOf({
+    checkIns: useRecords("checkIn"),
+    thoughtRecords: useRecords("thoughtRecord"),
+    assessmentResults: useRecords("assessmentResult"),
+    now: useRoughTime(),
+  });
+}
+
+/** True in the states where no lock or upsell may show. */
+export const usePeopleFirst = () => useSafety().peopleFirst;
