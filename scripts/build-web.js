@@ -4,7 +4,7 @@ import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { runExpo } from "./expo.js";
 import { ROOT, filesIn, unlessFresh } from "./freshness.js";
 
-const APP_FILES = ["src", "public", "index.js", "app.json", "babel.config.cjs", "metro.config.cjs", "tailwind.config.js"];
+const APP_FILES = ["src", "public", "index.js", "app.config.cjs", "assets", "babel.config.cjs", "metro.config.cjs", "tailwind.config.js"];
 const inputs = [...APP_FILES.map((name) => `app/${name}`), "core/src", "pnpm-lock.yaml", "scripts/build-web.js"];
 
 await unlessFresh({ inputs, stamp: "app/dist/built-from" }, () => {

@@ -1,0 +1,57 @@
+const { dirname, join } = require("node:path");
+const { withGradleProperties } = require("expo/config-plugins");
+const { version } = require("./package.json");
+
+const BRAND = "#3D6874";
+const APP_ID = process.env.APP_ID ?? "org.example.wellness";
+
+// AsyncStorage stops at 6 MB on Android unless the build says otherwise.
+const ANDROID_STORAGE_MB = 512;
+const STORAGE_PROPERTY = "AsyncStorage_db_size_in_MB";
+
+const withRoomForTheDiary = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const others = gradle.modResults.filter(({ key }) => key !== STORAGE_PROPERTY);
+    return { ...gradle, modResults: [...others, { type: "property", key: STORAGE_PROPERTY, value: String(ANDROID_STORAGE_MB) }] };
+  });
+
+// Libraries and the template ask for these, and the app uses none.
+const NEEDLESS_PERMISSIONS = [
+  "ACCESS_NOTIFICATION_POLICY",
+  "ACCESS_WIFI_STATE",
+  "READ_EXTERNAL_STORAGE",
+  "RECORD_AUDIO",
+  "SCHEDULE_EXACT_ALARM",
+  "SYSTEM_ALERT_WINDOW",
+  "USE_BIOMETRIC",
+  "USE_FINGERPRINT",
+  "WRITE_EXTERNAL_STORAGE",
+];
+
+// notifee ships its Android library in this folder only.
+const notifeeLibraries = join(dirname(require.resolve("@notifee/react-native/package.json")), "android", "libs");
+
+module.exports = withRoomForTheDiary({
+  name: "Wellness",
+  slug: "wellness",
+  version,
+  scheme: "wellness",
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: BRAND },
+    blockedPermissions: NEEDLESS_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/icon.png", themeColor: BRAND },
+  extra: { androidStorageMb: ANDROID_STORAGE_MB },
+  plugins: [
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: BRAND, dark: { backgroundColor: "#0D1B1E" } }],
+    ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-build-properties", { android: { extraMavenRepos: [notifeeLibraries] } }],
+  ],
+});

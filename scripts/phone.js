@@ -1,0 +1,22 @@
+// Starts a demo server on the local network, and Expo's development server for a phone on that network.
+import { spawn } from "node:child_process";
+import { networkInterfaces } from "node:os";
+import { runExpo } from "./expo.js";
+import { ROOT } from "./freshness.js";
+
+const isOnNetwork = ({ family, internal }) => family === "IPv4" && !internal;
+const host = process.env.HOST ?? Object.values(networkInterfaces()).flat().find(isOnNetwork)?.address;
+if (!host) {
+  console.error("This machine isn't on a network. Join the phone's Wi-Fi, or set HOST.");
+  process.exit(1);
+}
+
+const server = spawn(process.execPath, ["api/src/cli.js", "serve", "--demo"], {
+  cwd: ROOT,
+  env: { ...process.env, HOST: host },
+  stdio: ["ignore", "inherit", "inherit"],
+});
+process.on("exit", () => server.kill());
+
+runExpo(["start", "--lan"], { EXPO_PUBLIC_API_URL: `http://${host}:${process.env.PORT ?? 3000}`, REACT_NATIVE_PACKAGER_HOSTNAME: host });
+process.exit(0);
