@@ -1,3 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { Section } from "../../components/Card";
+import { PremiumStatus } from "../../components/PremiumStatus";
+import { Row } from "../../components/Row";
+import { useEntitlement } from "../../stores/entitlement";
+
+const TIERS = {
+  free: { title: "You're on the free version", detail: "See what Premium adds, or restore a purchase" },
+  premium: { title: "You have Premium", detail: "Every tool, meditation and journey is open" },
+};
+
 export function PremiumSection() {
-  return null;
+  const navigation = useNavigation();
+  const { tier, plan } = useEntitlement();
+  return (
+    <Section title="Premium">
+      <Row icon={Sparkles} {...TIERS[tier]} onPress={() => navigation.navigate("Paywall")} />
+      <PremiumStatus />
+      {plan && <Row icon={HeartPulse} title="Health plan details" onPress={() => navigation.navigate("PlanCheck")} />}
+    </Section>
+  );
 }

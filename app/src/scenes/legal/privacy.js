@@ -1,0 +1,78 @@
+import { PLAN_DAYS } from "@wellness/core";
+import { OPERATOR } from "./operator.js";
+
+// api/test/privacy.test.js holds this list against the database's tables.
+const STORED = [
+  {
+    label: "Your account",
+    text: "Your e-mail address, a one-way hash of your password if you set one, your country, the concerns you chose, any moderator role, whether you finished setting up, and when you joined and gave consent.",
+  },
+  {
+    label: "Your diary",
+    text: "Check-ins (mood, feelings, tags, note, time and time zone offset, and anything you imported), assessment answers and scores, thought records, goals with their reminder times and ticks, the activities you finished with your mood before and after, and your place in each journey. Deleting an entry leaves only its id and the time.",
+  },
+  {
+    label: "Sign-ins",
+    text: "A hash of each device's session and when it expires. Your address and a hashed code while a sign-in e-mail is valid. For a year, a keyed hash of each network address you signed in from, so that a stranger's guesses can't lock you out. Short-lived counts of tries, also under keyed hashes.",
+  },
+  {
+    label: "Community",
+    text: "Your pseudonym, when you accepted the rules and whether it is suspended. Your posts, replies and chat messages, your hearts, whom you blocked, what you reported and why, and what moderators did about you or your posts. While you are in a chat group, a keyed hash that counts you as online.",
+  },
+  {
+    label: "A subscription",
+    text: "The store, its id for the subscription, the plan, its status, whether it renews or is a test, and its dates. We never see your card, or the name on your store account.",
+  },
+  {
+    label: "A health plan",
+    text: `If you are covered: your carrier, the dates and result of the last check, and whether therapy is in network. Your member ID, date of birth, ZIP code, and name if it was asked for, are kept encrypted so that we can check again, until ${PLAN_DAYS.kept} days after cover ends. A keyed hash of them stops a second account from using your cover. If you aren't covered, only the answer is held, for about an hour at most.`,
+  },
+  {
+    label: "A plan's member list",
+    text: "Some plans send us a list of everyone they cover. We keep keyed hashes of each person's details, with their cover dates and network status, and no readable name, ID or date of birth.",
+  },
+];
+
+export const PRIVACY = {
+  title: "Privacy",
+  summary:
+    "What you write is stored so that you don't lose it, and is used for nothing else. There are no ads, trackers or analytics, and nothing is sold.",
+  sections: [
+    {
+      title: "Who is responsible",
+      paragraphs: [`${OPERATOR.name}, ${OPERATOR.address}. Write to ${OPERATOR.contact} about anything on this page.`],
+    },
+    { title: "What our server stores", paragraphs: STORED },
+    {
+      title: "What this device stores",
+      paragraphs: [
+        "Your session, a copy of your account and diary, unsaved drafts, your reminder times, your Premium status, the library, and any meditations you downloaded. Patterns and suggestions are worked out here too. Signing out erases all of it.",
+      ],
+    },
+    {
+      title: "Who can see it",
+      paragraphs: [
+        { label: "Other members and moderators", text: "Your pseudonym and what you post under it. Never your e-mail or your diary." },
+        {
+          label: "The people who run the server",
+          text: `Your diary isn't end-to-end encrypted, so whoever has access to the database or its backups could read it. It is hosted by ${OPERATOR.hosting}. Our logs hold no diary text, e-mail address or plan details.`,
+        },
+        { label: "Our mail provider", text: `Your address and the sign-in e-mails we send you go through ${OPERATOR.mailProvider}.` },
+        { label: "Apple or Google", text: "If you subscribe, they get a random id for your account, and nothing that you wrote." },
+        {
+          label: "Your health plan",
+          text: "If we ask it directly, it gets your name, member ID and date of birth, and so learns that you use this app. It never gets your diary or scores.",
+        },
+        "We share nothing else, unless the law requires it.",
+      ],
+    },
+    {
+      title: "Your choices",
+      paragraphs: [
+        "We store your health data because you agreed to it, and keep it until you delete it. In Profile you can export everything, and you can change or delete your entries whenever you like.",
+        "Delete my data withdraws your consent and erases your account. What you posted becomes “[deleted]”. We keep your account's random id and its session hashes, so that your other devices, and any restored backup, erase it too. Backups that still hold your data are gone within 30 days.",
+        "You can also complain to the data protection authority where you live.",
+      ],
+    },
+  ],
+};

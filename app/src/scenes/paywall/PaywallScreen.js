@@ -1,0 +1,108 @@
+import { offersPlanCheck } from "@wellness/core";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Drawing } from "../../components/Drawing";
+import { Notice, OfflineBanner } from "../../components/Notice";
+import { PremiumStatus } from "../../components/PremiumStatus";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useLeave } from "../../components/useLeave";
+import { useEntitlement } from "../../stores/entitlement";
+import { useUser } from "../../stores/session";
+import { useOnline } from "../../stores/surroundings";
+import { Comparison } from "./Comparison";
+import { PlanChoice, priceOf } from "./PlanChoice";
+import { useCheckout } from "./useCheckout";
+import { useMoveOnWhenUnlocked } from "./useMoveOnWhenUnlocked";
+import { usePlans } from "./usePlans";
+
+const INTRODUCTIONS = {
+  free: { title: "Open every tool", text: "Whatever you choose, what you write stays yours." },
+  premium: { title: "You have Premium", text: "Every tool, meditation and journey is open." },
+};
+
+function Introduction({ title, text }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3">
+      <View className="grow basis-40">
+        <Text variant="title" aria-level={2}>
+          {title}
+        </Text>
+        <Text tone="hint">{text}</Text>
+      </View>
+      <Drawing name="sunrise" width={96} />
+    </View>
+  );
+}
+
+/** What this member can usefully buy: a subscriber only another plan of the same store, and someone safely covered nothing. */
+function plansToOffer(plans = [], { store, plan }) {
+  if (store?.active) return plans.filter((other) => other.store === store.store && store.store !== "local" && other.id !== store.productId);
+  return plan?.active && plan.status === "confirmed" && !plan.endsOn ? [] : plans;
+}
+
+export function PaywallScreen({ navigation, route }) {
+  const next = route.params?.next;
+  const { country } = useUser();
+  const entitlement = useEntitlement();
+  const online = useOnline();
+  const leave = useLeave();
+  const offer = usePlans();
+  const { purchase, restore, notice } = useCheckout();
+  const [chosenId, setChosenId] = useState(null);
+  useMoveOnWhenUnlocked(navigation, route);
+
+  const isFree = entitlement.tier === "free";
+  const isSubscriber = Boolean(entitlement.store?.active);
+  const plans = plansToOffer(offer.plans, entitlement);
+  // The smallest commitment, unless the person picks another.
+  const chosen = plans.find(({ id }) => id === chosenId) ?? plans.at(-1);
+
+  const buyButton = chosen && (
+    <Button
+      label={`${isSubscriber ? "Switch to" : "Subscribe for"} ${priceOf(chosen)}`}
+      variant={isFree ? "filled" : "outlined"}
+      disabled={!online || restore.busy}
+      busy={purchase.busy}
+      onPress={() => purchase.run(chosen.id)}
+    />
+  );
+  const footer = isFree ? buyButton : <Button label="Continue" onPress={next ? () => navigation.replace(next.name, next.params) : leave} />;
+  // Pinned, because the button that led to it may be far down the page.
+  const answer = notice && <Notice title={notice.title}>{notice.text}</Notice>;
+
+  return (
+    <Screen
+      title="Premium"
+      footer={
+        (answer || footer) && (
+          <>
+            {answer}
+            {footer}
+          </>
+        )
+      }
+    >
+      <OfflineBanner>{isFree ? "Connect to subscribe, restore or check your plan." : "Premium keeps working."}</OfflineBanner>
+      <Introduction {...INTRODUCTIONS[entitlement.tier]} />
+      <PremiumStatus />
+      {isFree && <Comparison />}
+      {(isFree || chosen) && <PlanChoice offer={{ ...offer, plans: offer.plans && plans }} chosen={chosen} onChoose={setChosenId} />}
+      {!isFree && buyButton}
+      {offersPlanCheck(country) && !entitlement.plan?.active && (
+        <Card surface="tint">
+          <Text>Some U.S. health plans include Premium at no cost to you.</Text>
+          <Button label="Check my health plan" variant="outlined" icon={HeartPulse} onPress={() => navigation.navigate("PlanCheck", { next })} />
+        </Card>
+      )}
+      <View className="flex-row flex-wrap justify-center">
+        <Button label="Restore purchase" variant="text" disabled={!online || purchase.busy} busy={restore.busy} onPress={restore.run} />
+        <Button label="Terms" variant="text" onPress={() => navigation.navigate("Terms")} />
+        <Button label="Privacy" variant="text" onPress={() => navigation.navigate("Privacy")} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { STORES } from "@wellness/core";
+import { View } from "react-native";
+import { Option } from "../../components/Choices";
+import { ErrorNotice, Notice, Spinner } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { useOnline } from "../../stores/surroundings";
+
+export const priceOf = ({ price, period }) => `${price} a ${period}`;
+
+function renewalTerms(plan) {
+  if (plan.store === "local") return `This is a demo: nothing is charged, and Premium ends after one ${plan.period}.`;
+  const { name } = STORES[plan.store];
+  return `You pay ${plan.price} through ${name}. It renews each ${plan.period} at that price unless you cancel there at least 24 hours before. If you cancel, you keep the time you've paid for.`;
+}
+
+/** `offer` is what usePlans gives. */
+export function PlanChoice({ offer: { plans, error, reload }, chosen, onChoose }) {
+  const online = useOnline();
+  if (!plans && !online) return null;
+  if (error) return <ErrorNotice error={{ message: "Couldn't load the prices." }} onRetry={reload} />;
+  if (!plans) return <Spinner label="Loading prices" />;
+  if (plans.length === 0) return <Notice title="Subscriptions aren't available">You can't subscribe here. Everything that's free stays free.</Notice>;
+  return (
+    <View className="gap-2">
+      <View role="radiogroup" aria-label="Subscription" className="gap-2">
+        {plans.map((plan) => (
+          <Option
+            key={plan.id}
+            role="radio"
+            label={priceOf(plan)}
+            detail={`Premium ${plan.name}`}
+            selected={plan === chosen}
+            onPress={() => onChoose(plan.id)}
+          />
+        ))}
+      </View>
+      <Text variant="caption" tone="hint">
+        {renewalTerms(chosen)}
+      </Text>
+    </View>
+  );
+}
