@@ -1,5 +1,7 @@
 import { DAY_MS, planOf } from "@wellness/core";
 
+const BILLING_RETRY_MS = 60 * DAY_MS;
+
 /** A subscription inside a store. It renews, lapses or goes into grace by itself as the clock moves. */
 export function createSubscription(now, { productId = "premium_monthly", graceDays = 0, pending = false, ...buyer } = {}) {
   const periodMs = () => planOf(facts.productId).days * DAY_MS;
@@ -22,7 +24,7 @@ export function createSubscription(now, { productId = "premium_monthly", graceDa
     if (facts.pending) return "pending";
     if (facts.refundedAt) return "refunded";
     if (time < facts.periodEnd) return "active";
-    if (!facts.autoRenew) return "expired";
+    if (!facts.autoRenew || time > facts.periodEnd + BILLING_RETRY_MS) return "expired";
     if (facts.paused) return "paused";
     return time < graceEnd ? "grace" : "hold";
   }
@@ -39,8 +41,9 @@ export function createSubscription(now, { productId = "premium_monthly", graceDa
     declineCard: () => change({ cardWorks: false }),
     refund: () => change({ refundedAt: now(), autoRenew: false }),
     mendCard() {
-      if (current().phase === "hold") startPeriod(now());
-      change({ cardWorks: true });
+      const { phase } = current();
+      if (phase === "hold") startPeriod(now());
+      if (phase !== "expired") change({ cardWorks: true });
     },
     /** Pays for a new period that starts now, as an upgrade or a return does. */
     buyAgain(fields) {
