@@ -111,6 +111,7 @@ describe("the phone's copy", () => {
     fake.offline = true;
     moveClock(daysOnClock);
     await launchApp();
+    await setOnline(fake, false);
   }
 
   test("keeps premium offline until it runs out, and setting the clock back doesn't stretch it", async () => {

@@ -1,7 +1,10 @@
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Card, Section } from "../../components/Card";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
+import { api } from "../../services/api";
+import { OPERATOR } from "./operator";
 import { PRIVACY } from "./privacy";
 import { TERMS } from "./terms";
 
@@ -11,6 +14,22 @@ function Paragraph({ label, text }) {
       {Boolean(label) && <Text weight="semibold">{label}</Text>}
       <Text selectable>{text}</Text>
     </View>
+  );
+}
+
+/** The server's SUPPORT_CONTACT, or the postal address when it has none or can't be reached. */
+function Contact() {
+  const [contact, setContact] = useState(null);
+  useEffect(() => {
+    api.get("/contact").then(
+      (reply) => setContact(reply.contact),
+      () => {},
+    );
+  }, []);
+  return (
+    <Section title="Contact">
+      <Paragraph text={`Questions, requests and complaints: ${contact ?? OPERATOR.address}`} />
+    </Section>
   );
 }
 
@@ -27,6 +46,7 @@ function LegalPage({ title, summary, sections }) {
           ))}
         </Section>
       ))}
+      <Contact />
     </Screen>
   );
 }

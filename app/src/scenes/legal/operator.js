@@ -2,7 +2,6 @@
 export const OPERATOR = {
   name: "[the operator's name]",
   address: "[the operator's postal address]",
-  contact: "[the operator's contact e-mail]",
   hosting: "[the hosting provider and its country]",
   mailProvider: "[the mail provider]",
   law: "[the governing law]",

@@ -40,7 +40,7 @@ export const PRIVACY = {
   sections: [
     {
       title: "Who is responsible",
-      paragraphs: [`${OPERATOR.name}, ${OPERATOR.address}. Write to ${OPERATOR.contact} about anything on this page.`],
+      paragraphs: [`${OPERATOR.name}, ${OPERATOR.address}.`],
     },
     { title: "What our server stores", paragraphs: STORED },
     {

@@ -8,7 +8,7 @@ export const TERMS = {
     {
       title: "Who you're agreeing with",
       paragraphs: [
-        `The service is run by ${OPERATOR.name}, ${OPERATOR.address}. You can write to ${OPERATOR.contact}.`,
+        `The service is run by ${OPERATOR.name}, ${OPERATOR.address}.`,
         "You must be 18 or over. Your account is for you alone, so keep your password and your e-mail safe.",
       ],
     },
