@@ -60,10 +60,16 @@ export function Option({ label, detail, selected, role = "checkbox", ...props })
   );
 }
 
-/** A pill track. `options` are `{ value, label }`. */
-export function Segments({ label, options, value, onChange }) {
+const TRACKS = {
+  page: { track: "border border-line bg-tint", pill: "bg-brand", chosenTone: "onBrand", tone: "soft" },
+  band: { track: "bg-pill", pill: "bg-info", chosenTone: "ink", tone: "onBand" },
+};
+
+/** A pill track, on the page or on the header's band. `options` are `{ value, label }`. */
+export function Segments({ label, options, value, onChange, on = "page" }) {
+  const { track, pill, chosenTone, tone } = TRACKS[on];
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-[24px] border border-line bg-tint">
+    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap rounded-[24px] ${track}`}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -72,9 +78,9 @@ export function Segments({ label, options, value, onChange }) {
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            className={`min-h-[44px] grow items-center justify-center rounded-[24px] px-3 ${selected ? "bg-brand" : "bg-transparent"}`}
+            className={`min-h-[44px] grow items-center justify-center rounded-[24px] px-3 ${selected ? pill : "bg-transparent"}`}
           >
-            <Text weight="semibold" tone={selected ? "onBrand" : "soft"}>
+            <Text weight="semibold" tone={selected ? chosenTone : tone}>
               {option.label}
             </Text>
           </Tap>

@@ -18,7 +18,13 @@ export const DayCell = memo(function DayCell({ day, mean, caption, isToday, tone
       <Text variant="label" tone={tone} weight={isToday ? "bold" : "regular"} className={isToday ? "underline" : ""}>
         {caption}
       </Text>
-      {mean ? <Face mood={mean} size={32} /> : <View className="m-px h-[30px] w-[30px] rounded-full border-[1.5px] border-dashed border-control" />}
+      {mean ? (
+        <Face mood={mean} size={32} />
+      ) : (
+        <View
+          className={`m-px h-[30px] w-[30px] rounded-full border-[1.5px] border-dashed ${tone === "onBand" ? "border-on-band opacity-70" : "border-control"}`}
+        />
+      )}
     </Tap>
   );
 });

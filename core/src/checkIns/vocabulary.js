@@ -10,7 +10,7 @@ export const moodWord = (mood) => MOODS[Math.round(mood) - 1].word;
 
 // Each feeling with the mood that it most often comes with.
 const USUAL_MOOD = {
-  sad: 1.5,
+  sad: 1.75,
   hopeless: 1,
   anxious: 1.8,
   overwhelmed: 1.6,

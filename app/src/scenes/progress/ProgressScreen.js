@@ -27,7 +27,7 @@ export function ProgressScreen() {
   const Shown = VIEWS[view];
   const switcher = (
     <View className="px-4 pb-3">
-      <Segments label="View" options={OPTIONS} value={view} onChange={setView} />
+      <Segments label="View" on="band" options={OPTIONS} value={view} onChange={setView} />
     </View>
   );
   return (

@@ -31,7 +31,7 @@ function NothingYet({ today }) {
         Do {ENOUGH_FOR_A_TREND} check-ins to see your trend
       </Text>
       <Text tone="hint" className="text-center">
-        Each takes a few seconds, and earlier days count too.
+        Each takes seconds. Earlier days count too.
       </Text>
       <Button label="Check in" onPress={() => navigation.navigate("CheckIn")} />
     </Card>
