@@ -1,0 +1,66 @@
+import { PASSWORD, newEmail } from "../api/test/support/client.js";
+import { expect, test } from "./support/fixtures.js";
+import { button, enterPassword, expectAccessible, heading, openTab, shown, signIn } from "./support/steps.js";
+
+test.use({ baseURL: ({ liveServer }, use) => use(liveServer.url) });
+
+async function askForMail(page, email, how) {
+  await page.goto("/");
+  await page.getByRole("textbox", { name: "E-mail" }).fill(email);
+  await button(page, how).click();
+  await expect(heading(page, "Check your e-mail")).toBeVisible();
+}
+
+test("a new member signs in with the mailed link, which a scanner's visit doesn't spend", async ({ page, liveServer, newDevice }) => {
+  const email = newEmail();
+  await askForMail(page, email, /New here/);
+  await expectAccessible(page);
+  const [scanner, person] = [await newDevice(), await newDevice()];
+  for (const visitor of [scanner, person]) {
+    await visitor.goto(`/signin#${liveServer.mail.signInFor(email).token}`);
+    await expect(button(visitor, "Sign in here")).toBeVisible();
+  }
+  await expectAccessible(person);
+  await button(person, "Sign in here").click();
+  await expect(heading(person, "Before you start")).toBeVisible();
+  expect(person.url()).toBe(`${liveServer.url}/`);
+  await button(scanner, "Sign in here").click();
+  await expect(shown(scanner, /expired or was already used/)).toBeVisible();
+});
+
+test("a forgotten password is replaced with the mailed code, and can be changed later", async ({ page, liveServer, newDevice }) => {
+  const member = await liveServer.signUp();
+  await member.put("/me/password", { password: "the forgotten one" }).expect(200);
+  await askForMail(page, member.email, /Forgot your password/);
+  await page.getByRole("textbox", { name: "Code" }).fill(liveServer.mail.signInFor(member.email).code);
+  await button(page, "Continue").click();
+  await page.getByLabel("New password").fill(PASSWORD);
+  await expectAccessible(page);
+  await button(page, "Save password").click();
+  await expect(shown(page, "Your password is saved.")).toBeVisible();
+
+  const other = await newDevice();
+  await signIn(other, member);
+  await openTab(other, "Profile");
+  await button(other, "Change password").click();
+  await other.getByLabel("Current password").fill(PASSWORD);
+  await other.getByLabel("New password").fill("yet another password");
+  await button(other, "Save password").click();
+  await expect(shown(other, "Your password is saved.")).toBeVisible();
+  await page.reload();
+  await enterPassword(page, member.email);
+  await expect(shown(page, /don't match/)).toBeVisible();
+});
+
+test("a slow call shows a spinner, then a way to retry after 10 seconds", async ({ page }) => {
+  await page.clock.install();
+  await page.goto("/");
+  await page.route("**/auth/signin", () => {});
+  await enterPassword(page, newEmail());
+  await expect(button(page, "Sign in")).toHaveAttribute("aria-busy", "true");
+  await page.clock.fastForward(10_000);
+  await expect(shown(page, "This is taking too long. Please try again.")).toBeVisible();
+  await page.unrouteAll();
+  await button(page, "Sign in").click();
+  await expect(shown(page, /don't match/)).toBeVisible();
+});
