@@ -1,3 +1,10 @@
+import { Section } from "../../components/Card";
+import { Suggestions } from "../../components/Suggestions";
+
 export function Recommended() {
-  return null;
+  return (
+    <Section title="Recommended for you">
+      <Suggestions />
+    </Section>
+  );
 }

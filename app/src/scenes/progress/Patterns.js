@@ -1,3 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import Tags from "lucide-react-native/icons/tags";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { Section } from "../../components/Card";
+import { Spinner } from "../../components/Notice";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import { usePatterns } from "../../stores/patterns";
+import { HowWeKnowSheet } from "./patterns/HowWeKnowSheet";
+import { PatternCard } from "./patterns/PatternCard";
+import { usePatternsWithTools } from "./patterns/usePatternsWithTools";
+import { Waiting, solidWait } from "./patterns/Waiting";
+
+const AT_A_TIME = 5;
+
 export function Patterns() {
-  return null;
+  const navigation = useNavigation();
+  const { patterns, wait } = usePatterns();
+  const [count, setCount] = useState(AT_A_TIME);
+  const [explaining, setExplaining] = useState(false);
+  const shown = usePatternsWithTools(count);
+  const hidden = patterns.length - shown.length;
+
+  return (
+    <Section title="Patterns" action={{ label: "How we know", onPress: () => setExplaining(true) }}>
+      {!wait && <Spinner label="Looking for patterns" />}
+      {wait && patterns.length === 0 && <Waiting {...wait} />}
+      {shown.map(({ pattern, tool }) => (
+        <PatternCard key={`${pattern.kind}/${pattern.subject}`} pattern={pattern} tool={tool} />
+      ))}
+      {hidden > 0 && <Button variant="outlined" label={`Show more patterns (${hidden})`} onPress={() => setCount(count + AT_A_TIME)} />}
+      {patterns.length > 0 && wait.daysToGo > 0 && (
+        <Text variant="caption" tone="hint">
+          {solidWait(wait.daysToGo)}
+        </Text>
+      )}
+      <Row icon={Tags} title="With and without" detail="Your average mood for every tag" onPress={() => navigation.navigate("TagTable")} />
+      <HowWeKnowSheet open={explaining} onClose={() => setExplaining(false)} />
+    </Section>
+  );
 }

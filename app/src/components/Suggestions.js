@@ -1,0 +1,37 @@
+import { currentCheckIn, suggestTools } from "@wellness/core";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { useRecords } from "../stores/diary";
+import { useLibrary } from "../stores/library";
+import { usePatterns } from "../stores/patterns";
+import { useSuggestionInputs } from "../stores/suggestions";
+import { ProfessionalHelp, UrgentHelp } from "./HumanHelp";
+import { LibraryPending } from "./LibraryPending";
+import { Text } from "./Text";
+import { ToolCard } from "./ToolCard";
+
+/** Human help when it is called for, then three tools with the reason for each. Without `checkIn` it goes by the latest one. */
+export function Suggestions({ checkIn: given }) {
+  const inputs = useSuggestionInputs();
+  const loaded = useLibrary((library) => library.loaded);
+  const checkIns = useRecords("checkIn");
+  const checkIn = given ?? currentCheckIn(checkIns, inputs.now);
+  // A save brings fresh patterns a moment later, and the cards mustn't move under a finger.
+  const [patternsAtFirst] = useState(() => usePatterns.getState().patterns);
+  const patterns = usePatterns((state) => (given ? patternsAtFirst : state.patterns));
+  const suggestions = useMemo(() => suggestTools({ ...inputs, checkIn, patterns }), [inputs, checkIn, patterns]);
+  const { urgent, professional } = inputs.safety;
+
+  return (
+    <View className="gap-3">
+      {urgent && <UrgentHelp reason={urgent} />}
+      {professional === "first" && <ProfessionalHelp />}
+      {suggestions.map(({ item, reason }) => (
+        <ToolCard key={item.id} item={item} reason={reason} moodBefore={given?.mood} />
+      ))}
+      {!loaded && <LibraryPending />}
+      {loaded && suggestions.length === 0 && <Text tone="hint">Nothing more to suggest just now. Resting counts too.</Text>}
+      {professional === "suggested" && <ProfessionalHelp />}
+    </View>
+  );
+}

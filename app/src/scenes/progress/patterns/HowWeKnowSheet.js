@@ -1,0 +1,41 @@
+import { PATTERN_RULES } from "@wellness/core";
+import { View } from "react-native";
+import { Card } from "../../../components/Card";
+import { Sheet } from "../../../components/Sheet";
+import { Text } from "../../../components/Text";
+import { EvidenceBadge } from "./EvidenceBadge";
+
+const { hintDays, daysForSolid, daysRead } = PATTERN_RULES;
+
+const NOTES = {
+  "What we look at": `Your last ${daysRead} days with a check-in: your tags, the day after each tag, the day of the week, the time of day, and the last few weeks. It's worked out on this device, and your notes aren't used.`,
+  "What we allow for":
+    "Mood carries over from one day to the next, days get skipped, and some tags come together. And the more things you compare, the more will look special by luck, so the bar rises with each one.",
+  "What it can't tell you":
+    "Why. Work might wear you down, or you might tag Work when you're already low, or something else might be behind both. You know your days best. A pattern is never a diagnosis, and no card doesn't mean no pattern.",
+};
+
+export function HowWeKnowSheet(sheet) {
+  return (
+    <Sheet title="How we know" {...sheet}>
+      <Text>Any diary has coincidences in it. So each card says how sure we are.</Text>
+      <Card surface="tint">
+        <EvidenceBadge evidence="early" />
+        <Text>On {hintDays} or more days with a tag, your mood averaged at least half a point below your usual. Luck alone often does that.</Text>
+      </Card>
+      <Card surface="tint">
+        <EvidenceBadge evidence="solid" />
+        <Text>
+          The gap is too steady to put down to luck. It takes at least {daysForSolid} days of check-ins, and usually a few months. In made-up diaries
+          with nothing to find, about 1 in 25 shows a solid card at any one time.
+        </Text>
+      </Card>
+      {Object.entries(NOTES).map(([title, text]) => (
+        <View key={title} className="gap-1">
+          <Text variant="heading">{title}</Text>
+          <Text>{text}</Text>
+        </View>
+      ))}
+    </Sheet>
+  );
+}

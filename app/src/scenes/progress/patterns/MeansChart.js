@@ -1,0 +1,59 @@
+import { MOODS } from "@wellness/core";
+import { View } from "react-native";
+import { Face } from "../../../components/Face";
+import { plural } from "../../../components/plural";
+import { Text } from "../../../components/Text";
+import { MOOD_COLOURS } from "../../../theme/tokens";
+import { oneDecimal, sideSummary } from "./words";
+
+const FACE = 30;
+const percentAt = (mood) => `${(mood - 1) * 25}%`;
+
+/** The whole scale from 1 to 5, so that a small gap looks small. */
+export function Track({ mean }) {
+  return (
+    <View className="justify-center" style={{ height: FACE }}>
+      <View className="h-3 rounded-full border border-line bg-tint" />
+      <View className="absolute inset-y-0 justify-center" style={{ left: FACE / 2, right: FACE / 2 }}>
+        {[2, 3, 4].map((mood) => (
+          <View key={mood} className="absolute h-3 w-px bg-line" style={{ left: percentAt(mood) }} />
+        ))}
+        <View
+          className="absolute h-3 rounded-l-full"
+          style={{ left: -FACE / 2, right: percentAt(6 - mean), backgroundColor: MOOD_COLOURS[Math.round(mean)].fill }}
+        />
+        <View className="absolute" style={{ left: percentAt(mean), marginLeft: -FACE / 2 }}>
+          <Face mood={mean} size={FACE} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Mean mood on each of `sides`, which are `{ label, mean, days }`. */
+export function MeansChart({ sides }) {
+  return (
+    <View accessible role="img" aria-label={sides.map(sideSummary).join(" ")} className="gap-1.5">
+      {sides.map(({ label, mean, days }, index) => (
+        <View key={index}>
+          <View className="flex-row items-baseline gap-2">
+            <Text variant="caption" tone="hint" className="flex-1">
+              <Text weight={index === 0 ? "semibold" : "regular"}>{label}</Text> · {plural(days, "day")}
+            </Text>
+            <Text variant="heading" weight="bold" plain>
+              {oneDecimal(mean)}
+            </Text>
+          </View>
+          <Track mean={mean} />
+        </View>
+      ))}
+      <View className="flex-row justify-between gap-2">
+        {[MOODS[0], MOODS.at(-1)].map(({ value, word }) => (
+          <Text key={value} variant="label" tone="hint">
+            {value} {word}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { moodWord } from "@wellness/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Face } from "../../../components/Face";
+import { Tap } from "../../../components/Tap";
+import { Text } from "../../../components/Text";
+import { formatDay } from "../../../services/dayWords";
+
+const AT_FIRST = 20;
+const AT_A_TIME = 60;
+
+/** The days behind a pattern, newest first. Each opens its check-ins. */
+export function PatternDays({ days }) {
+  const navigation = useNavigation();
+  const [count, setCount] = useState(AT_FIRST);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-y-1">
+        {days.slice(0, count).map(({ day, mood }) => (
+          <Tap
+            key={day}
+            aria-label={`${formatDay(day)}, ${moodWord(mood)}`}
+            onPress={() => navigation.navigate("Day", { day })}
+            className="min-w-[20%] items-center gap-1 px-1 py-2"
+          >
+            <Face mood={mood} />
+            <Text variant="label" tone="hint">
+              {formatDay(day, "MMM D")}
+            </Text>
+          </Tap>
+        ))}
+      </View>
+      {days.length > count && <Button variant="text" label="Show earlier days" onPress={() => setCount(count + AT_A_TIME)} />}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { feelingWord, patternWords } from "@wellness/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Card, Section } from "../../../components/Card";
+import { EmptyState } from "../../../components/EmptyState";
+import { Notice } from "../../../components/Notice";
+import { plural } from "../../../components/plural";
+import { ProgressBar } from "../../../components/ProgressBar";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { ToolCard } from "../../../components/ToolCard";
+import { useLeave } from "../../../components/useLeave";
+import { usePatterns } from "../../../stores/patterns";
+import { EvidenceBadge } from "./EvidenceBadge";
+import { HowWeKnowSheet } from "./HowWeKnowSheet";
+import { MeansChart } from "./MeansChart";
+import { PatternDays } from "./PatternDays";
+import { SpreadChart } from "./SpreadChart";
+import { usePatternsWithTools } from "./usePatternsWithTools";
+import { gapSentence, oneDecimal, sidesOf, sureness } from "./words";
+
+function Feelings({ feelings, dayCount }) {
+  return (
+    <Card>
+      {feelings.map(({ name, days }) => (
+        <View key={name} className="gap-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+            <Text weight="semibold">{feelingWord(name)}</Text>
+            <Text variant="caption" tone="hint">
+              {days} of {plural(dayCount, "day")}
+            </Text>
+          </View>
+          <ProgressBar label={feelingWord(name)} value={days / dayCount} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function Detail({ pattern, tool }) {
+  const [explaining, setExplaining] = useState(false);
+  const { evidence, text, overallMean, overlapsWith, feelings, these, days } = pattern;
+  const sides = sidesOf(pattern);
+  return (
+    <>
+      <View className="gap-2">
+        <EvidenceBadge evidence={evidence} />
+        <Text variant="title" aria-level={2}>
+          {text}
+        </Text>
+        <Text tone="hint">
+          {gapSentence(pattern)} Across all your days it's {oneDecimal(overallMean)}.
+        </Text>
+      </View>
+      <Card>
+        <MeansChart sides={sides} />
+      </Card>
+      <Notice title="How sure is this?" action={{ label: "How we know", onPress: () => setExplaining(true) }}>
+        {sureness(pattern)}
+        {overlapsWith && ` It looks almost the same ${patternWords(overlapsWith).when}, so we can't tell which of the two matters.`}
+      </Notice>
+      {tool && (
+        <Section title="One thing to try">
+          <ToolCard item={tool} />
+        </Section>
+      )}
+      {feelings.length > 0 && (
+        <Section title="Feelings that come with it">
+          <Feelings feelings={feelings} dayCount={these.days} />
+        </Section>
+      )}
+      <Section title="Days at each mood">
+        <Card>
+          <SpreadChart sides={sides} />
+        </Card>
+      </Section>
+      <Section title="The days behind it">
+        <PatternDays days={days} />
+      </Section>
+      <HowWeKnowSheet open={explaining} onClose={() => setExplaining(false)} />
+    </>
+  );
+}
+
+export function PatternScreen({ route: { params } }) {
+  const leave = useLeave();
+  const place = usePatterns(({ patterns }) => patterns.findIndex(({ kind, subject }) => kind === params.kind && subject === params.subject));
+  const found = usePatternsWithTools(place + 1).at(-1);
+  return (
+    <Screen title="Pattern">
+      {found ? (
+        <Detail {...found} />
+      ) : (
+        <EmptyState drawing="search" title="This pattern has faded" action={{ label: "Back to Progress", onPress: leave }}>
+          Your check-ins have changed, and it no longer stands out.
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

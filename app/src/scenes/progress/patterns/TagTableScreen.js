@@ -1,0 +1,89 @@
+import { compareTags } from "@wellness/core";
+import { useMemo } from "react";
+import { FlatList, View } from "react-native";
+import { EmptyState } from "../../../components/EmptyState";
+import { Face } from "../../../components/Face";
+import { plural } from "../../../components/plural";
+import { Screen, useBottomRoom } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { useRecords } from "../../../stores/diary";
+import { useToday } from "../../../stores/surroundings";
+import { oneDecimal, printedGap, sideSummary, signed } from "./words";
+
+const SIDE_COLUMN = "w-[23%]";
+const GAP_COLUMN = "w-[14%] text-right";
+
+function Side({ mean, days }) {
+  return (
+    <View className={SIDE_COLUMN}>
+      <View className="flex-row flex-wrap items-center gap-x-1.5">
+        {days > 0 && <Face mood={mean} size={20} />}
+        <Text weight="semibold">{days > 0 ? oneDecimal(mean) : "–"}</Text>
+      </View>
+      <Text variant="label" tone="hint">
+        {plural(days, "day")}
+      </Text>
+    </View>
+  );
+}
+
+function TagRow({ tag, these, others }) {
+  const without = others.days > 0 ? sideSummary({ label: "Without", ...others }) : "No day is without it.";
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${sideSummary({ label: `With ${tag}`, ...these })} ${without}`}
+      className="flex-row items-center border-b border-line py-3"
+    >
+      <Text weight="semibold" className="flex-1 pr-2">
+        {tag}
+      </Text>
+      <Side {...these} />
+      <Side {...others} />
+      <Text tone="soft" weight="semibold" className={GAP_COLUMN}>
+        {others.days > 0 ? signed(printedGap(these.mean, others.mean)) : "–"}
+      </Text>
+    </View>
+  );
+}
+
+function TableHead() {
+  const columns = { Tag: "flex-1", With: SIDE_COLUMN, Without: SIDE_COLUMN, Gap: GAP_COLUMN };
+  return (
+    <View className="gap-4">
+      <Text tone="hint">Your average mood, from 1 to 5, on days with and without each tag. These are plain averages, so a gap may be chance.</Text>
+      <View aria-hidden className="flex-row border-b border-control pb-2">
+        {Object.entries(columns).map(([name, className]) => (
+          <Text key={name} variant="caption" weight="semibold" tone="soft" className={className}>
+            {name}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function TagTableScreen() {
+  const checkIns = useRecords("checkIn");
+  const today = useToday();
+  const rows = useMemo(() => compareTags({ checkIns, today }), [checkIns, today]);
+  const paddingBottom = useBottomRoom();
+  return (
+    <Screen title="With and without" scroll={false}>
+      <FlatList
+        tabIndex={0}
+        data={rows}
+        keyExtractor={({ tag }) => tag}
+        renderItem={({ item }) => <TagRow {...item} />}
+        contentContainerStyle={{ padding: 16, paddingBottom }}
+        ListHeaderComponent={rows.length > 0 ? TableHead : null}
+        ListEmptyComponent={
+          <EmptyState drawing="notebook" title="No tags yet">
+            Add a tag to a check-in, like Work or Sleep, and it will show here.
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Face } from "../../components/Face";
+import { Sheet } from "../../components/Sheet";
+import { Suggestions } from "../../components/Suggestions";
+import { Text } from "../../components/Text";
+import { useLeave } from "../../components/useLeave";
+import { useRecord } from "../../stores/diary";
+
+const closingWords = (mood) => (mood <= 2 ? "Thank you for checking in on a hard day." : "Here's what might fit right now.");
+
+export function SuggestedScreen({ route }) {
+  const leave = useLeave();
+  const checkIn = useRecord("checkIn", route.params?.checkInId);
+  return (
+    <Sheet open title="Suggested for you" onClose={leave}>
+      {checkIn && (
+        <View role="status" className="flex-row items-center gap-3">
+          <Face mood={checkIn.mood} size={36} />
+          <View className="flex-1">
+            <Text weight="semibold">Check-in saved</Text>
+            <Text variant="caption" tone="hint">
+              {closingWords(checkIn.mood)}
+            </Text>
+          </View>
+        </View>
+      )}
+      <Suggestions checkIn={checkIn} />
+      <Button label="Not now" variant="text" onPress={leave} />
+    </Sheet>
+  );
+}
