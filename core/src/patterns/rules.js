@@ -16,7 +16,7 @@ export const PATTERN_RULES = {
 export const FALSE_ALARM_BUDGET = { tag: 0.032, nextDay: 0.021, weekday: 0.008, weekend: 0.0004, timeOfDay: 0.0018, shift: 0.004 };
 
 /** A young diary is looked at again and again, and an old one has evidence to spare, so both spend less of the budget. */
-export const budgetShareAt = (dayCount) => Math.min(dayCount / 95, 1, 140 / dayCount);
+export const budgetShareAt = (dayCount) => Math.min(dayCount / 87, 1, 132 / dayCount);
 
 export const PARTS_OF_DAY = ["morning", "afternoon", "evening", "night"];
 

@@ -37,14 +37,18 @@ export function HelpfulTools() {
     <Section title="Which tools have helped">
       {helped.length === 0 ? (
         <Card surface="tint">
-          <Text tone="hint">Rate your mood before and after a tool, and you'll see here which ones work for you. Your suggestions learn from it too.</Text>
+          <Text tone="hint">
+            Rate your mood before and after a tool, and you'll see here which ones work for you. Your suggestions learn from it too.
+          </Text>
         </Card>
       ) : (
         <View className="gap-2">
           {(showAll ? helped : helped.slice(0, AT_FIRST)).map((tool) => (
             <HelpedRow key={tool.item.id} {...tool} onPress={content.includes(tool.item) ? () => openItem(tool.item) : undefined} />
           ))}
-          {!showAll && helped.length > AT_FIRST && <Button variant="text" label={`Show all ${helped.length} tools`} onPress={() => setShowAll(true)} />}
+          {!showAll && helped.length > AT_FIRST && (
+            <Button variant="text" label={`Show all ${helped.length} tools`} onPress={() => setShowAll(true)} />
+          )}
           <Text variant="caption" tone="hint">
             Average change in mood from before to after. A few tries are only a rough guide.
           </Text>
