@@ -46,7 +46,7 @@ export const PRIVACY = {
     {
       title: "What this device stores",
       paragraphs: [
-        "Your session, a copy of your account and diary, unsaved drafts, your reminder times, your Premium status, the library, and any meditations you downloaded. Patterns and suggestions are worked out here too. Signing out erases all of it.",
+        "Your session, a copy of your account and diary, unsaved drafts, a record of your imports, your reminder times, your Premium status, the library, and any meditations you downloaded. Patterns and suggestions are worked out here too. Signing out erases all of it.",
       ],
     },
     {
@@ -70,7 +70,7 @@ export const PRIVACY = {
       title: "Your choices",
       paragraphs: [
         "We store your health data because you agreed to it, and keep it until you delete it. In Profile you can export everything, and you can change or delete your entries whenever you like.",
-        "Delete my data withdraws your consent and erases your account. What you posted becomes “[deleted]”. We keep your account's random id and its session hashes, so that your other devices, and any restored backup, erase it too. Backups that still hold your data are gone within 30 days.",
+        "Delete my data withdraws your consent and erases your account. What you posted becomes “[deleted]”. We keep only hashes of your account's random id and of its sessions, so that your other devices, and any restored backup, erase it too. Backups that still hold your data are gone within 30 days.",
         "You can also complain to the data protection authority where you live.",
       ],
     },

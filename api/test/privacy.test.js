@@ -1,0 +1,37 @@
+import { readFileSync } from "node:fs";
+import { PRIVACY } from "../../app/src/scenes/legal/privacy.js";
+
+/** Where the privacy page owns up to each table. */
+const WORDS = {
+  users: "Your e-mail address",
+  records: "Check-ins (mood",
+  sessions: "A hash of each device's session",
+  sign_in_links: "a hashed code",
+  known_sources: "each network address",
+  rate_limits: "counts of tries",
+  pseudonyms: "Your pseudonym",
+  community_items: "Your posts, replies and chat messages",
+  hearts: "your hearts",
+  blocks: "whom you blocked",
+  reports: "what you reported",
+  moderation_actions: "what moderators did",
+  chat_presence: "counts you as online",
+  subscriptions: "its id for the subscription",
+  grants: "whether therapy is in network",
+  plan_covers: "kept encrypted",
+  plan_inquiries: "only the answer is held",
+  roster_members: "a list of everyone they cover",
+  deletions: "hashes of your account's random id",
+  deleted_sessions: "and of its sessions",
+};
+
+const ABOUT_NOBODY = ["audio_pieces", "database_facts", "job_runs", "library_items", "plan_carriers", "rosters", "socket_io_attachments"];
+
+const readMeta = (name) => JSON.parse(readFileSync(new URL(`../src/db/migrations/meta/${name}.json`, import.meta.url), "utf8"));
+
+test("the privacy page accounts for every table in the database", () => {
+  const [latest] = readMeta("_journal").entries.at(-1).tag.split("_");
+  const tables = Object.values(readMeta(`${latest}_snapshot`).tables).map(({ name }) => name);
+  expect(tables.sort()).toEqual([...Object.keys(WORDS), ...ABOUT_NOBODY].sort());
+  for (const words of Object.values(WORDS)) expect(JSON.stringify(PRIVACY)).toContain(words);
+});

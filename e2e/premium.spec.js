@@ -1,0 +1,154 @@
+import { DAY_MS } from "@wellness/core";
+import { PASSWORD } from "../api/test/support/client.js";
+import { startTestServer } from "../api/test/support/server.js";
+import { expect, test } from "./support/fixtures.js";
+import { button, expectAccessible, heading, openTab, shown, signIn } from "./support/steps.js";
+
+const SUBSCRIBE = "Subscribe for $9.99 a month";
+
+const lockedItem = (page) => button(page, /Premium, locked/);
+
+async function openPaywall(page) {
+  await openTab(page, "Profile");
+  await button(page, /You're on the free version/).click();
+  await expect(heading(page, "Open every tool")).toBeVisible();
+}
+
+/** Signs in, and opens a premium tool from Explore. Gives the tool. */
+async function wantPremiumTool(page, member) {
+  const tool = (await member.get("/content")).body.content.find(({ premium, type }) => premium && type === "tool");
+  await signIn(page, member);
+  await openTab(page, "Explore");
+  await lockedItem(page).filter({ hasText: tool.title }).click();
+  await expect(heading(page, "Open every tool")).toBeVisible();
+  return tool;
+}
+
+test("Acceptance check 10: with the country set to DE, the Paywall has no plan check", async ({ page, member }) => {
+  await signIn(page, member);
+  await openPaywall(page);
+  await expect(button(page, "Check my health plan")).toBeVisible();
+  await button(page, "Back").click();
+
+  await page.getByLabel("Country").selectOption("DE");
+  await openPaywall(page);
+  await expect(button(page, SUBSCRIBE)).toBeVisible();
+  await expect(button(page, "Check my health plan")).toHaveCount(0);
+  await expect.poll(async () => (await member.get("/me")).body.user.country).toBe("DE");
+  await member.post("/plan-check", { carrier: "demo", memberId: "TEST12345", dob: "1990-01-31", zip: "10001" }).expect(403);
+});
+
+test("a purchase lands on the tool that was wanted, and shows in Profile", async ({ page, member }) => {
+  const tool = await wantPremiumTool(page, member);
+  await page.getByRole("radio", { name: "$59.99 a year" }).click();
+  await expectAccessible(page);
+  await button(page, "Subscribe for $59.99 a year").click();
+  await expect(heading(page, tool.title)).toBeVisible();
+  expect((await member.get("/me")).body.entitlement).toMatchObject({ tier: "premium", source: "store" });
+
+  await button(page, "Back").click();
+  await expect(button(page, new RegExp(`^${tool.title}`))).toBeVisible();
+  await expect(lockedItem(page)).toHaveCount(0);
+  await openTab(page, "Profile");
+  await expect(shown(page, "Yearly subscription, from the demo store")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a restore on a second device finds nothing before the purchase, and unlocks after it", async ({ page, member, newDevice }) => {
+  const second = await newDevice();
+  const tool = await wantPremiumTool(second, member);
+  await button(second, "Restore purchase").click();
+  await expect(shown(second, "No subscription found")).toBeVisible();
+
+  await signIn(page, member);
+  await openPaywall(page);
+  await button(page, SUBSCRIBE).click();
+  await expect(heading(page, "You have Premium")).toBeVisible();
+
+  await button(second, "Restore purchase").click();
+  await expect(shown(second, "Your subscription is restored.")).toBeVisible();
+  await expect(heading(second, tool.title)).toBeVisible();
+});
+
+test("a purchase that didn't reach the server is sent again after a reload", async ({ page, member }) => {
+  await signIn(page, member);
+  await openPaywall(page);
+  await page.route("**/billing/purchases", (route) => route.abort());
+  await button(page, SUBSCRIBE).click();
+  await expect(shown(page, "Your payment went through")).toBeVisible();
+  await page.goto("about:blank");
+  await page.unroute("**/billing/purchases");
+  await page.goto("/");
+  await openTab(page, "Profile");
+  await expect(button(page, /You have Premium/)).toBeVisible();
+});
+
+test("offline, the Paywall says so and sells nothing", async ({ page, context, member }) => {
+  await signIn(page, member);
+  await openPaywall(page);
+  await expect(button(page, SUBSCRIBE)).toBeEnabled();
+  await context.setOffline(true);
+  await expect(shown(page, "Connect to subscribe")).toBeVisible();
+  await expect(button(page, SUBSCRIBE)).toBeDisabled();
+  await expect(button(page, "Restore purchase")).toBeDisabled();
+});
+
+test("premium works offline until its last day, and a clock set back doesn't bring it back", async ({ page, context, member }) => {
+  await member.post("/billing/purchases", { store: "local", proof: "a month" }).expect(200);
+  await page.clock.install();
+  await signIn(page, member);
+  await openTab(page, "Profile");
+  await expect(button(page, /You have Premium/)).toBeVisible();
+  await context.setOffline(true);
+
+  for (let week = 0; week < 4; week++) await page.clock.fastForward(7 * DAY_MS);
+  await expect(button(page, /You have Premium/)).toBeVisible();
+  await page.clock.setSystemTime(Date.now() - 100 * DAY_MS);
+  await page.clock.fastForward(3 * DAY_MS);
+  await expect(button(page, /You're on the free version/)).toBeVisible();
+});
+
+test("a server with no store says that subscriptions aren't available", async ({ newDevice, liveServer }) => {
+  const member = await liveServer.signUp();
+  await member.put("/me/password", { password: PASSWORD }).expect(200);
+  const page = await newDevice({ baseURL: liveServer.url });
+  await signIn(page, member);
+  await openPaywall(page);
+  await expect(shown(page, "Subscriptions aren't available")).toBeVisible();
+  await expect(button(page, /Subscribe/)).toHaveCount(0);
+  await expect(button(page, "Check my health plan")).toBeVisible();
+});
+
+test("the terms and the privacy page open signed out, at addresses of their own", async ({ page }) => {
+  for (const [path, section] of [
+    ["/terms", "Subscriptions"],
+    ["/privacy", "What our server stores"],
+  ]) {
+    await page.goto(path);
+    await expect(heading(page, section)).toBeVisible();
+    await expectAccessible(page);
+  }
+  await button(page, "Back").click();
+  await expect(button(page, "Sign in")).toBeVisible();
+});
+
+test.describe("on a server whose clock can be moved", () => {
+  let server;
+  test.beforeAll(async () => (server = await startTestServer()));
+  test.afterAll(() => server.stop());
+
+  test("when a subscription expires the locks return, and it can be bought again", async ({ newDevice }) => {
+    const page = await newDevice({ baseURL: server.url });
+    const tool = await wantPremiumTool(page, await server.signUp({ onboardingDone: true }));
+    await button(page, SUBSCRIBE).click();
+    await expect(heading(page, tool.title)).toBeVisible();
+
+    server.advance(31 * DAY_MS);
+    await page.goto("/");
+    await openTab(page, "Explore");
+    await lockedItem(page).filter({ hasText: tool.title }).click();
+    await expect(shown(page, "It has ended.")).toBeVisible();
+    await button(page, SUBSCRIBE).click();
+    await expect(heading(page, tool.title)).toBeVisible();
+  });
+});
