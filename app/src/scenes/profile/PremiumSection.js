@@ -5,6 +5,7 @@ import { Section } from "../../components/Card";
 import { PremiumStatus } from "../../components/PremiumStatus";
 import { Row } from "../../components/Row";
 import { useEntitlement } from "../../stores/entitlement";
+import { usePeopleFirst } from "../../stores/safety";
 
 const TIERS = {
   free: { title: "You're on the free version", detail: "See what Premium adds, or restore a purchase" },
@@ -14,9 +15,12 @@ const TIERS = {
 export function PremiumSection() {
   const navigation = useNavigation();
   const { tier, plan } = useEntitlement();
+  // Someone who is struggling is told where they stand, and is sold nothing.
+  const isQuiet = usePeopleFirst() && tier === "free";
+  const { title, detail } = TIERS[tier];
   return (
     <Section title="Premium">
-      <Row icon={Sparkles} {...TIERS[tier]} onPress={() => navigation.navigate("Paywall")} />
+      <Row icon={Sparkles} title={title} detail={isQuiet ? null : detail} onPress={() => navigation.navigate("Paywall")} />
       <PremiumStatus />
       {plan && <Row icon={HeartPulse} title="Health plan details" onPress={() => navigation.navigate("PlanCheck")} />}
     </Section>
