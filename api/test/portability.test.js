@@ -40,7 +40,7 @@ describe("GET /me/export", () => {
 
   test("imports into another account with nothing lost", async () => {
     const original = await openSample();
-    const plan = planImport(readImportFile(JSON.stringify(original)), { storedOf: () => new Map(), now: server.now() });
+    const plan = planImport(readImportFile(JSON.stringify(original)), { diary: { list: () => [], find: () => undefined }, now: server.now() });
     const member = await server.signUp();
     expect((await member.post("/sync", { changes: plan.fresh }).expect(200)).body.refused).toEqual([]);
 

@@ -17,18 +17,18 @@ export const createArchive = ({ now, complete = true, records, ...parts }) => ({
   records,
 });
 
-function latestVersions(type, records) {
-  const byId = new Map();
-  for (const record of records) {
-    const other = byId.get(record.id);
-    if (!other || versionOf(type, record) > versionOf(type, other)) byId.set(record.id, record);
+function latestVersions(type, fromServer, diary) {
+  const byId = new Map(diary.list(type).map((record) => [record.id, record]));
+  for (const record of fromServer) {
+    const here = diary.find(type, record.id);
+    if (!here || versionOf(type, record) >= versionOf(type, here)) byId.set(record.id, record);
   }
-  return [...byId.values()].filter((record) => !record.deletedAt).sort((a, b) => Date.parse(momentOf(b)) - Date.parse(momentOf(a)));
+  return [...byId.values()].sort((a, b) => Date.parse(momentOf(b)) - Date.parse(momentOf(a)));
 }
 
-/** The archive with a device's records laid over it, so that saves and deletes not yet sent count. `recordsOf(type)` includes tombstones. */
-export function withDeviceRecords(archive, recordsOf) {
-  const merged = Object.keys(RECORD_TYPES).map((type) => [type, latestVersions(type, [...(archive.records[type] ?? []), ...recordsOf(type)])]);
+/** The archive with a device's diary laid over it, so that saves and deletes not yet sent count. */
+export function withDeviceRecords(archive, diary) {
+  const merged = Object.keys(RECORD_TYPES).map((type) => [type, latestVersions(type, archive.records[type] ?? [], diary)]);
   return { ...archive, records: { ...archive.records, ...Object.fromEntries(merged) } };
 }
 

@@ -26,7 +26,7 @@ function checkInFrom({ day, time, moodName, mood, activities, note, own }, { off
   return parseRecord("checkIn", fields, now);
 }
 
-export function candidatesFromRows(rows, { storedOf, ...clock }, problems) {
+export function candidatesFromRows(rows, { diary, ...clock }, problems) {
   const linesById = new Map();
   function toCandidate({ entry, line, untimed }) {
     const id = entry.own?.id;
@@ -39,7 +39,7 @@ export function candidatesFromRows(rows, { storedOf, ...clock }, problems) {
   const candidates = rows.map((row) => collectProblem(problems, row.line, () => toCandidate(row))).filter(Boolean);
 
   const unnamed = candidates.map(({ record }) => record).filter(({ id }) => id === NIL);
-  for (const [record, id] of identifyCheckIns(unnamed, storedOf("checkIn"), linesById)) record.id = id;
+  for (const [record, id] of identifyCheckIns(unnamed, diary, linesById)) record.id = id;
   return candidates;
 }
 

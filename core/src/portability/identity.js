@@ -42,13 +42,13 @@ function pairUp(rows, free, keyOf, ids) {
   }
 }
 
-function identifyMinute({ minute, rows, stored, neighbours, claimed }, ids) {
+function identifyMinute({ minute, rows, find, neighbours, claimed }, ids) {
   const places = [];
   do places.push(idAt(minute, places.length));
-  while (places.length < rows.length || stored.has(places.at(-1)));
+  while (places.length < rows.length || find(places.at(-1)));
   const open = places.filter((id) => !claimed.has(id));
-  const isLive = (id) => stored.has(id) && !stored.get(id).deletedAt;
-  const importedBefore = open.filter(isLive).map((id) => stored.get(id));
+  const isLive = (id) => find(id) && !find(id).deletedAt;
+  const importedBefore = open.filter(isLive).map(find);
 
   // A check-in made here in the same minute is the same entry only if it says the same.
   const free = new Set([...importedBefore, ...neighbours]);
@@ -67,16 +67,17 @@ function identifyMinute({ minute, rows, stored, neighbours, claimed }, ids) {
 
 /**
  * A Map from each check-in without an id, given in file order, to its id: that of the stored record that it repeats, or a new one.
- * `stored` is a Map by id, with tombstones. `claimed` holds the ids that other rows of the file bring with them.
+ * `claimed` holds the ids that other rows of the file bring with them.
  */
-export function identifyCheckIns(checkIns, stored, claimed) {
+export function identifyCheckIns(checkIns, diary, claimed) {
   const ids = new Map();
   if (checkIns.length === 0) return ids;
-  const live = [...stored.values()].filter((record) => !record.deletedAt && !claimed.has(record.id));
+  const live = diary.list("checkIn").filter(({ id }) => !claimed.has(id));
+  const find = (id) => diary.find("checkIn", id);
   const liveByMinute = groupBy(live, minuteOf);
   // Exports list the newest first, so counting from the bottom keeps places steady as a diary grows.
   for (const [minute, rows] of groupBy([...checkIns].reverse(), minuteOf)) {
-    identifyMinute({ minute, rows, stored, neighbours: liveByMinute.get(minute) ?? [], claimed }, ids);
+    identifyMinute({ minute, rows, find, neighbours: liveByMinute.get(minute) ?? [], claimed }, ids);
   }
   return ids;
 }

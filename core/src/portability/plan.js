@@ -26,8 +26,8 @@ function usualMood(checkIns) {
 }
 
 /** Each name with its count, commonest first. The mood offered is the one that the name got in earlier imports, or else Daylio's. */
-function moodNamesOf(candidates, stored) {
-  const earlier = groupBy(stored.values(), (checkIn) => checkIn.imported?.moodName);
+function moodNamesOf(candidates, checkInsHere) {
+  const earlier = groupBy(checkInsHere, (checkIn) => checkIn.imported?.moodName);
   const named = candidates.filter(({ moodName }) => moodName !== undefined);
   return [...groupBy(named, ({ moodName }) => moodName)]
     .map(([name, group]) => ({ name, count: group.length, mood: usualMood(earlier.get(name) ?? []) ?? group[0].suggestedMood }))
@@ -42,14 +42,15 @@ function spanOf(candidates) {
 
 /**
  * What importing a file from `readImportFile` would do. Records that are here already are never changed.
- * `storedOf(type)` is a Map by id, with tombstones; `offsetAt(day, time)` is the device's offset from UTC back then.
+ * `diary` has `list(type)`, and `find(type, id)`, which gives tombstones too.
+ * `offsetAt(day, time)` is the device's offset from UTC back then.
  */
-export function planImport(file, { storedOf, offsetAt, now }) {
+export function planImport(file, { diary, offsetAt, now }) {
   const problems = [...file.problems];
   const candidates = file.items
     ? candidatesFromArchive(file.items, { now }, problems)
-    : candidatesFromRows(file.rows, { storedOf, offsetAt, now }, problems);
-  const groups = groupBy(candidates, (candidate) => standingOf(candidate, storedOf(candidate.type).get(candidate.record.id)));
+    : candidatesFromRows(file.rows, { diary, offsetAt, now }, problems);
+  const groups = groupBy(candidates, (candidate) => standingOf(candidate, diary.find(candidate.type, candidate.record.id)));
   const [fresh, deleted, same, differing] = ["fresh", "deleted", "same", "differing"].map((standing) => groups.get(standing) ?? []);
   return {
     source: file.source,
@@ -59,17 +60,20 @@ export function planImport(file, { storedOf, offsetAt, now }) {
     alreadyHere: same.length + differing.length,
     differing: differing.length,
     untimed: fresh.filter(({ untimed }) => untimed).length,
-    moodNames: moodNamesOf([...fresh, ...deleted], storedOf("checkIn")),
+    moodNames: moodNamesOf([...fresh, ...deleted], diary.list("checkIn")),
     problems: problems.sort(byLine),
   };
 }
 
-/** The `{ type, record }` changes that carry out a plan. `moods` is a Map from each mood name to its mood. */
-export function changesForImport(plan, { storedOf, moods, restoreDeleted = false }) {
-  return [...plan.fresh, ...(restoreDeleted ? plan.deleted : [])].flatMap((candidate) => {
+/**
+ * The `{ type, record }` changes that import some of a plan's `fresh` candidates, or with `restoreDeleted` its `deleted` ones too.
+ * `moods` is a Map from each mood name to its mood.
+ */
+export function changesForImport(candidates, { diary, moods, restoreDeleted = false }) {
+  return candidates.flatMap((candidate) => {
     const { type, record, moodName } = candidate;
     // Another device may have sent the record while the preview was open.
-    const here = storedOf(type).get(record.id);
+    const here = diary.find(type, record.id);
     const standing = standingOf(candidate, here);
     if (standing !== "fresh" && !(standing === "deleted" && restoreDeleted)) return [];
     if (moodName !== undefined && !moods.get(moodName)) throw new InputError(`Choose a mood for "${moodName}".`);
@@ -83,11 +87,11 @@ export const receiptFor = (changes) =>
   changes.filter(({ type }) => !RECORD_TYPES[type].rankOf).map(({ type, record }) => [type, record.id, Date.parse(record.updatedAt)]);
 
 /** The tombstones that take an import back, and how many of its records are `kept` because they have been edited since. */
-export function changesForUndo(receipt, storedOf) {
+export function changesForUndo(receipt, diary) {
   const changes = [];
   let kept = 0;
   for (const [type, id, updatedAt] of receipt) {
-    const here = storedOf(type).get(id);
+    const here = diary.find(type, id);
     if (!here || here.deletedAt) continue;
     if (Date.parse(here.updatedAt) === updatedAt) changes.push({ type, record: { id, updatedAt: justAfter(here), deletedAt: NEVER_THERE } });
     else kept++;

@@ -10,10 +10,12 @@ export function aDevice({ utcOffsetMin = 0 } = {}) {
   const storedOf = (type) => stored.get(type);
   const write = (changes) => changes.forEach(({ type, record }) => storedOf(type).set(record.id, record));
   const live = (type = "checkIn") => [...storedOf(type).values()].filter((record) => !record.deletedAt);
-  const plan = (text) => planImport(readImportFile(text), { storedOf, offsetAt: () => utcOffsetMin, now: NOW });
+  const diary = { list: live, find: (type, id) => storedOf(type).get(id) };
+  const plan = (text) => planImport(readImportFile(text), { diary, offsetAt: () => utcOffsetMin, now: NOW });
   const stamp = new Date(NOW).toISOString();
 
   return {
+    diary,
     storedOf,
     write,
     live,
@@ -29,12 +31,12 @@ export function aDevice({ utcOffsetMin = 0 } = {}) {
     import(text, { moods = {}, restoreDeleted } = {}) {
       const planned = plan(text);
       const chosen = new Map([...planned.moodNames.map(({ name, mood }) => [name, mood]), ...Object.entries(moods)]);
-      const changes = changesForImport(planned, { storedOf, moods: chosen, restoreDeleted });
+      const changes = changesForImport([...planned.fresh, ...planned.deleted], { diary, moods: chosen, restoreDeleted });
       write(changes);
       return receiptFor(changes);
     },
     undo(receipt) {
-      const { changes, kept } = changesForUndo(receipt, storedOf);
+      const { changes, kept } = changesForUndo(receipt, diary);
       write(changes);
       return kept;
     },

@@ -115,7 +115,9 @@ describe("JSON", () => {
     const at = (id, day, fields) => ({ id, createdAt: `2026-05-0${day}T00:00:00.000Z`, updatedAt: `2026-05-0${day}T00:00:00.000Z`, ...fields });
     const archive = createArchive({ now: NOW, records: { checkIn: [at("edited", 1), at("deleted", 1), at("newer there", 3)] } });
     const here = [at("edited", 2), at("deleted", 2, { deletedAt: "2026-05-02" }), at("newer there", 1), at("unsent", 4)];
-    const merged = withDeviceRecords(archive, (type) => (type === "checkIn" ? here : []));
+    const device = aDevice();
+    device.write(here.map((record) => ({ type: "checkIn", record })));
+    const merged = withDeviceRecords(archive, device.diary);
     expect(merged.records.checkIn).toEqual([at("unsent", 4), at("newer there", 3), at("edited", 2)]);
   });
 });

@@ -81,7 +81,7 @@ test("a record that arrives while the preview is open is left alone", () => {
   const device = aDevice();
   const plan = device.plan(daylio(LAST_YEAR[0]));
   device.edit(plan.fresh[0].record, { note: "edited elsewhere" });
-  expect(changesForImport(plan, { storedOf: device.storedOf, moods: new Map([["bad", 2]]) })).toEqual([]);
+  expect(changesForImport(plan.fresh, { diary: device.diary, moods: new Map([["bad", 2]]) })).toEqual([]);
 });
 
 test("import, undo, import brings everything back, on any device", () => {
