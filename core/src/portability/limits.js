@@ -1,6 +1,6 @@
 import { InputError } from "../input.js";
 
-export const IMPORT_LIMITS = { rows: 200_000, megabytes: 64 };
+export const IMPORT_LIMITS = { rows: 200_000, megabytes: 64, moodNames: 200 };
 
 export function requireImportSize(bytes) {
   if (bytes > IMPORT_LIMITS.megabytes * 1_000_000) {

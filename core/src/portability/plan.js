@@ -4,6 +4,7 @@ import { RECORD_TYPES } from "../records/types.js";
 import { nextUpdatedAt } from "../records/versions.js";
 import { candidatesFromArchive, candidatesFromRows } from "./candidates.js";
 import { contentKey, groupBy } from "./identity.js";
+import { IMPORT_LIMITS } from "./limits.js";
 import { byLine } from "./readFile.js";
 
 // An undo dates its tombstones to the start of time, "as if never there". That tells them from deletes made by hand, on any device.
@@ -29,7 +30,11 @@ function usualMood(checkIns) {
 function moodNamesOf(candidates, checkInsHere) {
   const earlier = groupBy(checkInsHere, (checkIn) => checkIn.imported?.moodName);
   const named = candidates.filter(({ moodName }) => moodName !== undefined);
-  return [...groupBy(named, ({ moodName }) => moodName)]
+  const byName = groupBy(named, ({ moodName }) => moodName);
+  if (byName.size > IMPORT_LIMITS.moodNames) {
+    throw new InputError(`The "mood" column holds more than ${IMPORT_LIMITS.moodNames} different names. Check that it is the right column.`);
+  }
+  return [...byName]
     .map(([name, group]) => ({ name, count: group.length, mood: usualMood(earlier.get(name) ?? []) ?? group[0].suggestedMood }))
     .sort((a, b) => b.count - a.count);
 }

@@ -22,6 +22,11 @@ test("mood names ok, meh and irritable are all asked about, and nothing is dropp
   expect(device.plan(daylio("2024-02-01,20:00,ok,,")).moodNames).toEqual([{ name: "ok", count: 1, mood: 4 }]);
 });
 
+test("a mood column with hundreds of names is refused", () => {
+  const rows = Array.from({ length: 201 }, (_, index) => `2024-01-03,20:00,name ${index},,`);
+  expect(() => aDevice().plan(daylio(...rows))).toThrow("more than 200 different names");
+});
+
 test("what exceeds the form's limits stays whole, on the day and hour as written", () => {
   const device = aDevice({ utcOffsetMin: 780 });
   const [activities, note] = [["a", "x".repeat(60), "b", "c", "d"], "🙂".repeat(3000)];

@@ -1,3 +1,24 @@
+import BookOpen from "lucide-react-native/icons/book-open";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { ErrorNotice } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { api } from "../../services/api";
+import { momentNow } from "../../services/clock";
+import { beginSession } from "../../stores/session";
+import { useDemo } from "../../stores/surroundings";
+
 export function SampleDiaryButton() {
-  return null;
+  const opening = useAction(async () => beginSession(await api.post("/auth/sample", { utcOffsetMin: momentNow().utcOffsetMin })));
+  if (!useDemo()) return null;
+  return (
+    <Card surface="tint">
+      <Button label="Look around with a sample diary" variant="outlined" icon={BookOpen} busy={opening.busy} onPress={opening.run} />
+      <Text variant="caption" tone="hint" className="text-center">
+        Six months in the life of a made-up lighthouse keeper.
+      </Text>
+      <ErrorNotice error={opening.error} />
+    </Card>
+  );
 }

@@ -1,0 +1,76 @@
+import { IMPORT_LIMITS } from "@wellness/core";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card, Section } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { ErrorNotice } from "../../components/Notice";
+import { plural } from "../../components/plural";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { formatInstant } from "../../services/dayWords";
+import { useImports } from "../../stores/imports";
+import { UndoImport } from "./UndoImport";
+
+const DAYLIO_STEPS = [
+  "In Daylio, open More, then Export Entries.",
+  "Choose CSV, and save the file to this device.",
+  "Come back here and choose that file.",
+];
+
+function PastImport({ entry }) {
+  const { fileName, importedAt, count } = entry;
+  return (
+    <Card>
+      <View>
+        <Text weight="semibold">{fileName}</Text>
+        <Text variant="caption" tone="hint">
+          {formatInstant(importedAt)} ·{" "}
+          {count === null ? "Stopped part-way. Choose the file again to finish." : `${plural(count, "entry", "entries")} added`}
+        </Text>
+      </View>
+      <UndoImport entry={entry} />
+    </Card>
+  );
+}
+
+export function ChooseFile({ busy, error, onChoose }) {
+  const past = useImports((state) => state.past);
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button label="Choose a file" icon={FolderOpen} busy={busy} onPress={onChoose} />
+    </>
+  );
+  return (
+    <Screen title="Import a diary" footer={footer}>
+      <EmptyState drawing="notebook" title="Bring your history with you">
+        Moods, activities and notes all come along. You'll see a preview first, and you can undo it afterwards.
+      </EmptyState>
+      <Card>
+        <Text variant="heading">From Daylio</Text>
+        {DAYLIO_STEPS.map((step, index) => (
+          <View key={step} className="flex-row items-center gap-3">
+            <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-info">
+              <Text variant="caption" weight="bold">
+                {index + 1}
+              </Text>
+            </View>
+            <Text className="flex-1">{step}</Text>
+          </View>
+        ))}
+      </Card>
+      <Text variant="caption" tone="hint">
+        A CSV or JSON export from this app works too. Importing a file twice makes no doubles. A file can have up to{" "}
+        {plural(IMPORT_LIMITS.rows, "row")} and {IMPORT_LIMITS.megabytes} MB.
+      </Text>
+      {past.length > 0 && (
+        <Section title="Recent imports">
+          {past.map((entry) => (
+            <PastImport key={entry.id} entry={entry} />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

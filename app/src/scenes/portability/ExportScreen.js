@@ -1,0 +1,67 @@
+import Archive from "lucide-react-native/icons/archive";
+import Sheet from "lucide-react-native/icons/sheet";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { ErrorNotice } from "../../components/Notice";
+import { Row } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { ApiError } from "../../services/api";
+import { useRecords } from "../../stores/diary";
+import { exportCheckIns, exportEverything, exportThisDevice } from "../../stores/exports";
+import { StillArriving } from "./StillArriving";
+
+function Format({ icon, title, about, children }) {
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <Icon as={icon} size={24} tone="soft" />
+        <Text variant="heading" className="flex-1">
+          {title}
+        </Text>
+      </View>
+      <Text tone="hint">{about}</Text>
+      {children}
+    </Card>
+  );
+}
+
+export function ExportScreen({ navigation }) {
+  const hasCheckIns = useRecords("checkIn").length > 0;
+  const [csv, everything, thisDevice] = [useAction(exportCheckIns), useAction(exportEverything), useAction(exportThisDevice)];
+  return (
+    <Screen title="Export my data">
+      <Text tone="hint">Both files hold your notes, and anyone who has them can read them. Both can be imported here again.</Text>
+      <StillArriving />
+      <Format
+        icon={Sheet}
+        title="Check-ins, for a spreadsheet"
+        about={hasCheckIns ? "One row for each check-in, with its mood, feelings, tags and note." : "There are no check-ins to export yet."}
+      >
+        <ErrorNotice error={csv.error} />
+        <Button label="Export CSV" variant="outlined" disabled={!hasCheckIns} busy={csv.busy} onPress={csv.run} />
+      </Format>
+      <Format
+        icon={Archive}
+        title="Everything we hold"
+        about="Your diary, scores, goals, account, premium details and what you wrote in the community."
+      >
+        <ErrorNotice error={thisDevice.error ?? everything.error} />
+        <Button label="Export JSON" variant="outlined" busy={everything.busy} onPress={everything.run} />
+        {everything.error instanceof ApiError && (
+          <Button label="Export only what's on this device" variant="text" busy={thisDevice.busy} onPress={thisDevice.run} />
+        )}
+      </Format>
+      <Row
+        icon={Stethoscope}
+        title="Summary for a clinician"
+        detail="A PDF, without notes unless you add them"
+        onPress={() => navigation.navigate("Summary")}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { Notice, OfflineBanner } from "../../components/Notice";
+import { plural } from "../../components/plural";
+import { Screen } from "../../components/Screen";
+import { UndoImport } from "./UndoImport";
+import { countWords } from "./words";
+
+export function ImportDone({ entry, source, leftOut, onUndone }) {
+  const navigation = useNavigation();
+  const footer = (
+    <>
+      <Button label="See my history" onPress={() => navigation.popTo("Tabs", { screen: "Progress" })} />
+      <UndoImport entry={entry} variant="text" onUndone={onUndone} />
+    </>
+  );
+  return (
+    <Screen title="Import a diary" footer={footer}>
+      <EmptyState drawing="sunrise" title={`Imported ${countWords(source, entry.count)}`}>
+        Your history is in your charts, calendar and patterns now. If you change your mind later, you can undo this under Profile, Import a diary.
+      </EmptyState>
+      {leftOut > 0 && <Notice surface="amber">Left out: {plural(leftOut, "row")} that couldn't be read.</Notice>}
+      <OfflineBanner>Everything is saved on this device, and will sync when you're back online.</OfflineBanner>
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { DateOrderError } from "@wellness/core";
+import { useState } from "react";
+import { Card } from "../../components/Card";
+import { ProgressBar } from "../../components/ProgressBar";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { pickTextFile } from "../../services/files";
+import { catchUpBeforeImport, previewImport, useImportProgress } from "../../stores/imports";
+import { ChooseFile } from "./ChooseFile";
+import { DateOrderQuestion } from "./DateOrderQuestion";
+import { ImportDone } from "./ImportDone";
+import { ImportPreview } from "./ImportPreview";
+
+const START = {};
+
+function Progress({ label }) {
+  const done = useImportProgress((state) => state.done);
+  return (
+    <Screen title="Import a diary">
+      <Card>
+        <Text variant="heading">{label}…</Text>
+        <ProgressBar label={label} value={done} />
+        <Text tone="hint">Keep the app open until this is done.</Text>
+      </Card>
+    </Screen>
+  );
+}
+
+/** Choose a file, say whether day or month comes first if the file doesn't, check the preview, and import. */
+export function ImportScreen() {
+  const [{ file, question, plan, outcome, error }, setStep] = useState(START);
+  const running = useImportProgress((state) => state.label);
+  const startOver = () => setStep(START);
+
+  async function read(picked, dateOrder) {
+    try {
+      setStep({ file: { name: picked.name }, plan: await previewImport(picked.text, dateOrder) });
+    } catch (failure) {
+      setStep(failure instanceof DateOrderError ? { file: picked, question: failure } : { error: failure });
+    }
+  }
+
+  const choosing = useAction(async () => {
+    startOver();
+    const [picked] = await Promise.all([pickTextFile(), catchUpBeforeImport()]);
+    if (picked) await read(picked);
+  });
+
+  if (running) return <Progress label={running} />;
+  if (outcome) return <ImportDone {...outcome} onUndone={startOver} />;
+  if (question) return <DateOrderQuestion question={question} onAnswer={(dateOrder) => read(file, dateOrder)} onBack={startOver} />;
+  if (plan) return <ImportPreview fileName={file.name} plan={plan} onBack={startOver} onEnd={setStep} />;
+  return <ChooseFile busy={choosing.busy} error={choosing.error ?? error} onChoose={choosing.run} />;
+}

@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { plural } from "../../components/plural";
+import { Text } from "../../components/Text";
+
+const AT_FIRST = 3;
+const AT_A_TIME = 50;
+
+export function Problems({ problems }) {
+  const [shown, setShown] = useState(AT_FIRST);
+  if (problems.length === 0) return null;
+  return (
+    <Card surface="amber">
+      <Text variant="heading">{plural(problems.length, "row")} can't be read</Text>
+      {problems.slice(0, shown).map(({ line, message }, index) => (
+        <Text key={index} variant="caption">
+          {line !== null && `Line ${line}: `}
+          {message}
+        </Text>
+      ))}
+      {shown < problems.length && <Button label="Show more" variant="outlined" onPress={() => setShown(shown + AT_A_TIME)} />}
+      <Text variant="caption" weight="semibold">
+        You can import the rest now, mend the file, and import it again.
+      </Text>
+    </Card>
+  );
+}

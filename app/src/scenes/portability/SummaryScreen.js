@@ -1,0 +1,114 @@
+import { addDays, summarizePeriod } from "@wellness/core";
+import { useMemo, useState } from "react";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Chip, Chips, Option } from "../../components/Choices";
+import { DateTimeField } from "../../components/DateTimeField";
+import { Field, Labelled } from "../../components/Field";
+import { ErrorNotice } from "../../components/Notice";
+import { plural } from "../../components/plural";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { savePdf } from "../../services/files";
+import { useDiaryStatus, useRecords } from "../../stores/diary";
+import { useLibrary } from "../../stores/library";
+import { useUser } from "../../stores/session";
+import { useToday } from "../../stores/surroundings";
+import { StillArriving } from "./StillArriving";
+import { summaryPage } from "./summary/page";
+import { spanWords } from "./words";
+
+const PERIODS = { "2 weeks": 14, "30 days": 30, "90 days": 90, "6 months": 183, "1 year": 365 };
+const OWN_DATES = "Choose dates";
+const LETTER_PAPER_COUNTRIES = ["US", "CA", "MX"];
+
+function Contents({ summary, isEmpty }) {
+  const { checkInCount, days, scores, noted } = summary;
+  const results = scores.flatMap((history) => history.results);
+  const lines = [
+    checkInCount > 0 &&
+      `A mood chart of ${plural(checkInCount, "check-in")} on ${plural(days.length, "day")}, with your commonest feelings and tags.`,
+    results.length > 0 && `${plural(results.length, "assessment score")}, counting baselines.`,
+    results.some(({ selfHarm }) => selfHarm) && "A mark beside each assessment in which you reported thoughts of self-harm.",
+    noted ? `${plural(noted.length, "note")}.` : "No notes.",
+  ];
+  return (
+    <Card surface="tint" role="status">
+      <Text variant="heading">{spanWords(summary)}</Text>
+      {(isEmpty ? ["Nothing was recorded on these days. Try a longer period."] : lines.filter(Boolean)).map((line) => (
+        <Text key={line}>{line}</Text>
+      ))}
+    </Card>
+  );
+}
+
+export function SummaryScreen() {
+  const today = useToday();
+  const { country } = useUser();
+  const { assessments: definitions } = useLibrary();
+  const [checkIns, results] = [useRecords("checkIn"), useRecords("assessmentResult")];
+  const wholeDiaryRead = useDiaryStatus((status) => status.complete);
+  const [period, setPeriod] = useState("30 days");
+  const [dates, setDates] = useState({ from: addDays(today, -29), to: today });
+  const [withNotes, setWithNotes] = useState(false);
+  const [name, setName] = useState("");
+
+  const { from, to } = period === OWN_DATES ? dates : { from: addDays(today, 1 - PERIODS[period]), to: today };
+  const isSpan = Boolean(from && to) && from <= to;
+  const summary = useMemo(
+    () => isSpan && summarizePeriod({ checkIns, results, from, to, withNotes }),
+    [isSpan, checkIns, results, from, to, withNotes],
+  );
+  const isEmpty = !summary || summary.checkInCount + summary.scores.length === 0;
+
+  const saving = useAction(() =>
+    savePdf({
+      name: `wellness-summary-${from}-to-${to}.pdf`,
+      html: summaryPage({ summary, definitions, name: name.trim(), today }),
+      paper: LETTER_PAPER_COUNTRIES.includes(country) ? "letter" : "a4",
+    }),
+  );
+
+  const footer = (
+    <>
+      <ErrorNotice error={saving.error} />
+      <Button label="Make the PDF" disabled={isEmpty} busy={saving.busy || !wholeDiaryRead} onPress={saving.run} />
+    </>
+  );
+
+  return (
+    <Screen title="Summary for a clinician" footer={footer}>
+      <Text tone="hint">A page or two to take to a doctor or therapist. It is made on this device, and goes only where you send it.</Text>
+      <StillArriving />
+      <Labelled label="Period">
+        <Chips label="Period" role="radiogroup">
+          {[...Object.keys(PERIODS), OWN_DATES].map((label) => (
+            <Chip key={label} role="radio" label={label} selected={label === period} onPress={() => setPeriod(label)} />
+          ))}
+        </Chips>
+      </Labelled>
+      {period === OWN_DATES && (
+        <>
+          <DateTimeField mode="date" label="From" value={from} max={today} onChange={(day) => setDates({ from: day, to })} />
+          <DateTimeField
+            mode="date"
+            label="To"
+            value={to}
+            max={today}
+            error={isSpan ? undefined : "Choose a first day, and a last day that isn't before it"}
+            onChange={(day) => setDates({ from, to: day })}
+          />
+        </>
+      )}
+      <Option
+        label="Include my notes"
+        detail="Everything you wrote in check-ins on these days"
+        selected={withNotes}
+        onPress={() => setWithNotes(!withNotes)}
+      />
+      <Field label="Name on the summary" hint="Optional. It isn't stored." autoComplete="name" maxLength={80} value={name} onChangeText={setName} />
+      {summary && <Contents summary={summary} isEmpty={isEmpty} />}
+    </Screen>
+  );
+}

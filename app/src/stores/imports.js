@@ -1,0 +1,101 @@
+import { changesForImport, changesForUndo, planImport, readImportFile, receiptFor } from "@wellness/core";
+import { create } from "zustand";
+import { momentAt } from "../services/clock";
+import { newId } from "../services/ids";
+import { accountValue } from "../services/storage/values";
+import { createAccountStore } from "./accountStore";
+import { findRecord, listRecords, saveRecords, syncNow, wholeDiaryRead } from "./diary";
+import { useSession } from "./session";
+
+// Records are saved, and noted for undo, this many at a time: the bar moves, and no stored value grows large.
+const PART_SIZE = 2000;
+const UNDOABLE_IMPORTS = 5;
+const LONGEST_WAIT_FOR_SYNC_MS = 3000;
+
+export const wholeDiary = { list: listRecords, find: findRecord };
+
+/** `past`, newest first: `{ id, fileName, importedAt, parts, count }`. `count` is null for an import that was cut short. */
+export const useImports = createAccountStore("imports", { past: [] });
+
+/** `{ label, done }` while an import or an undo runs, with `done` from 0 to 1. It carries on if the screen is left. */
+export const useImportProgress = create(() => ({ label: null, done: 0 }));
+
+const nextFrame = () => new Promise((resolve) => setTimeout(resolve));
+const savePast = (change) => useImports.save({ past: change(useImports.getState().past) });
+const partsOf = ({ parts }) => Array.from({ length: parts }, (_, part) => part);
+
+/** Runs `work(part)` for each part, under the progress bar. It stops if another account has opened. */
+async function inParts(label, entry, work) {
+  const { id: userId } = useSession.getState().user;
+  useImportProgress.setState({ label, done: 0 });
+  try {
+    for (const part of partsOf(entry)) {
+      await nextFrame();
+      if (useSession.getState().user?.id !== userId) throw new Error("You have been signed out.");
+      await work(part);
+      useImportProgress.setState({ done: (part + 1) / entry.parts });
+    }
+  } finally {
+    useImportProgress.setState({ label: null });
+  }
+}
+
+const receiptPart = ({ id }, part) => accountValue(useSession.getState().user.id, `imports/${id}/${part}`);
+
+async function saveChanges(changes) {
+  for (const type of new Set(changes.map((change) => change.type))) {
+    const records = changes.filter((change) => change.type === type).map(({ record }) => record);
+    await saveRecords(type, records, { keepTimes: true });
+  }
+}
+
+async function forget(entry) {
+  await savePast((past) => past.filter(({ id }) => id !== entry.id));
+  for (const part of partsOf(entry)) await receiptPart(entry, part).write(null);
+}
+
+/** Gives other devices' changes a moment to arrive, so that the preview counts them. An import is safe without them. */
+export function catchUpBeforeImport() {
+  let timer;
+  const waited = new Promise((resolve) => (timer = setTimeout(resolve, LONGEST_WAIT_FOR_SYNC_MS)));
+  return Promise.race([syncNow(), waited]).finally(() => clearTimeout(timer));
+}
+
+/** The plan for a file's text. Throws, naming the cause, if it can't be read. */
+export async function previewImport(text, dateOrder) {
+  await Promise.all([wholeDiaryRead(), nextFrame()]);
+  const offsetAt = (day, time) => momentAt(day, time).utcOffsetMin;
+  return planImport(readImportFile(text, { dateOrder }), { diary: wholeDiary, offsetAt, now: Date.now() });
+}
+
+/** Carries out a plan, and gives its entry in `past`. Each part is noted before it is saved, so an import cut short can be undone too. */
+export async function runImport({ plan, fileName, moods, restoreDeleted }) {
+  const candidates = restoreDeleted ? plan.fresh.concat(plan.deleted) : plan.fresh;
+  const entry = { id: newId(), fileName, importedAt: new Date().toISOString(), parts: Math.ceil(candidates.length / PART_SIZE), count: null };
+  let count = 0;
+  await savePast((past) => [entry, ...past]);
+  await inParts("Importing", entry, async (part) => {
+    const changes = changesForImport(candidates.slice(part * PART_SIZE, (part + 1) * PART_SIZE), { diary: wholeDiary, moods, restoreDeleted });
+    await receiptPart(entry, part).write(receiptFor(changes));
+    await saveChanges(changes);
+    count += changes.length;
+  });
+  const finished = { ...entry, count };
+  await savePast((past) => past.map((other) => (other.id === entry.id ? finished : other)));
+  for (const old of useImports.getState().past.slice(UNDOABLE_IMPORTS)) await forget(old);
+  return finished;
+}
+
+/** Takes an import back. Gives how many records were `removed`, and how many `kept` because they were edited since. */
+export async function undoImport(entry) {
+  const outcome = { removed: 0, kept: 0 };
+  await wholeDiaryRead();
+  await inParts("Undoing the import", entry, async (part) => {
+    const { changes, kept } = changesForUndo((await receiptPart(entry, part).read()) ?? [], wholeDiary);
+    await saveChanges(changes);
+    outcome.removed += changes.length;
+    outcome.kept += kept;
+  });
+  await forget(entry);
+  return outcome;
+}

@@ -1,0 +1,35 @@
+import { summarizePeriod } from "../../src/index.js";
+
+const on = (day, mood, fields) => ({ mood, feelings: [], tags: [], note: null, createdAt: `2026-05-${day}T12:00:00.000Z`, ...fields });
+const summarize = (checkIns, more) => summarizePeriod({ checkIns, results: [], from: "2026-05-11", to: "2026-05-17", ...more });
+
+test("means are of days, within the period as the person lived it", () => {
+  const lateOnTheLastDay = on(18, 5, { createdAt: "2026-05-18T01:00:00.000Z", utcOffsetMin: -240 });
+  const summary = summarize([on(18, 1), lateOnTheLastDay, on(11, 1), on(11, 1), on(11, 1), on(10, 2), on("03", 5)]);
+  expect(summary).toMatchObject({ length: 7, checkInCount: 4, mean: 3, meanBefore: 2, weeks: [{ mood: 3 }] });
+  expect(summary.spread.map(({ count }) => count)).toEqual([3, 0, 0, 0, 1]);
+});
+
+test("a tag counts once a day, in any spelling, also beyond the form's three", () => {
+  const { tags } = summarize([
+    on(12, 4, { tags: ["Work"] }),
+    on(11, 2, { tags: ["work"] }),
+    on(11, 2, { imported: { activities: ["WORK", "rain"] } }),
+  ]);
+  expect(tags).toEqual([
+    { word: "Work", days: 2, mean: 3 },
+    { word: "rain", days: 1, mean: 2 },
+  ]);
+});
+
+test("notes are left out unless asked for", () => {
+  const checkIns = [on(12, 3, { note: "private" }), on(11, 3)];
+  expect(JSON.stringify(summarize(checkIns))).not.toContain("private");
+  expect(summarize(checkIns, { withNotes: true }).noted).toEqual([checkIns[0]]);
+});
+
+test("scores in the period come with their baseline, and no other from outside it", () => {
+  const result = (day, kind, score) => ({ id: day, kind, score, createdAt: `2026-05-${day}T12:00:00.000Z` });
+  const results = [result("01", "anxiety", 14), result("05", "anxiety", 12), result(12, "anxiety", 9), result("02", "stress", 5)];
+  expect(summarize([], { results }).scores).toMatchObject([{ kind: "anxiety", results: [{ isBaseline: true }, { score: 9, change: -5 }] }]);
+});
