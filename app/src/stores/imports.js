@@ -24,19 +24,23 @@ const nextFrame = () => new Promise((resolve) => setTimeout(resolve));
 const savePast = (change) => useImports.save({ past: change(useImports.getState().past) });
 const partsOf = ({ parts }) => Array.from({ length: parts }, (_, part) => part);
 
-/** Runs `work(part)` for each part, under the progress bar. It stops if another account has opened. */
-async function inParts(label, entry, work) {
-  const { id: userId } = useSession.getState().user;
+async function withProgress(label, work) {
   useImportProgress.setState({ label, done: 0 });
   try {
-    for (const part of partsOf(entry)) {
-      await nextFrame();
-      if (useSession.getState().user?.id !== userId) throw new Error("You have been signed out.");
-      await work(part);
-      useImportProgress.setState({ done: (part + 1) / entry.parts });
-    }
+    return await work();
   } finally {
     useImportProgress.setState({ label: null });
+  }
+}
+
+/** Runs `work(part)` for each part, and moves the bar. It stops if the account has closed. */
+async function inParts(entry, work) {
+  const { id: userId } = useSession.getState().user;
+  for (const part of partsOf(entry)) {
+    await nextFrame();
+    if (useSession.getState().user?.id !== userId) throw new Error("You have been signed out.");
+    await work(part);
+    useImportProgress.setState({ done: (part + 1) / entry.parts });
   }
 }
 
@@ -68,13 +72,13 @@ export async function previewImport(text, dateOrder) {
   return planImport(readImportFile(text, { dateOrder }), { diary: wholeDiary, offsetAt, now: Date.now() });
 }
 
-/** Carries out a plan, and gives its entry in `past`. Each part is noted before it is saved, so an import cut short can be undone too. */
-export async function runImport({ plan, fileName, moods, restoreDeleted }) {
+// Each part is noted before it is saved, so an import that is cut short can be undone too.
+async function bringIn({ plan, fileName, moods, restoreDeleted }) {
   const candidates = restoreDeleted ? plan.fresh.concat(plan.deleted) : plan.fresh;
   const entry = { id: newId(), fileName, importedAt: new Date().toISOString(), parts: Math.ceil(candidates.length / PART_SIZE), count: null };
   let count = 0;
   await savePast((past) => [entry, ...past]);
-  await inParts("Importing", entry, async (part) => {
+  await inParts(entry, async (part) => {
     const changes = changesForImport(candidates.slice(part * PART_SIZE, (part + 1) * PART_SIZE), { diary: wholeDiary, moods, restoreDeleted });
     await receiptPart(entry, part).write(receiptFor(changes));
     await saveChanges(changes);
@@ -86,11 +90,10 @@ export async function runImport({ plan, fileName, moods, restoreDeleted }) {
   return finished;
 }
 
-/** Takes an import back. Gives how many records were `removed`, and how many `kept` because they were edited since. */
-export async function undoImport(entry) {
+async function takeBack(entry) {
   const outcome = { removed: 0, kept: 0 };
   await wholeDiaryRead();
-  await inParts("Undoing the import", entry, async (part) => {
+  await inParts(entry, async (part) => {
     const { changes, kept } = changesForUndo((await receiptPart(entry, part).read()) ?? [], wholeDiary);
     await saveChanges(changes);
     outcome.removed += changes.length;
@@ -99,3 +102,9 @@ export async function undoImport(entry) {
   await forget(entry);
   return outcome;
 }
+
+/** Carries out a plan, and gives its entry in `past`. */
+export const runImport = (choices) => withProgress("Importing", () => bringIn(choices));
+
+/** Gives how many records were `removed`, and how many `kept` because they were edited since. */
+export const undoImport = (entry) => withProgress("Undoing the import", () => takeBack(entry));

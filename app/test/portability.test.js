@@ -1,0 +1,125 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import { momentNow } from "../src/services/clock";
+import { clearCachedFiles, pickTextFile, saveTextFile } from "../src/services/files";
+import { newId } from "../src/services/ids";
+import { listRecords } from "../src/stores/diary";
+import { signOut } from "../src/stores/session";
+import { goTo, killApp, launchApp, launchSignedIn, press } from "./support/app";
+import { installFakeApi } from "./support/fakeApi";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const READING_TIME_MS = 120_000;
+let shared;
+
+/** Writes where the native modules do. */
+function cacheFile(folder, name, text) {
+  new Directory(Paths.cache, folder).create({ idempotent: true });
+  const file = new File(Paths.cache, folder, name);
+  file.write(text);
+  return file.uri;
+}
+
+const filesIn = (folder) => folder.list().flatMap((item) => (item instanceof Directory ? filesIn(item) : item.name));
+const cachedFiles = () => filesIn(Paths.cache);
+
+function offerFile(text) {
+  getDocumentAsync.mockImplementation(async () => ({
+    canceled: false,
+    assets: [{ name: "daylio.csv", uri: cacheFile("DocumentPicker", "1.csv", text) }],
+  }));
+}
+
+beforeEach(() => {
+  clearCachedFiles();
+  shareAsync.mockImplementation(async (uri, options) => (shared = { name: new File(uri).name, text: await new File(uri).text(), ...options }));
+  printToFileAsync.mockImplementation(async ({ html }) => ({ uri: cacheFile("Print", "1.pdf", html) }));
+});
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await killApp();
+});
+
+describe("files", () => {
+  const csv = { name: "a.csv", mimeType: "text/csv", text: "é🙂" };
+
+  test("a shared file is removed at once on iOS, and on Android once the other app has had time to read it", async () => {
+    jest.useFakeTimers();
+    await saveTextFile(csv);
+    expect(shared).toMatchObject({ ...csv, UTI: "public.comma-separated-values-text" });
+    expect(cachedFiles()).toEqual(Platform.OS === "android" ? ["a.csv"] : []);
+    jest.advanceTimersByTime(READING_TIME_MS);
+    expect(cachedFiles()).toEqual([]);
+  });
+
+  test("a failed share, a refused file and a cancelled pick leave nothing behind", async () => {
+    shareAsync.mockRejectedValue(new Error("No app"));
+    await expect(saveTextFile(csv)).rejects.toThrow("No app");
+    offerFile("PK\x03\x04");
+    await expect(pickTextFile()).rejects.toThrow("backup");
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+    expect(await pickTextFile()).toBeNull();
+    expect(cachedFiles()).toEqual([]);
+  });
+
+  test("what a killed app left in the cache goes at the next start, and at sign-out", async () => {
+    cacheFile("Print", "left.pdf", "private");
+    await launchSignedIn(installFakeApi());
+    expect(cachedFiles()).toEqual([]);
+    cacheFile("Exports", "left.csv", "private");
+    await act(signOut);
+    expect(cachedFiles()).toEqual([]);
+  });
+});
+
+test("an import stopped by a full store says so, and what it saved can be undone after a restart", async () => {
+  const fake = installFakeApi();
+  await launchSignedIn(fake);
+  fake.offline = true;
+  const rows = Array.from({ length: 2100 }, (_, index) => `${new Date(Date.UTC(2025, 0, -index)).toISOString().slice(0, 10)},20:00,good,n${index}`);
+  offerFile(["full_date,time,mood,note", ...rows].join("\n"));
+  const store = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockImplementation((pairs) => (String(pairs).includes('"n2099"') ? Promise.reject(new Error("Disk full")) : store(pairs)));
+
+  await goTo("Import");
+  await press("Choose a file");
+  await press("Import 2,100 check-ins");
+  expect(await screen.findByText(/storage may be full/)).toBeOnTheScreen();
+  expect(cachedFiles()).toEqual([]);
+  expect(listRecords("checkIn")).toHaveLength(2000);
+  AsyncStorage.multiSet.mockImplementation(store);
+
+  await killApp();
+  await launchApp();
+  await goTo("Import");
+  expect(await screen.findByText(/Stopped part-way/)).toBeOnTheScreen();
+  await press("Undo this import");
+  await press("Remove the entries");
+  expect(await screen.findByText("Removed 2,000 entries.")).toBeOnTheScreen();
+  expect(listRecords("checkIn")).toEqual([]);
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes("imports/"))).toEqual([]);
+});
+
+test("the summary is printed on the country's paper, and shared as a named PDF without notes", async () => {
+  const fake = installFakeApi();
+  const account = fake.account(undefined, { country: "DE" });
+  fake.store(account, "checkIn", { id: newId(), mood: 4, note: "private words", ...momentNow() });
+  await launchSignedIn(fake, account);
+  await goTo("Summary");
+  await screen.findByText(/A mood chart of 1 check-in/);
+  await press("Make the PDF");
+  await waitFor(() => expect(shared.name).toMatch(/^wellness-summary-.*\.pdf$/));
+  expect(shared).toMatchObject({ mimeType: "application/pdf", UTI: "com.adobe.pdf", text: expect.stringContaining("4.0 of 5") });
+  expect(shared.text).not.toContain("private words");
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
+  expect(cachedFiles()).not.toContain("1.pdf");
+});
