@@ -59,6 +59,8 @@ test("a restore on a second device finds nothing before the purchase, and unlock
   const tool = await wantPremiumTool(second, member);
   await button(second, "Restore purchase").click();
   await expect(shown(second, "No subscription found")).toBeVisible();
+  await expectAccessible(second);
+  await button(second, "OK").click();
 
   await signIn(page, member);
   await openPaywall(page);

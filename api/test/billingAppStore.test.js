@@ -123,6 +123,13 @@ test("whoever pays again for a lapsed subscription gets it, though Apple keeps i
   expect([await tierOf(member), await tierOf(other)]).toEqual(["free", "premium"]);
 });
 
+test("a subscription ends with its App Store account", async () => {
+  await report(member, purchase);
+  apple.outage = { status: 404, body: { errorCode: 4040001 } };
+  await notify(purchase);
+  expect(await tierOf(member)).toBe("free");
+});
+
 test("a family member's copy is theirs, though it names the buyer", async () => {
   const relative = await server.signUp();
   await report(relative, apple.sell({ accountToken: member.user.id, familyShared: true }));

@@ -121,6 +121,12 @@ test("a purchase during an outage gets a 503, and a withdrawn access token is re
   expect([(await report(member, purchase)).status, (await report(member, purchase)).status]).toEqual([503, 200]);
 });
 
+test("a wrong package name is our fault, so the phone is told to try again", async () => {
+  await report(member, sell({ pending: true }));
+  google.outage = { status: 404, body: { error: { code: 404, errors: [{ reason: "applicationNotFound" }] } } };
+  expect((await report(member, sell())).status).toBe(503);
+});
+
 test("a token for another product unlocks nothing", async () => {
   const lineItems = [{ productId: "newsletter", expiryTime: new Date(server.now() + DAY_MS).toISOString() }];
   expect((await report(member, sell({ resource: { lineItems } }))).status).toBe(400);

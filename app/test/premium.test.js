@@ -85,6 +85,7 @@ describe("the Paywall", () => {
     await openPaywall();
     await press("Restore purchase");
     await screen.findByText("No subscription found");
+    await press("OK");
     expect(binding.getPurchases).toHaveBeenLastCalledWith({ refresh: true });
     binding.getPurchases.mockRejectedValueOnce(new Error("No store"));
     await press("Restore purchase");

@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 
@@ -13,7 +13,7 @@ const ROWS = [
 
 function Cell({ word, isPremium }) {
   return (
-    <View className={`min-w-[72px] basis-1/4 items-center justify-center py-2 ${isPremium ? "bg-info" : ""}`}>
+    <View className={`flex-1 items-center justify-center py-2 ${isPremium ? "bg-info" : ""}`}>
       {word ? (
         <Text variant="caption" weight={isPremium ? "bold" : "semibold"} tone={isPremium ? "ink" : "hint"} className="max-w-full text-center">
           {word}
@@ -25,14 +25,22 @@ function Cell({ word, isPremium }) {
   );
 }
 
+// With large text the name takes a line of its own. A browser's zoom gets there by wrapping.
 function Line({ name, free, premium, className = "", ...props }) {
+  const isTextLarge = useWindowDimensions().fontScale > 1.2;
   return (
-    <View className={`flex-row ${className}`} {...props}>
-      <Text variant="caption" className="flex-1 self-center py-2 pl-4">
-        {name}
-      </Text>
-      <Cell word={free} />
-      <Cell word={premium} isPremium />
+    <View className={`flex-row flex-wrap ${className}`} {...props}>
+      <View className={`shrink grow-[4] justify-center ${isTextLarge ? "basis-full" : "basis-28"}`}>
+        {Boolean(name) && (
+          <Text variant="caption" className="py-2 pl-4">
+            {name}
+          </Text>
+        )}
+      </View>
+      <View className="shrink grow basis-36 flex-row">
+        <Cell word={free} />
+        <Cell word={premium} isPremium />
+      </View>
     </View>
   );
 }

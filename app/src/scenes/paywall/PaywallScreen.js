@@ -5,9 +5,10 @@ import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Drawing } from "../../components/Drawing";
-import { Notice, OfflineBanner } from "../../components/Notice";
+import { OfflineBanner } from "../../components/Notice";
 import { PremiumStatus } from "../../components/PremiumStatus";
 import { Screen } from "../../components/Screen";
+import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
 import { useLeave } from "../../components/useLeave";
 import { useEntitlement } from "../../stores/entitlement";
@@ -27,7 +28,7 @@ const INTRODUCTIONS = {
 function Introduction({ title, text }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
-      <View className="grow basis-40">
+      <View className="shrink grow basis-40">
         <Text variant="title" aria-level={2}>
           {title}
         </Text>
@@ -41,7 +42,8 @@ function Introduction({ title, text }) {
 /** What this member can usefully buy: a subscriber only another plan of the same store, and someone safely covered nothing. */
 function plansToOffer(plans = [], { store, plan }) {
   if (store?.active) return plans.filter((other) => other.store === store.store && store.store !== "local" && other.id !== store.productId);
-  return plan?.active && plan.status === "confirmed" && !plan.endsOn ? [] : plans;
+  const isSafelyCovered = plan?.active && plan.status === "confirmed" && plan.expiresAt >= plan.recheckBy;
+  return isSafelyCovered ? [] : plans;
 }
 
 export function PaywallScreen({ navigation, route }) {
@@ -51,7 +53,7 @@ export function PaywallScreen({ navigation, route }) {
   const online = useOnline();
   const leave = useLeave();
   const offer = usePlans();
-  const { purchase, restore, notice } = useCheckout();
+  const { purchase, restore, notice, dismiss } = useCheckout();
   const [chosenId, setChosenId] = useState(null);
   useMoveOnWhenUnlocked(navigation, route);
 
@@ -71,21 +73,9 @@ export function PaywallScreen({ navigation, route }) {
     />
   );
   const footer = isFree ? buyButton : <Button label="Continue" onPress={next ? () => navigation.replace(next.name, next.params) : leave} />;
-  // Pinned, because the button that led to it may be far down the page.
-  const answer = notice && <Notice title={notice.title}>{notice.text}</Notice>;
 
   return (
-    <Screen
-      title="Premium"
-      footer={
-        (answer || footer) && (
-          <>
-            {answer}
-            {footer}
-          </>
-        )
-      }
-    >
+    <Screen title="Premium" footer={footer}>
       <OfflineBanner>{isFree ? "Connect to subscribe, restore or check your plan." : "Premium keeps working."}</OfflineBanner>
       <Introduction {...INTRODUCTIONS[entitlement.tier]} />
       <PremiumStatus />
@@ -103,6 +93,10 @@ export function PaywallScreen({ navigation, route }) {
         <Button label="Terms" variant="text" onPress={() => navigation.navigate("Terms")} />
         <Button label="Privacy" variant="text" onPress={() => navigation.navigate("Privacy")} />
       </View>
+      <Sheet open={Boolean(notice)} title={notice?.title} onClose={dismiss}>
+        <Text>{notice?.text}</Text>
+        <Button label="OK" onPress={dismiss} />
+      </Sheet>
     </Screen>
   );
 }

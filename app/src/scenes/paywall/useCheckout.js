@@ -16,14 +16,14 @@ const NOTICES = {
   nothingFound: { title: "No subscription found", text: "Check that this device uses the store account that you subscribed with." },
   otherAccount: { title: "This subscription belongs to another account", text: "Sign in with the e-mail you used when you subscribed." },
   stillBilled: {
-    title: "Your subscription is on hold",
+    title: "Your subscription is on hold or paused",
     text: "Update the payment, resume it or cancel it in the store, so that you never pay twice.",
   },
   refused: { title: "The store couldn't confirm this purchase", text: "Try Restore later. If you were charged, the store can refund you." },
   unavailable: { title: "There is no store to ask", text: "If you have subscribed, sign in with the same e-mail and Premium follows you." },
 };
 
-/** Buying and restoring. Each ends in a toast or in a `notice` that stays, except a purchase that the person cancels. */
+/** Buying and restoring. Each ends in a toast or in a `notice` to dismiss, except a purchase that the person cancels. */
 export function useCheckout() {
   const [outcome, setOutcome] = useState(null);
   // A notice is out of date once the subscription that it waited for is on.
@@ -44,5 +44,6 @@ export function useCheckout() {
     purchase: useAction(explained(purchasePlan, "The purchase didn't go through. Please try again.")),
     restore: useAction(explained(restorePurchases, "Couldn't check your purchases. Please try again.")),
     notice: NOTICES[outcome],
+    dismiss: () => setOutcome(null),
   };
 }
