@@ -1,5 +1,4 @@
 import { TextInput, View } from "react-native";
-import { useColours } from "../theme/useColours";
 import { Text } from "./Text";
 
 export const CONTROL_BOX = "min-h-12 rounded-chip border border-control bg-card px-3";
@@ -26,9 +25,8 @@ export function Field({ label, hideLabel, hint, error, className, inputClassName
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
-        placeholderTextColor={useColours().hint}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`${CONTROL_BOX} py-2.5 font-regular text-body text-ink ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
+        className={`${CONTROL_BOX} py-2.5 font-regular text-body text-ink placeholder:text-hint ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
         {...props}
       />
     </Labelled>
