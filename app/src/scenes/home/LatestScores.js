@@ -1,3 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { ASSESSMENT_TITLES } from "@wellness/core";
+import { Button } from "../../components/Button";
+import { Card, Section } from "../../components/Card";
+import { ScoreRow } from "../../components/ScoreRow";
+import { Text } from "../../components/Text";
+import { useScoreHistories } from "../../stores/scores";
+
 export function LatestScores() {
-  return null;
+  const navigation = useNavigation();
+  const histories = useScoreHistories();
+  const choose = () => navigation.navigate("Assessments");
+
+  if (histories.length === 0) {
+    return (
+      <Section title="Your starting point">
+        <Card surface="tint">
+          <Text>Two minutes of questions give you a score for stress, anxiety or depression, to compare with later.</Text>
+          <Button variant="outlined" label="Take your first assessment" onPress={choose} />
+        </Card>
+      </Section>
+    );
+  }
+  return (
+    <Section title="Latest scores" action={{ label: "Assessments", onPress: choose }}>
+      <Card>
+        {histories.map(({ kind, latest }) => (
+          <ScoreRow key={kind} title={ASSESSMENT_TITLES[kind]} result={latest} />
+        ))}
+      </Card>
+    </Section>
+  );
 }

@@ -1,3 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { ASSESSMENT_TITLES, dayOf } from "@wellness/core";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { Card, Section } from "../../components/Card";
+import { ScoreRow } from "../../components/ScoreRow";
+import { Text } from "../../components/Text";
+import { formatDay } from "../../services/dayWords";
+import { useScoreHistories } from "../../stores/scores";
+
+const SHOWN_AT_FIRST = 3;
+const SHOWN_NEXT = 12;
+
+function HistoryCard({ kind, results }) {
+  const [count, setCount] = useState(SHOWN_AT_FIRST);
+  return (
+    <Card>
+      <Text variant="heading">{ASSESSMENT_TITLES[kind]}</Text>
+      {results
+        .slice(-count)
+        .reverse()
+        .map((result) => (
+          <ScoreRow key={result.id} title={formatDay(dayOf(result))} result={result} />
+        ))}
+      {results.length > count && (
+        <Button variant="text" label={`Earlier ${kind} scores`} className="-my-2" onPress={() => setCount(count + SHOWN_NEXT)} />
+      )}
+    </Card>
+  );
+}
+
 export function ScoreHistory() {
-  return null;
+  const navigation = useNavigation();
+  const histories = useScoreHistories();
+  return (
+    <Section title="Score history" action={{ label: "Assessments", onPress: () => navigation.navigate("Assessments") }}>
+      {histories.length === 0 && (
+        <Card surface="tint">
+          <Text>No scores yet. Take an assessment every two weeks or so, and you'll see here how things move.</Text>
+        </Card>
+      )}
+      {histories.map(({ kind, results }) => (
+        <HistoryCard key={kind} kind={kind} results={results} />
+      ))}
+    </Section>
+  );
 }

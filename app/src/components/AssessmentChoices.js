@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { ASSESSMENT_TITLES, dayOf } from "@wellness/core";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import { formatDay } from "../services/dayWords";
+import { useLibrary } from "../stores/library";
+import { useScoreHistories } from "../stores/scores";
+import { Notice } from "./Notice";
+import { plural } from "./plural";
+import { Row } from "./Row";
+import { useAction } from "./useAction";
+
+const QUESTIONS_A_MINUTE = 5;
+
+/** For a device that has never had the questionnaires. */
+export function AssessmentsMissing() {
+  const loading = useAction(useLibrary.refresh);
+  return (
+    <Notice title="The questions aren't on this device yet" action={{ label: "Try again", busy: loading.busy, onPress: loading.run }}>
+      {loading.error?.message ?? "They need a connection once, and then work offline."}
+    </Notice>
+  );
+}
+
+/** A row for each published assessment, which starts it. */
+export function AssessmentChoices() {
+  const navigation = useNavigation();
+  const { assessments } = useLibrary();
+  const histories = useScoreHistories();
+  if (assessments.length === 0) return <AssessmentsMissing />;
+
+  return assessments.map(({ kind, items }) => {
+    const latest = histories.find((history) => history.kind === kind)?.latest;
+    const length = `${plural(items.length, "question")}, about ${plural(Math.ceil(items.length / QUESTIONS_A_MINUTE), "minute")}`;
+    return (
+      <Row
+        key={kind}
+        icon={latest ? ClipboardCheck : ClipboardList}
+        title={ASSESSMENT_TITLES[kind]}
+        detail={latest ? `${length}\nLast taken ${formatDay(dayOf(latest))}` : length}
+        onPress={() => navigation.navigate("Assessment", { kind })}
+      />
+    );
+  });
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { TOP_ANSWER, changeWords } from "@wellness/core";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+import { Icon } from "./Icon";
+import { Ring } from "./Ring";
+import { Tap } from "./Tap";
+import { Text } from "./Text";
+
+/** One result, which opens when tapped. */
+export function ScoreRow({ title, result }) {
+  const navigation = useNavigation();
+  const { id, score, band, answers } = result;
+  const highest = answers.length * TOP_ANSWER;
+  const detail = `${band[0].toUpperCase()}${band.slice(1)} range · ${changeWords(result)}`;
+  return (
+    <Tap
+      aria-label={`${title}: ${score} out of ${highest}. ${detail}`}
+      onPress={() => navigation.navigate("AssessmentResult", { id })}
+      className="flex-row items-center gap-3"
+    >
+      <Ring value={score / highest} label={String(score)} />
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        <Text variant="caption" tone="hint">
+          {detail}
+        </Text>
+      </View>
+      <Icon as={ChevronRight} tone="hint" />
+    </Tap>
+  );
+}

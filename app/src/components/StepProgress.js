@@ -1,0 +1,18 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { ProgressBar } from "./ProgressBar";
+import { Text } from "./Text";
+
+/** "Step 2 of 6" over a bar; `index` counts from 0. A screen reader is told of each new step and its `title`. */
+export function StepProgress({ noun = "Step", index, count, title }) {
+  const place = `${noun} ${index + 1} of ${count}`;
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(`${place}. ${title}`), [place, title]);
+  return (
+    <View className="gap-2">
+      <Text variant="caption" weight="semibold" tone="soft">
+        {place}
+      </Text>
+      <ProgressBar value={(index + 1) / count} label={place} />
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+
+/**
+ * For a screen of several steps. The header's arrow and Android's back button go to the step before.
+ * Any other way out, such as `navigation.pop()`, calls `onLeave(proceed)`, and the screen stays until that calls `proceed`.
+ */
+export function useStepBack(index, setIndex, onLeave) {
+  const navigation = useNavigation();
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (index > 0 && action.type === "GO_BACK") setIndex(index - 1);
+    else onLeave(() => navigation.dispatch(action));
+  });
+}

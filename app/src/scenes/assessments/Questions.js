@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { ASSESSMENT_TITLES } from "@wellness/core";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Option } from "../../components/Choices";
+import { HelpCard } from "../../components/HelpCard";
+import { ErrorNotice, Spinner } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { StepProgress } from "../../components/StepProgress";
+import { Text } from "../../components/Text";
+import { useAnswers } from "./useAnswers";
+
+export function Questions({ definition }) {
+  const navigation = useNavigation();
+  const { kind, stem, items, answerLabels, selfHarmItemIndex } = definition;
+  const { index, setIndex, chosen, answer, selfHarm, submitting, submitted } = useAnswers(definition);
+  const { text } = items[index];
+  const onward =
+    index === items.length - 1
+      ? { label: "See my result", busy: submitting.busy, onPress: submitting.run }
+      : { label: "Next", onPress: () => setIndex(index + 1) };
+
+  if (submitted) {
+    return (
+      <Screen title={ASSESSMENT_TITLES[kind]} onBack={null}>
+        <Spinner />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      // Each question starts at the top of its page.
+      key={index}
+      title={ASSESSMENT_TITLES[kind]}
+      footer={
+        <>
+          <ErrorNotice error={submitting.error} />
+          <View className="flex-row flex-wrap gap-2">
+            <Button variant="text" label="Stop here" onPress={() => navigation.pop()} />
+            <Button className="grow" disabled={chosen === undefined} {...onward} />
+          </View>
+        </>
+      }
+    >
+      <StepProgress noun="Question" index={index} count={items.length} title={text} />
+      <View className="gap-2">
+        <Text tone="hint">{stem}</Text>
+        <Text variant="section">{text}</Text>
+      </View>
+      {selfHarm && index === selfHarmItemIndex && <HelpCard title="Thank you for saying so" />}
+      <View role="radiogroup" aria-label={text} className="gap-2">
+        {answerLabels.map((label, value) => (
+          <Option key={value} role="radio" label={label} selected={chosen === value} onPress={() => answer(value)} />
+        ))}
+      </View>
+    </Screen>
+  );
+}

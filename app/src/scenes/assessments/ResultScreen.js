@@ -1,0 +1,89 @@
+import { ASSESSMENT_TITLES, TOP_ANSWER, changeWords, dayOf, definitionOf, isBeyondVariation } from "@wellness/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card, Section } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { Screen } from "../../components/Screen";
+import { ConfirmSheet } from "../../components/Sheet";
+import { Suggestions } from "../../components/Suggestions";
+import { SyncMark } from "../../components/SyncMark";
+import { Text } from "../../components/Text";
+import { useLeave } from "../../components/useLeave";
+import { formatDay } from "../../services/dayWords";
+import { removeRecord } from "../../stores/diary";
+import { useLibrary } from "../../stores/library";
+import { useScoreHistories } from "../../stores/scores";
+import { BandScale } from "./BandScale";
+
+function explainChange(result, baseline, definition) {
+  if (result.isBaseline) return "This is your first score, so later ones will be compared with it.";
+  const start = `You scored ${baseline.score} on ${formatDay(dayOf(baseline))}.`;
+  if (result.change === 0) return start;
+  const beyond = isBeyondVariation(result, definition);
+  if (beyond === null) return `${start} We can't say whether a change of this size is more than ordinary variation.`;
+  if (beyond) return `${start} A change of ${definition.reliableChange} or more is beyond ordinary variation.`;
+  return `${start} A change of less than ${definition.reliableChange} is within ordinary variation.`;
+}
+
+function Score({ result, definition }) {
+  return (
+    <Card>
+      <Text variant="caption" tone="hint">
+        {[formatDay(dayOf(result)), definition?.name].filter(Boolean).join(" · ")}
+      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-2">
+        <Text variant="display">{result.score}</Text>
+        <Text tone="hint">out of {result.answers.length * TOP_ANSWER}</Text>
+      </View>
+      <Text variant="section">Your answers are in the {result.band} range</Text>
+      {definition && <BandScale bands={definition.bands} score={result.score} />}
+      <Text variant="caption" tone="hint">
+        This is not a diagnosis: only a professional who talks with you can give one. {definition?.about}
+      </Text>
+      <SyncMark type="assessmentResult" id={result.id} />
+    </Card>
+  );
+}
+
+export function ResultScreen({ route: { params } }) {
+  const leave = useLeave();
+  const [deleting, setDeleting] = useState(false);
+  const { assessments } = useLibrary();
+  const history = useScoreHistories().find(({ results }) => results.some(({ id }) => id === params.id));
+  const footer = <Button label="Done" onPress={leave} />;
+
+  if (!history) {
+    return (
+      <Screen title="Result" footer={footer}>
+        <EmptyState drawing="notebook" title="This result has been deleted" />
+      </Screen>
+    );
+  }
+  const result = history.results.find(({ id }) => id === params.id);
+  const definition = definitionOf(result, assessments);
+  return (
+    <Screen title={`${ASSESSMENT_TITLES[result.kind]} result`} footer={footer}>
+      <Score result={result} definition={definition} />
+      <Card surface="info" className="gap-1">
+        <Text variant="heading">{changeWords(result)}</Text>
+        <Text>{explainChange(result, history.results[0], definition)}</Text>
+      </Card>
+      {result === history.latest && (
+        <Section title="What may help">
+          <Suggestions />
+        </Section>
+      )}
+      <Button variant="text" label="Delete this result" onPress={() => setDeleting(true)} />
+      <ConfirmSheet
+        open={deleting}
+        title="Delete this result?"
+        confirmLabel="Delete"
+        onConfirm={() => removeRecord("assessmentResult", result.id).then(leave)}
+        onClose={() => setDeleting(false)}
+      >
+        It goes from all your devices. {result.isBaseline && "Your next score will become the baseline."}
+      </ConfirmSheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,130 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { GOAL_TITLE_LIMIT, countCharacters, goalFormSchema } from "@wellness/core";
+import Archive from "lucide-react-native/icons/archive";
+import Bell from "lucide-react-native/icons/bell";
+import { useRef, useState } from "react";
+import { Button } from "../../components/Button";
+import { Chip, Chips } from "../../components/Choices";
+import { DateTimeField } from "../../components/DateTimeField";
+import { Field, Labelled } from "../../components/Field";
+import { ErrorNotice } from "../../components/Notice";
+import { plural } from "../../components/plural";
+import { ReminderGate } from "../../components/ReminderGate";
+import { SwitchRow } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { ConfirmSheet } from "../../components/Sheet";
+import { useForm } from "../../components/useForm";
+import { useLeave } from "../../components/useLeave";
+import { momentNow } from "../../services/clock";
+import { newId } from "../../services/ids";
+import { showFailure } from "../../services/toast";
+import { saveRecord, useRecord } from "../../stores/diary";
+import { deleteGoal } from "../../stores/goals";
+import { allowReminders } from "../../stores/reminders";
+
+const BLANK = { title: "", timesPerWeek: 3, reminderTime: null, archived: false };
+const FREQUENCIES = [1, 2, 3, 4, 5, 6, 7];
+const USUAL_TIME = "18:00";
+
+function GoalReminder({ time, onChange }) {
+  const switchTo = async (on) => onChange(on && (await allowReminders()) ? USUAL_TIME : null);
+  return (
+    <ReminderGate>
+      <SwitchRow
+        icon={Bell}
+        title="Remind me"
+        detail="Until the day is ticked or the week is done. The reminder never names your goal."
+        value={time !== null}
+        onChange={(on) => switchTo(on).catch(showFailure)}
+      />
+      {time !== null && <DateTimeField mode="time" label="Remind me at" value={time} onChange={onChange} />}
+    </ReminderGate>
+  );
+}
+
+export function GoalFormScreen({ navigation, route: { params } }) {
+  const [goal] = useState(useRecord("goal", params?.id));
+  const [deleting, setDeleting] = useState(false);
+  const [wayOut, setWayOut] = useState(null);
+  const settled = useRef(false);
+  const leave = useLeave();
+  const initial = goal ?? BLANK;
+
+  function finish() {
+    settled.current = true;
+    leave();
+  }
+
+  const form = useForm(goalFormSchema, initial, (fields) =>
+    saveRecord("goal", { id: newId(), createdAt: momentNow().createdAt, ...goal, ...fields }).then(finish),
+  );
+  const { title, timesPerWeek, reminderTime, archived } = form.values;
+  const changed = Object.keys(BLANK).some((name) => form.values[name] !== initial[name]);
+  usePreventRemove(changed, ({ data: { action } }) => (settled.current ? navigation.dispatch(action) : setWayOut(action)));
+
+  return (
+    <Screen
+      title={goal ? "Edit goal" : "New goal"}
+      footer={
+        <>
+          <ErrorNotice error={form.error} />
+          <Button label="Save goal" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <Field
+        label="What would you like to do?"
+        placeholder="A ten-minute walk"
+        hint={`${countCharacters(title)} of ${GOAL_TITLE_LIMIT} characters`}
+        returnKeyType="done"
+        {...form.field("title")}
+      />
+      <Labelled label="How many days a week?" hint="Weeks run from Monday to Sunday.">
+        <Chips role="radiogroup" label="Days a week">
+          {FREQUENCIES.map((days) => (
+            <Chip
+              key={days}
+              role="radio"
+              label={String(days)}
+              aria-label={`${plural(days, "day")} a week`}
+              selected={days === timesPerWeek}
+              onPress={() => form.set("timesPerWeek", days)}
+            />
+          ))}
+        </Chips>
+      </Labelled>
+      <GoalReminder time={reminderTime} onChange={(time) => form.set("reminderTime", time)} />
+      {goal && (
+        <>
+          <SwitchRow
+            icon={Archive}
+            title="Archived"
+            detail="Kept, but off Home and without reminders"
+            value={archived}
+            onChange={(on) => form.set("archived", on)}
+          />
+          <Button variant="text" label="Delete this goal" onPress={() => setDeleting(true)} />
+        </>
+      )}
+      <ConfirmSheet
+        open={deleting}
+        title="Delete this goal?"
+        confirmLabel="Delete"
+        onConfirm={() => deleteGoal(goal.id).then(finish)}
+        onClose={() => setDeleting(false)}
+      >
+        Its ticks go with it, from all your devices.
+      </ConfirmSheet>
+      <ConfirmSheet
+        open={wayOut !== null}
+        title="Leave without saving?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={() => navigation.dispatch(wayOut)}
+        onClose={() => setWayOut(null)}
+      >
+        Your changes to this goal will be lost.
+      </ConfirmSheet>
+    </Screen>
+  );
+}

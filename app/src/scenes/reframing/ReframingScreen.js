@@ -1,0 +1,112 @@
+import { REFRAMING_STEPS, gapInStep, stepToResume } from "@wellness/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Labelled } from "../../components/Field";
+import { MoodPicker } from "../../components/MoodPicker";
+import { ErrorNotice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { ConfirmSheet } from "../../components/Sheet";
+import { StepProgress } from "../../components/StepProgress";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { useStepBack } from "../../components/useStepBack";
+import { momentNow } from "../../services/clock";
+import { saveRecord } from "../../stores/diary";
+import { useLibrary } from "../../stores/library";
+import { HelpForWords } from "./HelpForWords";
+import { USUAL_CONTENT_ID, hintsOf } from "./hints";
+import { PinnedThought } from "./PinnedThought";
+import { STEP_BODIES } from "./steps";
+import { UnfinishedOffer } from "./UnfinishedOffer";
+import { useDraft } from "./useDraft";
+
+const MOOD_QUESTION = "And your mood overall? (optional)";
+
+function Pinned({ step, record }) {
+  if (step === "situation") return null;
+  if (step === "thought") return <PinnedThought label="What happened">{record.situation}</PinnedThought>;
+  return <PinnedThought label="Your thought">{record.thought}</PinnedThought>;
+}
+
+/** Starts a thought record with the hints of `contentId`, or opens the record `id`. */
+export function ReframingScreen({ navigation, route: { params: { id, contentId = USUAL_CONTENT_ID, moodBefore = null } = {} } }) {
+  const { record, change, save, error } = useDraft({ id, contentId });
+  const [resumedAt] = useState(stepToResume(record));
+  const [index, setIndex] = useState(REFRAMING_STEPS.indexOf(resumedAt ?? "situation"));
+  const [checked, setChecked] = useState(false);
+  const [moodAfter, setMoodAfter] = useState(null);
+  const [unsavedExit, setUnsavedExit] = useState(null);
+  const toolId = record.contentId ?? contentId;
+  const item = useLibrary().content.find((each) => each.id === toolId);
+  const { title, text } = hintsOf(item)[index];
+  const step = REFRAMING_STEPS[index];
+  const Body = STEP_BODIES[step];
+  const gap = gapInStep(step, record);
+  const isLast = index === REFRAMING_STEPS.length - 1;
+
+  function turnTo(next) {
+    save();
+    setChecked(false);
+    setIndex(next);
+  }
+
+  useStepBack(index, turnTo, async (proceed) => ((await save()) ? proceed() : setUnsavedExit({ proceed })));
+
+  const finishing = useAction(async () => {
+    change({ feelings: record.feelings.map((feeling) => ({ ...feeling, after: feeling.after ?? feeling.before })) });
+    if (!(await save())) return;
+    // The completion shares the record's id, so one record never counts twice. Editing a finished record is no new activity.
+    const completion = { id: record.id, contentId: toolId, completedAt: momentNow().createdAt, moodBefore, moodAfter };
+    if (resumedAt) await saveRecord("activityCompletion", completion);
+    navigation.popTo("ThoughtRecord", { id: record.id });
+  });
+
+  return (
+    <Screen
+      // Each step starts at the top of its page.
+      key={step}
+      title={item?.title ?? "Thought record"}
+      band={<Pinned step={step} record={record} />}
+      footer={
+        <>
+          <ErrorNotice error={error ?? finishing.error} />
+          <View className="flex-row flex-wrap gap-2">
+            <Button variant="text" label="Save and close" onPress={() => navigation.pop()} />
+            {isLast ? (
+              <Button className="grow" label="Finish" busy={finishing.busy} onPress={finishing.run} />
+            ) : (
+              <Button className="grow" label="Next" onPress={() => (gap ? setChecked(true) : turnTo(index + 1))} />
+            )}
+          </View>
+        </>
+      }
+    >
+      <StepProgress index={index} count={REFRAMING_STEPS.length} title={title} />
+      <HelpForWords record={record} />
+      <View className="gap-1">
+        <Text variant="title" aria-level={2}>
+          {title}
+        </Text>
+        <Text tone="hint">{text}</Text>
+      </View>
+      <Body record={record} change={change} gap={checked ? gap : null} />
+      {isLast && moodBefore !== null && (
+        <Labelled label={MOOD_QUESTION}>
+          <MoodPicker label={MOOD_QUESTION} value={moodAfter} onChange={setMoodAfter} />
+        </Labelled>
+      )}
+      {index === 0 && !id && !record.situation && <UnfinishedOffer exceptId={record.id} />}
+      <ConfirmSheet
+        open={unsavedExit !== null}
+        title="Your latest words aren't saved"
+        confirmLabel="Leave without them"
+        cancelLabel="Stay here"
+        onConfirm={() => unsavedExit.proceed()}
+        onClose={() => setUnsavedExit(null)}
+      >
+        {error?.message}
+      </ConfirmSheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { dayOf, feelingWord, stepToResume } from "@wellness/core";
+import Plus from "lucide-react-native/icons/plus";
+import { FlatList, View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { Screen } from "../../components/Screen";
+import { SyncMark } from "../../components/SyncMark";
+import { Text } from "../../components/Text";
+import { relativeDay } from "../../services/dayWords";
+import { useRecords } from "../../stores/diary";
+import { useToday } from "../../stores/surroundings";
+
+const LIST_STYLE = { gap: 12, padding: 16 };
+
+function RecordCard({ record, onPress }) {
+  const today = useToday();
+  const finished = stepToResume(record) === null;
+  return (
+    <Card onPress={onPress} className="gap-1">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text variant="caption" weight="bold" tone="soft">
+          {relativeDay(dayOf(record), today)}
+        </Text>
+        {!finished && (
+          <Text variant="caption" weight="semibold" className="rounded-full bg-info px-2">
+            Unfinished
+          </Text>
+        )}
+      </View>
+      <Text weight="semibold" numberOfLines={2}>
+        {record.thought.trim() || record.situation}
+      </Text>
+      {finished && (
+        <>
+          <Text tone="hint" numberOfLines={2}>
+            {record.balancedThought}
+          </Text>
+          <Text variant="caption" weight="semibold" tone="soft">
+            {record.feelings.map(({ name, before, after }) => `${feelingWord(name)} ${before} to ${after}`).join(" · ")}
+          </Text>
+        </>
+      )}
+      <SyncMark type="thoughtRecord" id={record.id} />
+    </Card>
+  );
+}
+
+export function ThoughtRecordsScreen({ navigation }) {
+  const records = useRecords("thoughtRecord");
+  return (
+    <Screen
+      title="Thought records"
+      scroll={false}
+      footer={<Button icon={Plus} label="New thought record" onPress={() => navigation.navigate("Reframing")} />}
+    >
+      <FlatList
+        data={records}
+        contentContainerStyle={LIST_STYLE}
+        renderItem={({ item }) => <RecordCard record={item} onPress={() => navigation.navigate("ThoughtRecord", { id: item.id })} />}
+        ListEmptyComponent={
+          <EmptyState drawing="notebook" title="No thought records yet">
+            When a thought won't let go, six short steps help you to look at it from another side. It takes about eight minutes.
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

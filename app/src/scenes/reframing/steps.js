@@ -1,0 +1,142 @@
+import { FEELINGS, MOST_RATED_FEELINGS, THINKING_TRAPS, THOUGHT_TEXT_LIMIT, feelingWord, feelingsFor } from "@wellness/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Card } from "../../components/Card";
+import { Chip, Chips, Option, toggled } from "../../components/Choices";
+import { Field, Labelled } from "../../components/Field";
+import { Text } from "../../components/Text";
+import { Intensity } from "./Intensity";
+
+const HARD_FEELINGS = feelingsFor(1).slice(0, 12);
+const OTHER_FEELINGS = FEELINGS.filter((feeling) => !HARD_FEELINGS.includes(feeling));
+const COUNT_FROM = THOUGHT_TEXT_LIMIT * 0.8;
+const MOST_QUESTIONS = 3;
+
+function Words({ part, record, change, gap, ...field }) {
+  const { length } = record[part];
+  return (
+    <Field
+      multiline
+      inputClassName="h-36"
+      maxLength={THOUGHT_TEXT_LIMIT}
+      value={record[part]}
+      error={gap}
+      hint={length >= COUNT_FROM ? `${length} of ${THOUGHT_TEXT_LIMIT} characters` : "Saved as you write."}
+      onChangeText={(text) => change({ [part]: text })}
+      {...field}
+    />
+  );
+}
+
+const Situation = (step) => <Words {...step} part="situation" label="Situation" placeholder="I sent a message this morning and have had no reply." />;
+
+const Thought = (step) => <Words {...step} part="thought" label="Automatic thought" placeholder="I must have said something wrong." />;
+
+const rated = (feelings, name, rating) => feelings.map((feeling) => (feeling.name === name ? { ...feeling, ...rating } : feeling));
+
+function Feelings({ record: { feelings }, change, gap }) {
+  const [showAll, setShowAll] = useState(false);
+  const chosen = feelings.map(({ name }) => name);
+  const offered = new Set([...HARD_FEELINGS, ...(showAll ? OTHER_FEELINGS : []), ...chosen]);
+  const toggle = (name) =>
+    change({ feelings: chosen.includes(name) ? feelings.filter((each) => each.name !== name) : [...feelings, { name, before: 50, after: null }] });
+  return (
+    <>
+      <Labelled error={gap} hint={`Choose up to ${MOST_RATED_FEELINGS}, then rate each from 0 (not at all) to 100 (the strongest ever).`}>
+        <Chips label="Feelings">
+          {[...offered].map((name) => (
+            <Chip
+              key={name}
+              label={feelingWord(name)}
+              selected={chosen.includes(name)}
+              disabled={!chosen.includes(name) && chosen.length >= MOST_RATED_FEELINGS}
+              onPress={() => toggle(name)}
+            />
+          ))}
+          {!showAll && <Chip role="button" label="More…" aria-label="More feelings" onPress={() => setShowAll(true)} />}
+        </Chips>
+      </Labelled>
+      {feelings.map(({ name, before }) => (
+        <Intensity key={name} name={name} value={before} onChange={(value) => change({ feelings: rated(feelings, name, { before: value }) })} />
+      ))}
+    </>
+  );
+}
+
+function Traps({ record: { traps }, change }) {
+  return (
+    <>
+      <Card surface="info">
+        <Text variant="caption">
+          Some painful thoughts are accurate. Abuse, grief and discrimination are never thinking errors, so go on without choosing if that is what
+          this is about.
+        </Text>
+      </Card>
+      <View role="group" aria-label="Thinking traps" className="gap-2">
+        {THINKING_TRAPS.map(({ id, name, meaning, example }) => (
+          <Option
+            key={id}
+            label={name}
+            detail={`${meaning}\n“${example}”`}
+            selected={traps.includes(id)}
+            onPress={() => change({ traps: toggled(traps, id) })}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function BalancedThought(step) {
+  const spotted = THINKING_TRAPS.filter(({ id }) => step.record.traps.includes(id)).slice(0, MOST_QUESTIONS);
+  const prompts = spotted.length > 0 ? spotted : [{ name: "If you're stuck", question: "What would you say to a friend in your place?" }];
+  return (
+    <>
+      <Card surface="tint">
+        {prompts.map(({ name, question }) => (
+          <View key={name}>
+            <Text variant="caption" weight="semibold" tone="soft">
+              {name}
+            </Text>
+            <Text>{question}</Text>
+          </View>
+        ))}
+      </Card>
+      <Words {...step} part="balancedThought" label="Balanced thought" placeholder="I don't know why they haven't replied. They may be busy." />
+    </>
+  );
+}
+
+function Rerating({ record: { feelings, balancedThought }, change }) {
+  return (
+    <>
+      <Card surface="success" className="gap-0">
+        <Text variant="label" weight="semibold" tone="onSuccess">
+          Your balanced thought
+        </Text>
+        <Text weight="semibold" tone="onSuccess">
+          {balancedThought}
+        </Text>
+      </Card>
+      {feelings.map(({ name, before, after }) => (
+        <Intensity
+          key={name}
+          name={name}
+          was={before}
+          value={after ?? before}
+          onChange={(value) => change({ feelings: rated(feelings, name, { after: value }) })}
+        />
+      ))}
+    </>
+  );
+}
+
+/** The body of each step. It takes `{ record, change, gap }`. */
+export const STEP_BODIES = {
+  situation: Situation,
+  thought: Thought,
+  feelings: Feelings,
+  traps: Traps,
+  balancedThought: BalancedThought,
+  rerating: Rerating,
+};

@@ -1,0 +1,62 @@
+// NotificationService on notifee: reminders are scheduled on the device, and no server is involved.
+import { Linking, NativeModules, Platform } from "react-native";
+import { deviceValue } from "./storage/values";
+
+const CHANNEL = { id: "reminders", name: "Reminders" };
+
+// Android reports "denied" even before anybody was asked.
+const hasAsked = deviceValue("notificationsAsked");
+
+// Importing notifee throws where its native half is absent, as in Expo Go.
+const library = () => require("@notifee/react-native");
+const notifee = () => library().default;
+
+async function permissionFrom({ authorizationStatus }) {
+  const { AUTHORIZED, NOT_DETERMINED } = library().AuthorizationStatus;
+  if (authorizationStatus >= AUTHORIZED) return "granted";
+  const undecided = Platform.OS === "android" ? !(await hasAsked.read()) : authorizationStatus === NOT_DETERMINED;
+  return undecided ? "undecided" : "denied";
+}
+
+const onDevice = {
+  /** "granted", "denied" or "undecided", without asking. */
+  permission: async () => permissionFrom(await notifee().getNotificationSettings()),
+
+  async requestPermission() {
+    const settings = await notifee().requestPermission({ badge: false, carPlay: false });
+    await hasAsked.write(true);
+    return permissionFrom(settings);
+  },
+
+  /** Shows `text` once, at `time` in milliseconds. It replaces a pending notification with the same id. */
+  async schedule(id, time, text) {
+    const { AlarmType, TriggerType } = library();
+    await notifee().createChannel(CHANNEL);
+    await notifee().createTriggerNotification(
+      { id, body: text, android: { channelId: CHANNEL.id, pressAction: { id: "default" } } },
+      // Without a special permission, notifee silently drops an exact alarm. This kind needs none, and still wakes a dozing phone.
+      { type: TriggerType.TIMESTAMP, timestamp: time, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
+    );
+  },
+
+  cancel: (id) => notifee().cancelTriggerNotification(id),
+  /** Also clears those that are showing. */
+  cancelAll: () => notifee().cancelAllNotifications(),
+  pendingIds: () => notifee().getTriggerNotificationIds(),
+
+  // notifee's own opener does nothing on iOS.
+  openSettings: () => (Platform.OS === "android" ? notifee().openNotificationSettings() : Linking.openSettings()),
+
+  /** Calls the listener with the id of a tapped notification. Call it once, as the bundle loads, so that a tap in the background is heard. */
+  async onTap(listener) {
+    const hear = async ({ type, detail }) => void (type === library().EventType.PRESS && listener(detail.notification.id));
+    notifee().onForegroundEvent(hear);
+    notifee().onBackgroundEvent(hear);
+    // On iOS the tap that launched the app arrives as an event too.
+    const launchedBy = Platform.OS === "android" && (await notifee().getInitialNotification());
+    if (launchedBy) listener(launchedBy.notification.id);
+  },
+};
+
+/** Null where the device can't show reminders. */
+export const NotificationService = NativeModules.NotifeeApiModule ? onDevice : null;

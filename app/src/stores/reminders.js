@@ -1,0 +1,121 @@
+import { DAY_MS, REMINDER_TEXTS, dayOf, planReminders, timeOf } from "@wellness/core";
+import { create } from "zustand";
+import { momentNow } from "../services/clock";
+import { openScreen } from "../services/navigator";
+import { NotificationService } from "../services/notifications";
+import { followAccount } from "./accountLife";
+import { createAccountStore } from "./accountStore";
+import { listRecords, useDiaryStatus } from "./diary";
+
+const SCREEN_OF_KIND = { checkIn: "CheckIn", goal: "Goals" };
+// notifee refuses a time that has passed by the moment that it is asked.
+const LEAST_NOTICE_MS = 2000;
+const NEWEST_CHECK_INS = 50;
+
+/** This device's choices. `dueAt` holds each scheduled reminder's instant by id, and so tells which have been delivered. */
+export const useReminderSettings = createAccountStore("reminders", { checkInOn: false, checkInTime: "20:00", dueAt: {} });
+
+/** `permission` is unsupported, undecided, granted or denied. `failure` is why the last scheduling failed, if it did. */
+export const useReminderStatus = create(() => ({ permission: NotificationService ? "undecided" : "unsupported", failure: null }));
+
+let active = false;
+let queue = Promise.resolve();
+// What this run of the app has scheduled. A new run schedules everything again, since a force stop drops Android's alarms.
+let scheduled = {};
+
+function plannedReminders(deliveredIds) {
+  if (useReminderStatus.getState().permission !== "granted") return [];
+  const { checkInOn, checkInTime } = useReminderSettings.getState();
+  const now = momentNow();
+  const today = dayOf(now);
+  const plan = planReminders({
+    today,
+    timeNow: timeOf(now),
+    checkInTime: checkInOn ? checkInTime : null,
+    checkedInToday: listRecords("checkIn").slice(0, NEWEST_CHECK_INS).map(dayOf).includes(today),
+    goals: listRecords("goal"),
+    ticks: listRecords("goalTick"),
+    deliveredIds,
+  });
+  // Each day's instant is worked out on its own, so that 09:00 stays 09:00 across a clock change.
+  return plan.map((reminder) => ({ ...reminder, at: new Date(`${reminder.day}T${reminder.time}`).getTime() }));
+}
+
+async function applyPlan() {
+  if (!active) return;
+  const { dueAt } = useReminderSettings.getState();
+  const now = Date.now();
+  const delivered = Object.fromEntries(Object.entries(dueAt).filter(([, at]) => at <= now && at > now - 2 * DAY_MS));
+  const plan = plannedReminders(Object.keys(delivered));
+  const wanted = Object.fromEntries(plan.map(({ id, at }) => [id, at]));
+
+  for (const id of await NotificationService.pendingIds()) if (!(id in wanted)) await NotificationService.cancel(id);
+  for (const { id, kind, at } of plan) {
+    if (scheduled[id] !== at && at > Date.now() + LEAST_NOTICE_MS) await NotificationService.schedule(id, at, REMINDER_TEXTS[kind]);
+  }
+  scheduled = wanted;
+  const next = { ...delivered, ...wanted };
+  if (active && JSON.stringify(next) !== JSON.stringify(dueAt)) await useReminderSettings.save({ dueAt: next });
+}
+
+function inTurn(work) {
+  queue = queue.then(work).then(
+    () => useReminderStatus.setState({ failure: null }),
+    (failure) => {
+      scheduled = {};
+      useReminderStatus.setState({ failure });
+    },
+  );
+  return queue;
+}
+
+/** Reads the permission, which may have changed in the phone's settings, and tops up the schedule. */
+export const refreshReminders = () =>
+  inTurn(async () => {
+    useReminderStatus.setState({ permission: await NotificationService.permission() });
+    await applyPlan();
+  });
+
+/** Asks for permission, and gives whether it was granted. */
+export async function allowReminders() {
+  const permission = await NotificationService.requestPermission();
+  useReminderStatus.setState({ permission });
+  inTurn(applyPlan);
+  return permission === "granted";
+}
+
+/** Changes `checkInOn` or `checkInTime`. */
+export async function setCheckInReminder(changes) {
+  await useReminderSettings.save(changes);
+  inTurn(applyPlan);
+}
+
+export const openNotificationSettings = () => NotificationService.openSettings();
+
+function followDiary() {
+  let seen = [];
+  useDiaryStatus.subscribe(() => {
+    if (!active) return;
+    const lists = ["checkIn", "goal", "goalTick"].map((type) => listRecords(type));
+    if (lists.some((list, index) => list !== seen[index])) inTurn(applyPlan);
+    seen = lists;
+  });
+}
+
+if (NotificationService) {
+  followDiary();
+  NotificationService.onTap((id) => openScreen(SCREEN_OF_KIND[id.split(".")[0]]));
+  followAccount({
+    refresh() {
+      active = true;
+      return refreshReminders();
+    },
+    close() {
+      active = false;
+      return inTurn(() => {
+        scheduled = {};
+        return NotificationService.cancelAll();
+      });
+    },
+  });
+}
