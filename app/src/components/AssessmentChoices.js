@@ -5,21 +5,16 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import { formatDay } from "../services/dayWords";
 import { useLibrary } from "../stores/library";
 import { useScoreHistories } from "../stores/scores";
+import { LibraryPending } from "./LibraryPending";
 import { Notice } from "./Notice";
 import { plural } from "./plural";
 import { Row } from "./Row";
-import { useAction } from "./useAction";
 
 const QUESTIONS_A_MINUTE = 5;
 
-/** For a device that has never had the questionnaires. */
 export function AssessmentsMissing() {
-  const loading = useAction(useLibrary.refresh);
-  return (
-    <Notice title="The questions aren't on this device yet" action={{ label: "Try again", busy: loading.busy, onPress: loading.run }}>
-      {loading.error?.message ?? "They need a connection once, and then work offline."}
-    </Notice>
-  );
+  if (useLibrary((library) => library.loaded)) return <Notice>There are no questions to answer here at the moment.</Notice>;
+  return <LibraryPending title="The questions haven't loaded yet" />;
 }
 
 /** A row for each published assessment, which starts it. */

@@ -36,7 +36,12 @@ export function GoalCard({ week: { goal, count, met, tickedToday }, children }) 
           <Text variant="caption" weight="semibold" tone="onSuccess" className="shrink">
             {met ? "Done today, and for the week" : "Done today"}
           </Text>
-          <Button variant="text" label="Undo" aria-label={`Undo today's tick for ${title}`} onPress={() => untickGoal(id, today).catch(showFailure)} />
+          <Button
+            variant="text"
+            label="Undo"
+            aria-label={`Undo today's tick for ${title}`}
+            onPress={() => untickGoal(id, today).catch(showFailure)}
+          />
         </View>
       )}
       {children}

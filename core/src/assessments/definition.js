@@ -37,8 +37,6 @@ export const assessmentDefSchema = z
     selfHarmItemIndex: orNull(z.number().int().min(0)),
     // The smallest change that is beyond ordinary variation, where research gives one.
     reliableChange: orNull(z.number().int().min(1)),
-    // The score from which the result suggests talking to a professional.
-    seekHelpFrom: orNull(z.number().int().min(0)),
     about: orNull(words(500)),
   })
   .superRefine((definition, context) => {

@@ -6,7 +6,9 @@ import { useStepBack } from "../../components/useStepBack";
 import { momentNow } from "../../services/clock";
 import { newId } from "../../services/ids";
 import { openScreen } from "../../services/navigator";
+import { showFailure } from "../../services/toast";
 import { saveRecord } from "../../stores/diary";
+import { useUnsubmittedSelfHarm } from "../../stores/scores";
 
 /** One sitting of a questionnaire. After a self-harm answer, every way out of it leads through Crisis. */
 export function useAnswers(definition) {
@@ -17,6 +19,14 @@ export function useAnswers(definition) {
   const [resultId, setResultId] = useState(null);
   const crisisOpened = useRef(false);
   const selfHarm = reportsSelfHarm(definition, answers);
+
+  // Noted at once, so that help still comes first if the app is closed here. A corrected or submitted answer takes the note back.
+  const [earlierNote] = useState(useUnsubmittedSelfHarm.getState);
+  const unsubmitted = selfHarm && !resultId;
+  useEffect(() => {
+    const note = unsubmitted ? { answeredAt: momentNow().createdAt } : earlierNote;
+    if (note.answeredAt !== useUnsubmittedSelfHarm.getState().answeredAt) useUnsubmittedSelfHarm.save(note).catch(showFailure);
+  }, [unsubmitted, earlierNote]);
 
   function openCrisisOnce() {
     if (!selfHarm || crisisOpened.current) return;
