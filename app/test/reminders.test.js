@@ -34,7 +34,11 @@ afterEach(async () => {
   else delete environment.TZ;
 });
 
-const flip = async (name, on) => fireEvent(await screen.findByLabelText(name), "valueChange", on);
+async function flip(name, on) {
+  const toggle = await screen.findByLabelText(name);
+  await act(async () => fireEvent(toggle, "valueChange", on));
+}
+
 const returnToTheApp = () => act(refreshAccount);
 const expectNext = (start, id) => waitFor(() => expect(phone.ids(start)[0]).toBe(id));
 
