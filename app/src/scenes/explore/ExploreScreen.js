@@ -1,5 +1,88 @@
-import { Screen } from "../../components/Screen";
+import { CATEGORIES, categoryOf, screenText, searchLibrary } from "@wellness/core";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import { useRef, useState } from "react";
+import { FlatList, View } from "react-native";
+import { Chip, Chips } from "../../components/Choices";
+import { EmptyState } from "../../components/EmptyState";
+import { Field } from "../../components/Field";
+import { HelpCard } from "../../components/HelpCard";
+import { LibraryPending } from "../../components/LibraryPending";
+import { OfflineBanner } from "../../components/Notice";
+import { Row } from "../../components/Row";
+import { Screen, useBottomRoom } from "../../components/Screen";
+import { ToolCard } from "../../components/ToolCard";
+import { Unreviewed } from "../../components/Unreviewed";
+import { useIsLocked, useLibrary } from "../../stores/library";
+import { usePeopleFirst } from "../../stores/safety";
+import { Shelves } from "./Shelves";
 
-export function ExploreScreen() {
-  return <Screen title="Explore" />;
+const FILTERS = [{ id: null, label: "All" }, ...CATEGORIES];
+
+export function ExploreScreen({ navigation }) {
+  const { loaded, content, journeys } = useLibrary();
+  const isLocked = useIsLocked();
+  const [query, setQuery] = useState("");
+  const [category, setCategory] = useState(null);
+  const list = useRef(null);
+  const bottomRoom = useBottomRoom();
+
+  const searchedInCrisis = screenText(query).crisis;
+  // Nobody in a crisis is shown a lock.
+  const hideLocked = usePeopleFirst() || searchedInCrisis;
+  const offered = [...content, ...journeys].filter((item) => !(hideLocked && isLocked(item)));
+  const found = searchLibrary(offered, { query, category, isLocked });
+  const browsing = category === null && query.trim() === "";
+
+  function show(id) {
+    setCategory(id);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function showEverything() {
+    setQuery("");
+    show(null);
+  }
+
+  function emptyList() {
+    if (!loaded) return <LibraryPending />;
+    if (browsing) return <Shelves items={found} onSeeAll={show} />;
+    if (searchedInCrisis) return null;
+    return (
+      <EmptyState drawing="search" title="Nothing matches" action={{ label: "Show everything", onPress: showEverything }}>
+        Try one word for how you feel, such as worried, low or tired.
+      </EmptyState>
+    );
+  }
+
+  const header = (
+    <View className="gap-3">
+      <Field label="Search the library" hideLabel placeholder="Search: worry, sleep, panic…" inputMode="search" maxLength={100} value={query} onChangeText={setQuery} />
+      <Chips label="Category" role="radiogroup">
+        {FILTERS.map(({ id, label }) => (
+          <Chip key={label} role="radio" label={label} selected={id === category} onPress={() => show(id)} />
+        ))}
+      </Chips>
+      {searchedInCrisis && <HelpCard />}
+      {loaded && <OfflineBanner>Tools, reading and downloaded meditations still work.</OfflineBanner>}
+      {(browsing || category === "reframing") && (
+        <Row icon={NotebookPen} title="Your thought records" onPress={() => navigation.navigate("ThoughtRecords")} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen title="Explore" scroll={false}>
+      <FlatList
+        ref={list}
+        data={browsing ? [] : found}
+        keyExtractor={(item) => `${categoryOf(item)}/${item.id}`}
+        renderItem={({ item }) => <ToolCard item={item} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyList()}
+        ListFooterComponent={loaded ? <Unreviewed /> : null}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ padding: 16, gap: 12, paddingBottom: bottomRoom }}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,37 @@
+import { moodWord } from "@wellness/core";
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { HelpCard } from "../../components/HelpCard";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { useLeave } from "../../components/useLeave";
+import { showFailure } from "../../services/toast";
+import { saveRecord } from "../../stores/diary";
+import { MoodQuestion } from "./MoodQuestion";
+
+function changeWords(before, after) {
+  if (after > before) return `From ${moodWord(before).toLowerCase()} to ${moodWord(after).toLowerCase()}. This one may be worth coming back to.`;
+  if (after < before) return "That can happen, and you did nothing wrong. Another kind of tool, or talking to someone, may suit you better today.";
+  return after > 3 ? "Still in a good place." : "No change this time. That's common: these skills tend to help with practice.";
+}
+
+export function Afterwards({ item, completion }) {
+  const leave = useLeave();
+  const [mood, setMood] = useState(null);
+
+  function answer(moodAfter) {
+    saveRecord("activityCompletion", { ...completion, moodAfter }).then(() => setMood(moodAfter), showFailure);
+  }
+
+  return (
+    <Screen title="Finished" footer={<Button label="Done" onPress={leave} />}>
+      <EmptyState drawing="sunrise" title="You made time for yourself">
+        {item.title}
+      </EmptyState>
+      <MoodQuestion question="How do you feel now?" mood={mood} onMood={answer} />
+      {mood === 1 && <HelpCard />}
+      {mood > 1 && completion.moodBefore !== null && <Notice>{changeWords(completion.moodBefore, mood)}</Notice>}
+    </Screen>
+  );
+}

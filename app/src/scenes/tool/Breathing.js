@@ -1,0 +1,49 @@
+import { breathAt, breathingSeconds } from "@wellness/core";
+import { useEffect, useEffectEvent } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import Animated, { Easing, cancelAnimation, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import { Button } from "../../components/Button";
+import { Text } from "../../components/Text";
+import { useColours } from "../../theme/useColours";
+import { useStopwatch } from "./useStopwatch";
+
+const SIZE = 240;
+const EMPTY_LUNGS = 0.55;
+const CUES = { in: "Breathe in", out: "Breathe out", done: "All done" };
+const CIRCLE = { position: "absolute", width: SIZE, height: SIZE, borderRadius: SIZE / 2 };
+
+/** A circle that grows and shrinks with the breath. With reduced motion it stays still, and the words and count set the pace. */
+export function Breathing({ pace }) {
+  const { elapsed, running, done, control } = useStopwatch(breathingSeconds(pace));
+  const { phase, round, secondsLeft } = breathAt(pace, elapsed);
+  const { line } = useColours();
+  const still = useReducedMotion();
+  const scale = useSharedValue(EMPTY_LUNGS);
+  const swelling = useAnimatedStyle(() => ({ transform: [{ scale: still ? 1 : scale.get() }] }), [still, scale]);
+
+  const lead = useEffectEvent((current) => {
+    AccessibilityInfo.announceForAccessibility(CUES[current]);
+    scale.set(withTiming(current === "in" ? 1 : EMPTY_LUNGS, { duration: secondsLeft * 1000, easing: Easing.inOut(Easing.quad) }));
+  });
+
+  useEffect(() => {
+    if (running) lead(phase);
+    return () => cancelAnimation(scale);
+  }, [phase, running, scale]);
+
+  return (
+    <View className="items-center gap-2">
+      <View className="items-center justify-center rounded-full bg-info" style={{ width: SIZE, height: SIZE }}>
+        <Animated.View testID="breath" style={[CIRCLE, { backgroundColor: line }, swelling]} />
+        <Text variant="section" plain role="status">
+          {running || done ? CUES[phase] : "Paused"}
+        </Text>
+        {running && <Text aria-hidden>{Math.ceil(secondsLeft)}</Text>}
+      </View>
+      <Text variant="caption" tone="hint">
+        Breath {round} of {pace.rounds}
+      </Text>
+      <Button variant="text" {...control} />
+    </View>
+  );
+}

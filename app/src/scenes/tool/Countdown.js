@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Vibration, View } from "react-native";
+import { Button } from "../../components/Button";
+import { Dial } from "./Dial";
+import { useStopwatch } from "./useStopwatch";
+
+export function Countdown({ seconds }) {
+  const { elapsed, done, control } = useStopwatch(seconds);
+
+  // People are asked to look away from the phone, so the end must not only be seen.
+  useEffect(() => {
+    if (!done) return;
+    Vibration.vibrate(150);
+    AccessibilityInfo.announceForAccessibility("That's the time");
+  }, [done]);
+
+  return (
+    <View className="items-center gap-1 pt-2">
+      <Dial size={180} fraction={elapsed / seconds} seconds={Math.ceil(seconds - elapsed)} caption={done ? "That's the time" : "to go"} />
+      <Button variant="text" {...control} />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { lengthWords } from "@wellness/core";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { kindOf } from "../../components/itemKinds";
+import { plural } from "../../components/plural";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { DownloadRow } from "./DownloadRow";
+import { Evidence } from "./Evidence";
+import { MoodQuestion } from "./MoodQuestion";
+
+function factsOf(item) {
+  const facts = [lengthWords(item)];
+  if (item.type !== "meditation") facts.push(plural(item.steps.length, "step"));
+  if (item.voice === "synthetic") facts.push("Synthetic voice");
+  return facts.join(" · ");
+}
+
+export function Introduction({ item, mood, onMood, onBegin }) {
+  const kind = kindOf(item);
+  return (
+    <Screen title={kind.label} footer={<Button label="Start" onPress={onBegin} />}>
+      <View className="items-center gap-2 py-2">
+        <View className="h-20 w-20 items-center justify-center rounded-full bg-info">
+          <Icon as={kind.icon} size={36} tone="soft" />
+        </View>
+        <Text variant="title" aria-level={2} className="text-center">
+          {item.title}
+        </Text>
+        <Text tone="hint" className="text-center">
+          {item.blurb}
+        </Text>
+        <Text variant="caption" weight="semibold" tone="soft" className="text-center">
+          {factsOf(item)}
+        </Text>
+      </View>
+      <MoodQuestion question="How do you feel before you start?" mood={mood} onMood={onMood} />
+      {item.type === "meditation" && <DownloadRow item={item} />}
+      <Evidence item={item} />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Option } from "../../components/Choices";
+import { ErrorNotice } from "../../components/Notice";
+import { ProgressBar } from "../../components/ProgressBar";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { Breathing } from "./Breathing";
+import { Countdown } from "./Countdown";
+
+function Ideas({ step, chosen, onChoose }) {
+  return (
+    <View role="radiogroup" aria-label={step.title} className="gap-2">
+      {step.ideas.map((idea) => (
+        <Option key={idea} role="radio" label={idea} selected={idea === chosen} onPress={() => onChoose(idea)} />
+      ))}
+    </View>
+  );
+}
+
+/** One step a page. No step has to be answered or waited out, and a chosen idea stays in view on the later ones. */
+export function Steps({ item, finish }) {
+  const [index, setIndex] = useState(0);
+  const [choices, setChoices] = useState({});
+  const step = item.steps[index];
+  const place = `Step ${index + 1} of ${item.steps.length}`;
+  const earlierChoice = choices[item.steps.findLastIndex((_, other) => other < index && choices[other])];
+  const onward =
+    index < item.steps.length - 1
+      ? { label: "Next", onPress: () => setIndex(index + 1) }
+      : { label: "Finish", busy: finish.busy, onPress: finish.run };
+
+  const footer = (
+    <>
+      <ErrorNotice error={finish.error} />
+      <View className="flex-row flex-wrap gap-2">
+        {index > 0 && <Button label="Previous" variant="outlined" className="grow" onPress={() => setIndex(index - 1)} />}
+        <Button className="grow-[3]" {...onward} />
+      </View>
+    </>
+  );
+
+  // The key starts each step at the top of the page, with a fresh timer.
+  return (
+    <Screen key={index} title={item.title} footer={footer}>
+      <View className="gap-2">
+        <Text variant="caption" weight="semibold" tone="soft">
+          {place}
+        </Text>
+        <ProgressBar value={(index + 1) / item.steps.length} label={place} />
+      </View>
+      <Text variant="title" aria-level={2} className="pt-2">
+        {step.title}
+      </Text>
+      <Text variant="heading" weight="regular" plain>
+        {step.text}
+      </Text>
+      {Boolean(earlierChoice) && (
+        <Card surface="info">
+          <Text>
+            You chose: <Text weight="semibold">{earlierChoice}</Text>
+          </Text>
+        </Card>
+      )}
+      {step.ideas && <Ideas step={step} chosen={choices[index]} onChoose={(idea) => setChoices({ ...choices, [index]: idea })} />}
+      {step.breathing && <Breathing pace={step.breathing} />}
+      {Boolean(step.timerSec) && <Countdown seconds={step.timerSec} />}
+    </Screen>
+  );
+}
