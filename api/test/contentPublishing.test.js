@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
 import { publishedItems } from "../src/features/content/library.js";
 import { STARTER_FOLDER } from "../src/features/content/publish.js";
 import { audioPieces } from "../src/features/content/tables.js";
 import { runCommand } from "./support/command.js";
-import { scratchFolder } from "./support/database.js";
+import { bytesOf, publishFiles } from "./support/content.js";
 import { startTestServer } from "./support/server.js";
 
 let server, member;
@@ -22,19 +22,9 @@ const aMeditation = (changes) => starter("meditations/coming-back", { id: "new-m
 const aJourney = (changes) => starter("journeys/a-little-more-light", changes);
 const RECORDING = starterFile("meditations/coming-back.mp3");
 
-const bytesOf = (value) => (Buffer.isBuffer(value) ? value : Buffer.from(typeof value === "string" ? value : JSON.stringify(value)));
 const library = async () => (await member.get("/content").expect(200)).body;
 const send = (files, client = server.operator) =>
   client.post("/operator/content", { files: Object.entries(files).map(([path, value]) => ({ path, base64: bytesOf(value).toString("base64") })) });
-
-async function runPublish(files) {
-  const folder = scratchFolder();
-  for (const [path, value] of Object.entries(files)) {
-    mkdirSync(dirname(join(folder, path)), { recursive: true });
-    writeFileSync(join(folder, path), bytesOf(value));
-  }
-  return runCommand(["content", "publish", folder], server.environment).finally(() => rmSync(folder, { recursive: true }));
-}
 
 test("publishing the starter folder again changes nothing", async () => {
   const { code, stdout } = await runCommand(["content", "publish", STARTER_FOLDER], server.environment);
@@ -42,7 +32,7 @@ test("publishing the starter folder again changes nothing", async () => {
 });
 
 test("the command publishes every kind, from files as Windows and macOS leave them", async () => {
-  const { stdout } = await runPublish({
+  const { stdout } = await publishFiles(server, {
     "tools/Mine.JSON": `\ufeff${JSON.stringify(aTool({ id: "mine", title: "Café “pause” 🙂", tags: ["Work"] }), null, 2).replaceAll("\n", "\r\n")}`,
     "tools/._Mine.json": "\0\0",
     "README.md": "Notes",
@@ -66,7 +56,7 @@ test("the command publishes every kind, from files as Windows and macOS leave th
 
 test("every fault is named by file and field, and the good files beside them are not published", async () => {
   const before = await library();
-  const { code, stderr } = await runPublish({
+  const { code, stderr } = await publishFiles(server, {
     "tools/good.json": aTool(),
     "tools/bad.json": aTool({ id: "bad", title: " ", premum: true, steps: [{ title: "One" }] }),
     "boards/b.json": [
@@ -105,6 +95,13 @@ test.each([
   ['a.json: kind: "gad-7" already has', { "assessments/a.json": starter("assessments/gad-7", { id: "second" }) }],
 ])("refuses: %s", async (message, files) => {
   expect((await send(files).expect(400)).body.error.message).toContain(message);
+});
+
+test("the library can't outgrow what a phone can store", async () => {
+  const long = [{ title: "Long", text: "word ".repeat(1900) }];
+  const articles = Array.from({ length: 100 }, (_, index) => starter("articles/why-doing-comes-first", { id: `long-${index}`, steps: long }));
+  expect((await send({ "articles/all.json": articles }).expect(400)).body.error.message).toContain("the limit is 900 KB");
+  expect((await library()).content.map(({ id }) => id)).not.toContain("long-0");
 });
 
 test("a folder that isn't there is named, and only the operator may publish", async () => {

@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import { sql } from "drizzle-orm";
 import { HttpError } from "../../errors.js";
 import { dropAudioExcept, storeAudio } from "./audio.js";
+import { catalogueFor } from "./catalogue.js";
 import { checkConsistency, keyOf } from "./consistency.js";
 import { readDrafts } from "./drafts.js";
 import { readContentFolder } from "./folder.js";
@@ -11,6 +12,8 @@ import { libraryItems } from "./tables.js";
 export const STARTER_FOLDER = fileURLToPath(new URL("../../../content", import.meta.url));
 
 const FAULTS_SHOWN = 100;
+// A phone keeps the library as one stored value, and Android can't read one of about 2 MB.
+const CATALOGUE_BYTES = 900_000;
 
 function refusal(faults) {
   const lines = [`Nothing was published. Mend ${faults.length === 1 ? "this" : `these ${faults.length}`} first:`, ...faults.slice(0, FAULTS_SHOWN)];
@@ -46,6 +49,12 @@ async function applyDrafts(transaction, drafts, library) {
   return counts;
 }
 
+async function requireRoomOnPhones(transaction) {
+  const bytes = Buffer.byteLength(JSON.stringify(await catalogueFor({ db: transaction }, true)));
+  if (bytes <= CATALOGUE_BYTES) return;
+  throw refusal([`The library's text would be ${Math.ceil(bytes / 1000)} KB, and the limit is ${CATALOGUE_BYTES / 1000} KB. Withdraw or shorten some items`]);
+}
+
 /** Adds, replaces and withdraws items by id: all of them, or none if any has a fault. Gives how many had each outcome. */
 export async function publish({ db }, files, { onlyIfEmpty = false } = {}) {
   const { drafts, faults } = await readDrafts(files);
@@ -56,7 +65,9 @@ export async function publish({ db }, files, { onlyIfEmpty = false } = {}) {
     if (onlyIfEmpty && library.size > 0) return null;
     checkConsistency(drafts, library);
     if (faults.length > 0) throw refusal(faults);
-    return applyDrafts(transaction, drafts, library);
+    const counts = await applyDrafts(transaction, drafts, library);
+    await requireRoomOnPhones(transaction);
+    return counts;
   });
 }
 

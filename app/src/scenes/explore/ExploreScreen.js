@@ -1,6 +1,6 @@
 import { CATEGORIES, categoryOf, screenText, searchLibrary } from "@wellness/core";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import { useRef, useState } from "react";
+import { memo, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { Chip, Chips } from "../../components/Choices";
 import { EmptyState } from "../../components/EmptyState";
@@ -18,7 +18,8 @@ import { Shelves } from "./Shelves";
 
 const FILTERS = [{ id: null, label: "All" }, ...CATEGORIES];
 
-export function ExploreScreen({ navigation }) {
+// Every saved check-in has safety assessed again, which must not redraw the cards.
+const Explore = memo(function Explore({ navigation, peopleFirst }) {
   const { loaded, content, journeys } = useLibrary();
   const isLocked = useIsLocked();
   const [query, setQuery] = useState("");
@@ -28,7 +29,7 @@ export function ExploreScreen({ navigation }) {
 
   const searchedInCrisis = screenText(query).crisis;
   // Nobody in a crisis is shown a lock.
-  const hideLocked = usePeopleFirst() || searchedInCrisis;
+  const hideLocked = peopleFirst || searchedInCrisis;
   const offered = [...content, ...journeys].filter((item) => !(hideLocked && isLocked(item)));
   const found = searchLibrary(offered, { query, category, isLocked });
   const browsing = category === null && query.trim() === "";
@@ -56,7 +57,15 @@ export function ExploreScreen({ navigation }) {
 
   const header = (
     <View className="gap-3">
-      <Field label="Search the library" hideLabel placeholder="Search: worry, sleep, panic…" inputMode="search" maxLength={100} value={query} onChangeText={setQuery} />
+      <Field
+        label="Search the library"
+        hideLabel
+        placeholder="Search: worry, sleep, panic…"
+        inputMode="search"
+        maxLength={100}
+        value={query}
+        onChangeText={setQuery}
+      />
       <Chips label="Category" role="radiogroup">
         {FILTERS.map(({ id, label }) => (
           <Chip key={label} role="radio" label={label} selected={id === category} onPress={() => show(id)} />
@@ -85,4 +94,6 @@ export function ExploreScreen({ navigation }) {
       />
     </Screen>
   );
-}
+});
+
+export const ExploreScreen = ({ navigation }) => <Explore navigation={navigation} peopleFirst={usePeopleFirst()} />;

@@ -10,7 +10,12 @@ export function JourneyStep() {
   const { journey, steps, current, doneCount } = underWay;
   return (
     <Section title="Your journey" action={{ label: "All steps", onPress: () => navigation.navigate("Journey", { id: journey.id }) }}>
-      <ToolCard item={current.item} journeyId={journey.id} reason={`${journey.title}, with ${journey.hostName}`} note={`Step ${doneCount + 1} of ${steps.length}`} />
+      <ToolCard
+        item={current.item}
+        journeyId={journey.id}
+        reason={`${journey.title}, with ${journey.hostName}`}
+        note={`Step ${doneCount + 1} of ${steps.length}`}
+      />
     </Section>
   );
 }

@@ -35,7 +35,14 @@ export function AudioPlayer({ source, startAt, onEnd, onError }) {
       <Dial size={240} fraction={duration ? position / duration : 0} seconds={position} caption={`of ${minutesAndSeconds(duration)}`} />
       <View className="flex-row items-center gap-6">
         <Skip icon={RotateCcw} way="Back" onPress={() => skip(-SKIP_SEC)} />
-        <IconButton icon={playing ? Pause : Play} label={playing ? "Pause" : "Play"} tone="onBrand" size={32} onPress={toggle} className="h-20 w-20 bg-brand" />
+        <IconButton
+          icon={playing ? Pause : Play}
+          label={playing ? "Pause" : "Play"}
+          tone="onBrand"
+          size={32}
+          onPress={toggle}
+          className="h-20 w-20 bg-brand"
+        />
         <Skip icon={RotateCw} way="Forward" onPress={() => skip(SKIP_SEC)} />
       </View>
     </View>

@@ -15,7 +15,14 @@ export function Dial({ size, fraction, seconds, caption }) {
     <View accessible role="timer" aria-label={`${time} ${caption}`} className="items-center justify-center" style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill} aria-hidden>
         <Circle {...RING} fill={info} stroke={line} />
-        <Circle {...RING} fill="none" stroke={brand} strokeLinecap="round" strokeDasharray={[fraction * ROUND, ROUND]} transform="rotate(-90 50 50)" />
+        <Circle
+          {...RING}
+          fill="none"
+          stroke={brand}
+          strokeLinecap="round"
+          strokeDasharray={[fraction * ROUND, ROUND]}
+          transform="rotate(-90 50 50)"
+        />
       </Svg>
       <Text variant="display" maxFontSizeMultiplier={1.4} style={{ fontVariant: ["tabular-nums"] }}>
         {time}

@@ -41,6 +41,8 @@ export function DownloadRow({ item }) {
       </Notice>
     );
   }
-  const detail = online ? `${(item.audioBytes / 1e6).toFixed(1)} MB, to play without a connection` : "You're offline. Connect to play or download this.";
+  const detail = online
+    ? `${(item.audioBytes / 1e6).toFixed(1)} MB, to play without a connection`
+    : "You're offline. Connect to play or download this.";
   return <Row icon={Download} title="Download" detail={detail} disabled={!online} onPress={start} />;
 }
