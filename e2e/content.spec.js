@@ -5,7 +5,7 @@ import { button, expectAccessible, heading, openTab, shown, signIn, storedRecord
 
 const AUDIO = "**/content/*/audio/*";
 const card = (page, title) => button(page, new RegExp(`^${title}\\.`));
-const search = (page, text) => page.getByRole("textbox", { name: "Search the library" }).fill(text);
+const search = (page, text) => page.getByRole("searchbox", { name: "Search the library" }).fill(text);
 const chooseMood = (page, mood) => page.getByRole("radio", { name: `${mood} of 5` }).click();
 
 async function openItem(page, title) {
@@ -142,7 +142,9 @@ test("a meditation is heard, pauses, skips, and is logged when it ends", async (
   await button(page, "Play").click();
   await page.evaluate(() => void (window.players.at(-1).currentTime = window.players.at(-1).duration - 1));
   await expect(heading(page, "How do you feel now?")).toBeVisible();
-  await expect.poll(() => storedRecords(member, "activityCompletion")).toMatchObject([{ contentId: "a-place-to-land", moodBefore: null, moodAfter: null }]);
+  await expect
+    .poll(() => storedRecords(member, "activityCompletion"))
+    .toMatchObject([{ contentId: "a-place-to-land", moodBefore: null, moodAfter: null }]);
 });
 
 test("a broken download never counts, and a whole one plays offline after a restart", async ({ page, member, context }) => {
@@ -177,7 +179,16 @@ test("a journey unlocks in order, shows on Home, and goes on past a step that an
   const edit = async (path, item) => expect(await publishFiles(server, { [path]: item })).toMatchObject({ code: 0 });
   const steps = ["why-doing-comes-first", "spare-tool", "hold-something", "one-small-hello"];
   const common = { blurb: "For a test", premium: false };
-  await edit("tools/t.json", { ...common, id: "spare-tool", type: "tool", category: "coping", title: "Spare", technique: "values", durationSec: 60, steps: [{ title: "A", text: "B" }] });
+  await edit("tools/t.json", {
+    ...common,
+    id: "spare-tool",
+    type: "tool",
+    category: "coping",
+    title: "Spare",
+    technique: "values",
+    durationSec: 60,
+    steps: [{ title: "A", text: "B" }],
+  });
   await edit("journeys/j.json", { ...common, id: "short-walk", title: "A short walk", hostName: "Robin", steps });
 
   await signIn(page, member);

@@ -52,7 +52,9 @@ async function applyDrafts(transaction, drafts, library) {
 async function requireRoomOnPhones(transaction) {
   const bytes = Buffer.byteLength(JSON.stringify(await catalogueFor({ db: transaction }, true)));
   if (bytes <= CATALOGUE_BYTES) return;
-  throw refusal([`The library's text would be ${Math.ceil(bytes / 1000)} KB, and the limit is ${CATALOGUE_BYTES / 1000} KB. Withdraw or shorten some items`]);
+  throw refusal([
+    `The library's text would be ${Math.ceil(bytes / 1000)} KB, and the limit is ${CATALOGUE_BYTES / 1000} KB. Withdraw or shorten some items`,
+  ]);
 }
 
 /** Adds, replaces and withdraws items by id: all of them, or none if any has a fault. Gives how many had each outcome. */
