@@ -88,7 +88,7 @@ describe("the notice", () => {
   const refused = nextCover(confirmed, { outcome: "notCovered" }, 25 * DAY_MS);
 
   test("says how long is left", () => {
-    expect(planNotice(entitlementWith(refused), 26 * DAY_MS).text).toContain("premium ends in 4 days");
+    expect(planNotice(entitlementWith(refused), 26 * DAY_MS).text).toContain("Premium ends in 4 days");
     expect(planNotice(entitlementWith(refused), 30 * DAY_MS - HOUR_MS).text).toContain("within a day");
   });
 

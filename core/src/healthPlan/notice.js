@@ -18,11 +18,11 @@ function noticeOf({ carrierName, status, endsOn, expiresAt }, now) {
     return { kind: "ended", title: "Premium through your plan has ended", text };
   }
   if (endOfPlanDay(endsOn) <= Date.parse(expiresAt)) {
-    const text = `${carrierName} lists your cover as ending ${within(left)}. If it renews, premium carries on. If you have a new plan, add it.`;
+    const text = `${carrierName} lists your cover as ending ${within(left)}. If it renews, Premium carries on. If you have a new plan, add it.`;
     return { kind: "ending", title: "Your plan's cover ends soon", text };
   }
   if (status === "refused") {
-    const text = `${carrierName} didn't confirm your cover, so premium ends ${within(left)}. If you have a new card, update your details.`;
+    const text = `${carrierName} didn't confirm your cover, so Premium ends ${within(left)}. If you have a new card, update your details.`;
     return { kind: "refused", title: "Please check your plan details", text };
   }
   if (status === "unreachable") {

@@ -1,1 +1,3 @@
-export const planRoutes = [];
+import { PlanCheckScreen } from "../../scenes/planCheck/PlanCheckScreen";
+
+export const planRoutes = [{ name: "PlanCheck", component: PlanCheckScreen }];

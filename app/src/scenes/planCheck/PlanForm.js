@@ -1,0 +1,123 @@
+import { PLAN_DAYS, planFormSchema, planNotice, typedFromDay, withDateSlashes } from "@wellness/core";
+import Lock from "lucide-react-native/icons/lock";
+import { useState } from "react";
+import { Keyboard, View } from "react-native";
+import { Button } from "../../components/Button";
+import { Field } from "../../components/Field";
+import { Icon } from "../../components/Icon";
+import { ErrorNotice, Notice, OfflineBanner } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Select } from "../../components/Select";
+import { Text } from "../../components/Text";
+import { useForm } from "../../components/useForm";
+import { momentNow } from "../../services/clock";
+import { useEntitlement } from "../../stores/entitlement";
+import { checkPlan, usePlanDraft } from "../../stores/healthPlan";
+import { useDemo, useOnline, useToday } from "../../stores/surroundings";
+import { NotCoveredSheet } from "./NotCoveredSheet";
+import { RemovePlan } from "./RemovePlan";
+
+const BLANK = { carrier: "", memberId: "", dob: "", zip: "", firstName: "", lastName: "" };
+const NAME = { autoCapitalize: "words", autoCorrect: false, className: "grow basis-32" };
+
+function startingValues(saved, carriers) {
+  const given = usePlanDraft.getState().draft ?? (saved && { ...saved, dob: typedFromDay(saved.dob) });
+  return { ...BLANK, ...given, carrier: given?.carrier || (carriers.length === 1 ? carriers[0].id : "") };
+}
+
+function Introduction() {
+  const entitlement = useEntitlement();
+  const notice = planNotice(entitlement, Date.parse(momentNow().createdAt));
+  if (notice) return <Notice title={notice.title}>{notice.text}</Notice>;
+  const [title, text] = entitlement.plan?.active
+    ? ["Your plan details", "New card or new plan? Update them here. Your current cover stays while we check."]
+    : ["Is Premium part of your plan?", "Have your insurance card ready. It takes about a minute."];
+  return (
+    <View>
+      <Text variant="section">{title}</Text>
+      <Text tone="hint">{text}</Text>
+    </View>
+  );
+}
+
+function PrivacyNote() {
+  return (
+    <View className="flex-row gap-3 rounded-chip bg-tint p-3">
+      <Icon as={Lock} tone="soft" size={18} />
+      <Text variant="caption" tone="hint" className="flex-1">
+        Your plan may see that we asked, but never your check-ins or notes. If you are covered, we keep these details encrypted, to ask again
+        every {PLAN_DAYS.term} days.
+      </Text>
+    </View>
+  );
+}
+
+export function PlanForm({ title, carriers, saved, onCovered }) {
+  const online = useOnline();
+  const demo = useDemo();
+  const today = useToday();
+  const [initial] = useState(() => startingValues(saved, carriers));
+  const [carrierId, setCarrierId] = useState(initial.carrier);
+  const [refused, setRefused] = useState(false);
+  const carrier = carriers.find(({ id }) => id === carrierId);
+
+  const form = useForm(planFormSchema({ needsName: carrier?.needsName, today }), initial, async (details) => {
+    Keyboard.dismiss();
+    const { covered, therapyInNetwork } = await checkPlan(details);
+    if (covered) onCovered({ carrierName: carrier.name, therapyInNetwork });
+    else setRefused(true);
+  });
+
+  function change(name, value) {
+    form.set(name, value);
+    usePlanDraft.setState({ draft: { ...form.values, [name]: value } });
+    if (name === "carrier") setCarrierId(value);
+  }
+
+  const submit = () => online && form.submit();
+  const field = (name, tidy = (text) => text) => ({ ...form.field(name), onChangeText: (text) => change(name, tidy(text)), onSubmitEditing: submit });
+  const isDemo = demo && carrierId === "demo";
+
+  const footer = (
+    <>
+      <ErrorNotice error={form.error} />
+      <Button label={form.busy ? "Asking your plan" : "Check coverage"} disabled={!online} busy={form.busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <OfflineBanner>Connect to check your plan.</OfflineBanner>
+      <Introduction />
+      <Select
+        label="Plan carrier"
+        placeholder="Choose your plan"
+        hint="Only the plans listed include Premium."
+        options={carriers.map(({ id, name }) => ({ value: id, label: name }))}
+        value={carrierId}
+        error={form.errors.carrier}
+        onChange={(id) => change("carrier", id)}
+      />
+      <Field
+        label="Member ID"
+        hint={isDemo ? "In this demo TEST12345 is covered, and SLOW12345 times out." : "On the front of your card, with any letters before it."}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        {...field("memberId")}
+      />
+      {carrier?.needsName && (
+        <View className="flex-row flex-wrap gap-4">
+          <Field label="First name" autoComplete="given-name" {...NAME} {...field("firstName")} />
+          <Field label="Last name" autoComplete="family-name" {...NAME} {...field("lastName")} />
+        </View>
+      )}
+      <View className="flex-row flex-wrap gap-4">
+        <Field label="Date of birth" hint="MM/DD/YYYY" inputMode="numeric" className="grow basis-32" {...field("dob", withDateSlashes)} />
+        <Field label="ZIP code" hint="As your plan has it" inputMode="numeric" autoComplete="postal-code" className="grow basis-32" {...field("zip")} />
+      </View>
+      <PrivacyNote />
+      <RemovePlan />
+      <NotCoveredSheet open={refused} onClose={() => setRefused(false)} />
+    </Screen>
+  );
+}

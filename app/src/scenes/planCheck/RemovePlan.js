@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { Button } from "../../components/Button";
+import { ConfirmSheet } from "../../components/Sheet";
+import { useLeave } from "../../components/useLeave";
+import { showToast } from "../../services/toast";
+import { useEntitlement } from "../../stores/entitlement";
+import { removePlan } from "../../stores/healthPlan";
+import { useOnline } from "../../stores/surroundings";
+
+/** Shows only to someone whose plan details we hold. */
+export function RemovePlan() {
+  const { plan } = useEntitlement();
+  const online = useOnline();
+  const leave = useLeave();
+  const [asking, setAsking] = useState(false);
+  if (!plan) return null;
+
+  async function remove() {
+    await removePlan();
+    showToast("Your plan details are erased.");
+    leave();
+  }
+
+  return (
+    <>
+      <Button label="Remove my plan" variant="text" disabled={!online} onPress={() => setAsking(true)} />
+      <ConfirmSheet open={asking} title="Remove your plan?" confirmLabel="Remove" onConfirm={remove} onClose={() => setAsking(false)}>
+        {`We erase these details and stop asking your plan.${plan.active ? " Premium through it ends now." : ""} Everything you wrote stays.`}
+      </ConfirmSheet>
+    </>
+  );
+}
