@@ -3,7 +3,7 @@ import { HttpError } from "../../errors.js";
 import { askCarrier } from "./answers.js";
 import { requireCarrier } from "./carriers.js";
 import { startCover } from "./covers.js";
-import { limitPlanGuess } from "./guessing.js";
+import { limitPlanGuess, looksLikeGuessing } from "./guessing.js";
 import { collectAnswer } from "./inquiries.js";
 
 // Every no is this one reply. Saying that another account has the cover would tell a relative that its owner uses the app.
@@ -16,11 +16,11 @@ export async function checkPlan(context, { user, source }, input) {
   const details = parseInput(planDetailsSchema(carrier), input);
   const guesser = { userId: user.id, source, member: `${carrier.id} ${details.memberId}` };
 
-  const cover = await limitPlanGuess(context, guesser, async ({ suspect }) => {
+  const cover = await limitPlanGuess(context, guesser, async () => {
     const answer = await (carrier.kind === "inquiry" ? collectAnswer(context, user.id, carrier, details) : askCarrier(context, carrier, details));
     if (answer.outcome === "unreachable") throw new HttpError(503, "plan_unreachable", PLAN_UNREACHABLE);
     // People move, so another ZIP code only counts against someone who may be guessing.
-    if (answer.outcome === "notCovered" || (answer.otherZip && suspect)) return null;
+    if (answer.outcome === "notCovered" || (answer.otherZip && (await looksLikeGuessing(context, guesser)))) return null;
     return startCover(context, { userId: user.id, carrier, details, answer });
   });
   return cover ? { covered: true, therapyInNetwork: cover.therapyInNetwork, expiresAt: cover.expiresAt } : NOT_COVERED;

@@ -8,20 +8,38 @@ const PER_MEMBER_ID = { name: "plan-misses-per-member-id", points: 20, seconds: 
 const DOUBT_PER_ACCOUNT = { name: "plan-doubt-per-account", points: 1, seconds: DAY_SECONDS };
 const DOUBT_PER_MEMBER_ID = { name: "plan-doubt-per-member-id", points: 3, seconds: DAY_SECONDS };
 
-/** Runs `attempt({ suspect })` within the limits. It resolves to null for a no; a yes or an error costs nothing. */
-export async function limitPlanGuess({ limits }, { userId, source, member }, attempt) {
-  const charged = [];
-  const charge = (method, rule, key) => limits[method](rule, key).then((within) => (charged.push([rule, key]), within));
+const refund = (limits, charges) => Promise.all(charges.map(([rule, key]) => limits.refund(rule, key)));
+
+const doubtsOf = ({ userId, member }) => [
+  [DOUBT_PER_ACCOUNT, userId],
+  [DOUBT_PER_MEMBER_ID, member],
+];
+
+const countDoubts = (limits, guesser) => Promise.all(doubtsOf(guesser).map(([rule, key]) => limits.allows(rule, key)));
+
+/** Whether this account, or this member ID, has had enough misses today to look like guessing. */
+export async function looksLikeGuessing({ limits }, guesser) {
+  const within = await countDoubts(limits, guesser);
+  await refund(limits, doubtsOf(guesser));
+  return within.includes(false);
+}
+
+/** Runs `attempt` within the limits. It resolves to null for a no; a yes, an error or a refused try costs nothing. */
+export async function limitPlanGuess({ limits }, guesser, attempt) {
+  const charges = [
+    [PER_ACCOUNT, guesser.userId],
+    [PER_SOURCE, guesser.source],
+    [PER_MEMBER_ID, guesser.member],
+  ];
+  // Charged first and refunded after, so that guesses sent all at once are counted too.
+  const spent = await Promise.allSettled(charges.map(([rule, key]) => limits.spend(rule, key)));
   let result;
   try {
-    // Charged first and refunded after, so that guesses sent all at once are counted too.
-    await charge("spend", PER_ACCOUNT, userId);
-    await charge("spend", PER_SOURCE, source);
-    await charge("spend", PER_MEMBER_ID, member);
-    const trusted = await Promise.all([charge("allows", DOUBT_PER_ACCOUNT, userId), charge("allows", DOUBT_PER_MEMBER_ID, member)]);
-    result = await attempt({ suspect: trusted.includes(false) });
+    const refused = spent.find(({ status }) => status === "rejected");
+    if (refused) throw refused.reason;
+    result = await attempt();
     return result;
   } finally {
-    if (result !== null) await Promise.all(charged.map(([rule, key]) => limits.refund(rule, key)));
+    await (result === null ? countDoubts(limits, guesser) : refund(limits, charges));
   }
 }

@@ -45,8 +45,8 @@ function PrivacyNote() {
     <View className="flex-row gap-3 rounded-chip bg-tint p-3">
       <Icon as={Lock} tone="soft" size={18} />
       <Text variant="caption" tone="hint" className="flex-1">
-        Your plan may see that we asked, but never your check-ins or notes. If you are covered, we keep these details encrypted, to ask again
-        every {PLAN_DAYS.term} days.
+        Your plan may see that we asked, but never your check-ins or notes. If you are covered, we keep these details encrypted, to ask again every{" "}
+        {PLAN_DAYS.term} days.
       </Text>
     </View>
   );
@@ -113,7 +113,14 @@ export function PlanForm({ title, carriers, saved, onCovered }) {
       )}
       <View className="flex-row flex-wrap gap-4">
         <Field label="Date of birth" hint="MM/DD/YYYY" inputMode="numeric" className="grow basis-32" {...field("dob", withDateSlashes)} />
-        <Field label="ZIP code" hint="As your plan has it" inputMode="numeric" autoComplete="postal-code" className="grow basis-32" {...field("zip")} />
+        <Field
+          label="ZIP code"
+          hint="As your plan has it"
+          inputMode="numeric"
+          autoComplete="postal-code"
+          className="grow basis-32"
+          {...field("zip")}
+        />
       </View>
       <PrivacyNote />
       <RemovePlan />

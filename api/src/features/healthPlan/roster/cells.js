@@ -28,6 +28,7 @@ export function readMemberId(text, { idLength }) {
   if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) {
     refuse("is in scientific notation: a spreadsheet turned it into a number and lost digits. Export the file again with that column as text");
   }
+  if (/[\t\n]/.test(text)) refuse("has a tab or a line break in it");
   const id = tidyMemberId(text);
   const whole = idLength && /^\d+$/.test(id) ? id.padStart(idLength, "0") : id;
   if (MEMBER_ID_RULE.test(whole)) return whole;

@@ -1,4 +1,4 @@
-// The command's side of a load: it reads the file here, and sends the server one batch at a time.
+// The command's side of a load: it reads the file here, and sends it to the server in batches.
 import { stat } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { OperatorError } from "../../../errors.js";
@@ -7,6 +7,8 @@ import { BATCH_ROWS } from "./batch.js";
 import { openRoster } from "./file.js";
 
 const PROGRESS_ROWS = 50_000;
+// The server hashes one batch while the database stores another.
+const BATCHES_AT_ONCE = 2;
 
 const post = async (path, json) => (await callAsOperator("POST", path, { json })).json();
 const count = (number) => number.toLocaleString("en-US");
@@ -22,17 +24,16 @@ async function* inBatches(pieces) {
 
 async function send(draft, pieces, showProgress) {
   let rows = 0;
-  let sending;
-  // The next batch is read while the server stores the last.
+  const sending = [];
   for await (const members of inBatches(pieces)) {
-    await sending;
-    sending = post(`${draft}/members`, { members });
-    // A failure is thrown by the next await, and must not count as unhandled until then.
-    sending.catch(() => {});
+    if (sending.length === BATCHES_AT_ONCE) await sending.shift();
+    sending.push(post(`${draft}/members`, { members }));
+    // A failure is thrown when the batch is awaited, and must not count as unhandled until then.
+    sending.at(-1).catch(() => {});
     rows += members.length;
     if (rows % PROGRESS_ROWS === 0) showProgress(rows);
   }
-  await sending;
+  await Promise.all(sending);
   if (rows === 0) throw new OperatorError("The file has a header but no members.");
   return rows;
 }
