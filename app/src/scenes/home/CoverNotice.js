@@ -5,21 +5,19 @@ import { View } from "react-native";
 import { Button, IconButton } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Text } from "../../components/Text";
-import { momentNow } from "../../services/clock";
 import { showFailure } from "../../services/toast";
 import { useEntitlement } from "../../stores/entitlement";
 import { useCoverNotice } from "../../stores/healthPlan";
-import { useToday } from "../../stores/surroundings";
+import { usePeopleFirst, useRoughTime } from "../../stores/safety";
 
 export function CoverNotice() {
   const navigation = useNavigation();
   const entitlement = useEntitlement();
   const { dismissed } = useCoverNotice();
-  // Home stays mounted, and the days left must follow the calendar.
-  useToday();
-  const notice = planNotice(entitlement, Date.parse(momentNow().createdAt));
+  const peopleFirst = usePeopleFirst();
+  const notice = planNotice(entitlement, useRoughTime());
   const hasEnded = notice?.kind === "ended";
-  if (!notice || (hasEnded && dismissed === entitlement.plan.expiresAt)) return null;
+  if (!notice || peopleFirst || (hasEnded && dismissed === entitlement.plan.expiresAt)) return null;
 
   const dismiss = () => useCoverNotice.save({ dismissed: entitlement.plan.expiresAt }).catch(showFailure);
   return (

@@ -10,9 +10,9 @@ import { Screen } from "../../components/Screen";
 import { Select } from "../../components/Select";
 import { Text } from "../../components/Text";
 import { useForm } from "../../components/useForm";
-import { momentNow } from "../../services/clock";
 import { useEntitlement } from "../../stores/entitlement";
 import { checkPlan, usePlanDraft } from "../../stores/healthPlan";
+import { useRoughTime } from "../../stores/safety";
 import { useDemo, useOnline, useToday } from "../../stores/surroundings";
 import { NotCoveredSheet } from "./NotCoveredSheet";
 import { RemovePlan } from "./RemovePlan";
@@ -27,7 +27,7 @@ function startingValues(saved, carriers) {
 
 function Introduction() {
   const entitlement = useEntitlement();
-  const notice = planNotice(entitlement, Date.parse(momentNow().createdAt));
+  const notice = planNotice(entitlement, useRoughTime());
   if (notice) return <Notice title={notice.title}>{notice.text}</Notice>;
   const [title, text] = entitlement.plan?.active
     ? ["Your plan details", "New card or new plan? Update them here. Your current cover stays while we check."]
