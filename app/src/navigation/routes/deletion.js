@@ -1,1 +1,3 @@
-export const deletionRoutes = [];
+import { DeleteDataScreen } from "../../scenes/profile/DeleteDataScreen";
+
+export const deletionRoutes = [{ name: "DeleteData", component: DeleteDataScreen }];

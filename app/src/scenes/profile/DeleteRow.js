@@ -1,3 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
+import Trash from "lucide-react-native/icons/trash";
+import { Row } from "../../components/Row";
+
 export function DeleteRow() {
-  return null;
+  const navigation = useNavigation();
+  return <Row icon={Trash} tone="onError" title="Delete my data" onPress={() => navigation.navigate("DeleteData")} />;
 }

@@ -1,3 +1,45 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useEffect } from "react";
+import { Notice } from "../../components/Notice";
+import { useAction } from "../../components/useAction";
+import { sendDeletionRequests, useDeletionRequests } from "../../stores/deletionRequests";
+import { eraseDeletedAccounts } from "../../stores/session";
+import { useOnline } from "../../stores/surroundings";
+
+const STILL_STORED = "This device is erased, but your account, records and posts are still on our server.";
+
+/** Says how far Delete my data has come. */
 export function DeletionNotice() {
-  return null;
+  const { requests, error, confirmed } = useDeletionRequests();
+  const online = useOnline();
+  const retry = useAction(sendDeletionRequests);
+
+  useEffect(() => {
+    if (!online) return;
+    sendDeletionRequests();
+    // If this fails, it is asked again at the next connection, and at sign-in.
+    eraseDeletedAccounts().catch(() => {});
+  }, [online]);
+
+  if (requests.some(({ needsSignIn }) => !needsSignIn)) {
+    if (!error) return <Notice title="Deleting your account">This device is erased. We're waiting for our server to confirm the rest.</Notice>;
+    return (
+      <Notice surface="amber" title="Not everything is deleted yet" action={{ label: "Try now", busy: retry.busy, onPress: retry.run }}>
+        {STILL_STORED} We keep trying while the app is open, so please don't remove it yet.
+      </Notice>
+    );
+  }
+  if (requests.length > 0) {
+    return (
+      <Notice surface="amber" title="Not everything is deleted yet">
+        {STILL_STORED} You were signed out before your request arrived: sign in, and choose Delete my data again.
+      </Notice>
+    );
+  }
+  if (!confirmed) return null;
+  return (
+    <Notice surface="success" icon={CircleCheck} title="Your data is deleted">
+      It's gone from this device and from our server. Take care of yourself.
+    </Notice>
+  );
 }

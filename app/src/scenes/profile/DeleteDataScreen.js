@@ -1,0 +1,72 @@
+import { STORES } from "@wellness/core";
+import BookOpen from "lucide-react-native/icons/book-open";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import UserRound from "lucide-react-native/icons/user-round";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Field } from "../../components/Field";
+import { Icon } from "../../components/Icon";
+import { ErrorNotice, Notice, OfflineBanner } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useAction } from "../../components/useAction";
+import { openPage } from "../../services/dialler";
+import { useEntitlement } from "../../stores/entitlement";
+import { deleteMyData } from "../../stores/session";
+
+const WHAT_GOES = [
+  [BookOpen, "Your check-ins, scores, thought records, goals and progress."],
+  [UserRound, "Your account, pseudonym and health plan details."],
+  [MessagesSquare, 'Your posts and messages. They will read "[deleted]", with no name.'],
+  [Smartphone, "Data, downloads and reminders on this device, and on your others when they next connect."],
+];
+
+function SubscriptionWarning() {
+  const billedBy = useEntitlement(({ store }) => store?.billedBy) ?? [];
+  if (billedBy.length === 0) {
+    return (
+      <Text variant="caption" tone="hint">
+        If you have a subscription, it goes on until you cancel it in the App Store or Google Play.
+      </Text>
+    );
+  }
+  return billedBy
+    .map((store) => STORES[store])
+    .map(({ name, manageUrl }) => (
+      <Notice
+        key={name}
+        surface="amber"
+        title="This doesn't cancel your subscription"
+        action={manageUrl && { role: "link", label: `Manage in ${name}`, onPress: () => openPage(manageUrl) }}
+      >
+        It goes on until you cancel it in {name}.
+      </Notice>
+    ));
+}
+
+export function DeleteDataScreen() {
+  const [typed, setTyped] = useState("");
+  const { run, busy, error } = useAction(deleteMyData);
+  const confirmed = typed.trim().toUpperCase() === "DELETE";
+  return (
+    <Screen title="Delete my data" footer={<Button label="Delete everything" variant="danger" disabled={!confirmed} busy={busy} onPress={run} />}>
+      <Text>This can't be undone. To keep a copy, go back and export your data first.</Text>
+      <Card>
+        <Text variant="section">What is deleted</Text>
+        {WHAT_GOES.map(([icon, words]) => (
+          <View key={words} className="flex-row items-start gap-3">
+            <Icon as={icon} tone="soft" />
+            <Text className="flex-1">{words}</Text>
+          </View>
+        ))}
+      </Card>
+      <SubscriptionWarning />
+      <OfflineBanner>This device is erased at once. The rest is deleted when the app next reaches our server, so keep it installed.</OfflineBanner>
+      <Field label="Type DELETE to confirm" autoCapitalize="characters" autoCorrect={false} autoComplete="off" value={typed} onChangeText={setTyped} />
+      <ErrorNotice error={error} />
+    </Screen>
+  );
+}
