@@ -44,7 +44,7 @@ async function signInByLink(page, server, email) {
   await button(page, "New here? E-mail me a link").click();
   await expect(shown(page, "Check your e-mail")).toBeVisible();
   await page.goto(`${server.url}/signin#${server.mail.signInFor(email).token}`);
-  await button(page, /^(Sign in|Continue)/).click();
+  await button(page, "Sign in here").click();
 }
 
 test("Acceptance check 11: Delete my data signs out, and signing in again shows an empty app", async ({ page, member, newDevice }) => {

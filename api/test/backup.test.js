@@ -1,0 +1,178 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, existsSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { gunzipSync, gzipSync } from "node:zlib";
+import { postgresProgram } from "../../scripts/postgres.js";
+import { openDatabase } from "../src/db/open.js";
+import { createLog } from "../src/log.js";
+import { aCheckIn, clientOf } from "./support/client.js";
+import { runCommand } from "./support/command.js";
+import { POSTGRES_URL, createTestDatabase, scratchFolder } from "./support/database.js";
+import { createFullAccount, wholeDatabase } from "./support/fullAccount.js";
+import { startTestServer } from "./support/server.js";
+
+const folder = scratchFolder();
+const file = join(folder, "backup.gz");
+const cleanUps = [];
+afterEach(async () => {
+  while (cleanUps.length > 0) await cleanUps.pop()();
+});
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function start(options) {
+  const server = await startTestServer(options);
+  cleanUps.push(server.stop);
+  return server;
+}
+
+async function emptyDatabase(options) {
+  const { environment, remove } = await createTestDatabase(options);
+  cleanUps.push(remove);
+  return environment;
+}
+
+async function wellness(environment, ...words) {
+  const { code, stdout, stderr } = await runCommand(words, environment);
+  expect({ code, stderr }).toEqual({ code: 0, stderr: "" });
+  return stdout;
+}
+
+async function expectRefusal(environment, words, message) {
+  expect(await runCommand(words, environment)).toMatchObject({ code: 1, stderr: expect.stringMatching(new RegExp(`^.*${message}.*\n$`)) });
+}
+
+const save = (member, checkIn) => member.put(`/checkins/${checkIn.id}`, checkIn).expect(200);
+const pull = async (member, cursor = "") => (await member.get(`/sync?cursor=${cursor}`).expect(200)).body;
+
+/** Takes a backup, lets life go on, puts the backup back, and checks what members then find. */
+async function expectSafeRestore(server, { backUp, putBack }) {
+  const [stays, leaves] = [await server.signUp(), await server.signUp()];
+  const [early, late] = [aCheckIn(), aCheckIn()];
+  for (const member of [stays, leaves]) await save(member, early);
+  await backUp();
+  await save(stays, late);
+  const { cursor } = await pull(stays);
+  await leaves.post("/me/delete", { confirm: "DELETE" }).expect(200);
+  await putBack();
+
+  expect((await leaves.get("/me").expect(401)).body.error.code).toBe("account_deleted");
+  expect(JSON.stringify((await wholeDatabase(server.context.db)).records)).not.toContain(leaves.user.id);
+  // Another device writes first, so the old cursor no longer lies in the future.
+  for (const other of [aCheckIn(), aCheckIn()]) await save(stays, other);
+  const page = await pull(stays, cursor);
+  expect(page.reset).toBe(true);
+  expect(page.changes.map(({ record }) => record.id)).toContain(early.id);
+  expect(page.changes.map(({ record }) => record.id)).not.toContain(late.id);
+}
+
+test("a restore revives no deleted account, and tells phones to upload again", async () => {
+  const server = await start();
+  await expectSafeRestore(server, {
+    backUp: () => wellness(server.environment, "backup", file),
+    async putBack() {
+      await expectRefusal(server.environment, ["restore", file, "--replace"], "Stop");
+      await server.restart(async () => {
+        await expectRefusal(server.environment, ["restore", file], "--replace");
+        await wellness(server.environment, "restore", file, "--replace");
+      });
+    },
+  });
+  expect(statSync(file).mode & 0o077).toBe(0);
+});
+
+test("so does one on a new machine, given the old ledger", async () => {
+  const [server, fresh] = [await start(), await emptyDatabase()];
+  const ledger = join(server.environment.DATA_DIR, "deletions.ledger");
+  await expectSafeRestore(server, {
+    backUp: () => wellness(server.environment, "backup", file),
+    putBack: () => server.restart(() => wellness(Object.assign(server.environment, fresh), "restore", file, "--ledger", ledger)),
+  });
+});
+
+test('so does a copy of the disk, once "wellness restored" is run', async () => {
+  const server = await start({ embedded: true });
+  const [live, snapshot] = [join(server.environment.DATA_DIR, "database"), join(folder, "snapshot")];
+  await expectSafeRestore(server, {
+    backUp: () => server.restart(() => cpSync(live, snapshot, { recursive: true })),
+    putBack: () =>
+      server.restart(async () => {
+        rmSync(live, { recursive: true });
+        cpSync(snapshot, live, { recursive: true });
+        await wellness(server.environment, "restored");
+      }),
+  });
+});
+
+(POSTGRES_URL ? test : test.skip)("so does PostgreSQL's own pg_restore, with no command of ours", async () => {
+  const server = await start();
+  const run = (program, ...words) => execFileSync(postgresProgram(program), ["--dbname", server.environment.DATABASE_URL, ...words]);
+  await expectSafeRestore(server, {
+    backUp: () => run("pg_dump", "--format=custom", "--file", file),
+    putBack: () => server.restart(() => run("pg_restore", "--clean", "--single-transaction", file)),
+  });
+});
+
+async function lastingTables(environment) {
+  const { db, close } = await openDatabase(environment, createLog("silent"));
+  const { database_facts, ...tables } = await wholeDatabase(db).finally(close);
+  return { ...tables, database_facts: database_facts.filter((row) => !row.includes("syncEpoch")) };
+}
+
+test(`every table moves whole from the embedded database to ${POSTGRES_URL ? "PostgreSQL" : "another"}`, async () => {
+  const [server, { SECRET_KEY, ...target }] = [await start({ embedded: true }), await emptyDatabase()];
+  const { member, plan, chat } = await createFullAccount(server);
+  chat.socket.close();
+  await save(member, aCheckIn({ note: "quote ' \" \\ \n \u0000 \u2028 \ud800 🙂" }));
+  await server.restart(async () => {
+    await wellness(server.environment, "backup", file);
+    await wellness(target, "restore", file);
+    expect(await lastingTables(target)).toEqual(await lastingTables(server.environment));
+    Object.assign(server.environment, target);
+  });
+  expect((await member.get("/plan-check").expect(200)).body.details.memberId).toBe(plan.memberId);
+  // This takes the next number of a sequence.
+  await server.operator.post(`/operator/carriers/${plan.carrier}/rosters`).expect(200);
+});
+
+test("the key that a server made for itself moves with its data, and --sign-out ends every session", async () => {
+  const [server, { SECRET_KEY, ...target }] = [await start({ embedded: true, demo: false }), await emptyDatabase()];
+  const member = await server.signUp();
+  await wellness(server.environment, "backup", file);
+  await server.restart(async () => {
+    const printed = await wellness(target, "restore", file, "--sign-out");
+    const keyFile = /text in (\S+)\.$/m.exec(printed)?.[1];
+    Object.assign(server.environment, target, keyFile && { SECRET_KEY: readFileSync(keyFile, "utf8") });
+  });
+  expect((await clientOf(server, member.token).get("/me").expect(401)).body.error.code).toBe("unauthorized");
+  expect((await server.signUp({ email: member.email })).user.id).toBe(member.user.id);
+});
+
+test("a file that isn't a whole backup is refused by name, and changes nothing", async () => {
+  const server = await start();
+  const member = await server.signUp();
+  await wellness(server.environment, "backup", file);
+  const [bytes, bad] = [readFileSync(file), join(folder, "bad.gz")];
+  const text = gunzipSync(bytes).toString();
+  const repack = (changed) => gzipSync(changed, { level: 1 });
+  await server.restart(async () => {
+    await expectRefusal(server.environment, ["restore", bad, "--replace"], "ENOENT");
+    for (const [contents, message] of [
+      [bytes.subarray(0, bytes.length >> 1), "damaged"],
+      ["day,mood", "not a file made by"],
+      [repack("day,mood"), "not a file made by"],
+      [repack(text.replace(/end\n$/, "")), "incomplete"],
+      [repack(text.replace('"migrations":["', '"migrations":["0')), "newer version"],
+    ]) {
+      writeFileSync(bad, contents);
+      await expectRefusal(server.environment, ["restore", bad, "--replace"], message);
+    }
+    await expectRefusal(server.environment, ["restore", file, "--replace", "--ledger", file], "not a deletion ledger");
+  });
+  await member.get("/me").expect(200);
+});
+
+test("a backup of a folder with no database is refused, not empty", async () => {
+  const target = join(folder, "nothing.gz");
+  await expectRefusal({ DATA_DIR: join(folder, "mistyped") }, ["backup", target], "no database");
+  expect(existsSync(target)).toBe(false);
+});
