@@ -109,7 +109,10 @@ test("after a restore, devices give back what the backup lacked, even a whole ac
     const earlier = await server.signUp();
     expect((await runCommand(["backup", file], server.environment)).code).toBe(0);
     const [later, laterDevice] = [await server.signUp(), await newDevice()];
-    for (const [device, member] of [[page, earlier], [laterDevice, later]]) {
+    for (const [device, member] of [
+      [page, earlier],
+      [laterDevice, later],
+    ]) {
       await addCheckIn(member);
       await device.goto(server.url);
       await enterPassword(device, member.email);
@@ -120,7 +123,10 @@ test("after a restore, devices give back what the backup lacked, even a whole ac
     expect(await storedRecords(earlier, "checkIn")).toEqual([]);
 
     const successor = await server.signUp({ email: later.email });
-    for (const [device, member] of [[page, earlier], [laterDevice, successor]]) {
+    for (const [device, member] of [
+      [page, earlier],
+      [laterDevice, successor],
+    ]) {
       await device.reload();
       await expect(shown(device, /Please sign in again/)).toBeVisible();
       await enterPassword(device, member.email);

@@ -27,7 +27,9 @@ function layOut() {
     process.exit(1);
   }
   // Flags of the install that runs us, such as --global and --omit=dev, are not meant for the build's own install.
-  const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^npm_config_(global|location|omit|production|dry_run)$/.test(name)));
+  const env = Object.fromEntries(
+    Object.entries(process.env).filter(([name]) => !/^npm_config_(global|location|omit|production|dry_run)$/.test(name)),
+  );
   // The build's output goes to stderr, so that `npm pack` prints only the tarball's name.
   execFileSync("npm", ["run", "-s", "build"], { cwd: ROOT, env, stdio: ["ignore", 2, 2], shell: process.platform === "win32" });
   rmSync(join(ROOT, "dist"), { recursive: true, force: true });

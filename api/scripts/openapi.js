@@ -72,7 +72,9 @@ const text = JSON.stringify({
   paths,
   components: {
     securitySchemes: { session: bearer, operator: bearer },
-    responses: { failure: { description: "Refused or failed", content: { "application/json": { schema: { $ref: "#/components/schemas/failure" } } } } },
+    responses: {
+      failure: { description: "Refused or failed", content: { "application/json": { schema: { $ref: "#/components/schemas/failure" } } } },
+    },
     schemas: Object.fromEntries(Object.entries(NAMED).map(([name, schema]) => [name, toJsonSchema(schema)])),
   },
 });

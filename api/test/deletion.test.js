@@ -55,7 +55,9 @@ describe("an account that has used everything", () => {
     const tombstone = { body: "[deleted]", authorHandle: null };
     expect((await neighbour.get(`/posts/${post.id}`)).body).toMatchObject({ post: tombstone, replies: [{ body: "A neighbour's reply" }] });
     expect((await neighbour.get(`/posts/${neighboursPost.id}`)).body).toMatchObject({ post: { hearts: 0 }, replies: [tombstone] });
-    expect((await neighbour.get(`/chat-groups/${account.groupId}/messages`)).body.messages).toMatchObject([{ text: "[deleted]", authorHandle: null }]);
+    expect((await neighbour.get(`/chat-groups/${account.groupId}/messages`)).body.messages).toMatchObject([
+      { text: "[deleted]", authorHandle: null },
+    ]);
   });
 
   test("its socket is closed, and its devices are told why they can write nothing back", async () => {

@@ -110,7 +110,10 @@ describe("a start that can't work says why in one line:", () => {
 test.each(["SIGTERM", "SIGINT"])("%s lets a request under way finish, and then ends the process", async (signal) => {
   const server = await serve(await newDatabase());
   const [{ token }, checkIn] = [await signUp(server), aCheckIn()];
-  const slow = request(`${server.url}/checkins/${checkIn.id}`, { method: "PUT", headers: { authorization: `Bearer ${token}`, expect: "100-continue" } });
+  const slow = request(`${server.url}/checkins/${checkIn.id}`, {
+    method: "PUT",
+    headers: { authorization: `Bearer ${token}`, expect: "100-continue" },
+  });
   await once(slow, "continue");
   const ended = server.kill(signal);
   while (await fetch(`${server.url}/health`).catch(() => false));

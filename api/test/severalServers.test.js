@@ -48,7 +48,8 @@ import { POSTGRES_URL, createTestDatabase } from "./support/database.js";
 
   test("store writes for many accounts at once, each under its owner, with no deadlock", async () => {
     const members = await Promise.all(Array.from({ length: 6 }, () => signUp(servers[0])));
-    const write = (member) => onEach(member).map((client) => client.post("/sync", { changes: [{ type: "checkIn", record: aCheckIn() }] }).expect(200));
+    const write = (member) =>
+      onEach(member).map((client) => client.post("/sync", { changes: [{ type: "checkIn", record: aCheckIn() }] }).expect(200));
     for (let round = 0; round < 10; round++) await Promise.all(members.reverse().flatMap(write));
     for (const member of members) {
       expect((await member.get("/sync")).body.changes.map(({ record }) => record.userId)).toEqual(Array(30).fill(member.user.id));
@@ -67,7 +68,8 @@ import { POSTGRES_URL, createTestDatabase } from "./support/database.js";
     const chat = await openSocket(servers[1].url, member.token);
     await member.post("/me/delete", { confirm: "DELETE" }).expect(200);
     await chat.until("disconnect");
-    const isKeptBy = ({ context }) => readFileSync(join(context.settings.DATA_DIR, "deletions.ledger"), "utf8").includes(hashAccountId(member.user.id));
+    const isKeptBy = ({ context }) =>
+      readFileSync(join(context.settings.DATA_DIR, "deletions.ledger"), "utf8").includes(hashAccountId(member.user.id));
     expect(isKeptBy(servers[0])).toBe(true);
     for (let tries = 0; tries < 300 && !servers.every(isKeptBy); tries++) await sleep(100);
     expect(servers.map(isKeptBy)).toEqual([true, true, true]);

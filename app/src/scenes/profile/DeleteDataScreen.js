@@ -65,7 +65,14 @@ export function DeleteDataScreen() {
       </Card>
       <SubscriptionWarning />
       <OfflineBanner>This device is erased at once. The rest is deleted when the app next reaches our server, so keep it installed.</OfflineBanner>
-      <Field label="Type DELETE to confirm" autoCapitalize="characters" autoCorrect={false} autoComplete="off" value={typed} onChangeText={setTyped} />
+      <Field
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        value={typed}
+        onChangeText={setTyped}
+      />
       <ErrorNotice error={error} />
     </Screen>
   );
