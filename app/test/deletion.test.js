@@ -80,6 +80,7 @@ test("a subscriber is told that the store goes on charging, and can open it", as
   await launchSignedIn(fake);
   await goTo("DeleteData");
   await screen.findByText("It goes on until you cancel it in the App Store.");
+  Linking.openURL.mockResolvedValueOnce();
   await press("Manage in the App Store", "link");
   expect(Linking.openURL.mock.lastCall[0]).toBe("https://apps.apple.com/account/subscriptions");
 });
