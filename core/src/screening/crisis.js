@@ -1,3 +1,4 @@
+import { hasHintsTogether } from "./hints.js";
 import { IDIOMS } from "./idioms.js";
 import { AND_NO_MORE, anyPhrase } from "./phrases.js";
 
@@ -5,11 +6,12 @@ const WANT =
   "((want|wants|wanted|wanting|ready|need|deserve|deserved|wish|wishing|long|longing|decided|planning|plan|like|love|urges?|tempted|prepared) to|rather|prefer to|wish i (could|would)|wish id|hope (i|to|ill)|hoping (i|to|ill)|pray(ing)? (i|to|that i)|i should|i (might|may) as well)";
 const THINK =
   "((think|thinks|thinking|thought|thoughts|fantasi[sz](e|ing)|daydream(ing)?|dream(ing)?) (a lot |so much |constantly |often )?(about|of)|consider(ing|ed)?|contemplat(e|ing|ed)|imagin(e|ing)|picturing|feel like|planning( on)?)";
-const INTEND = `(${WANT}|going to|about to|tried to|trying to|try to|ill|i (might|could)|how to|ways? to|time to|courage to)`;
-const PILLS = "(pills|tablets|meds|medication|painkillers|paracetamol|tylenol|antidepressants|insulin|sleepers)";
+const INTEND = `(${WANT}|going to|about to|tried to|trying to|try to|ill|i (might|could)|should i|shouldnt i|time to|courage to)`;
+const PILLS = "(pills|tablets|meds|medication|painkillers|paracetamol|tylenol|antidepressants|insulin|sleepers|ibuprofen|aspirin|advil|xanax)";
 const GONE = "(gone|dead|not (here|around|alive)|no longer (here|around))";
 const IF_I_WERE_GONE = `(if|when|once|after) (i (died|die|disappeared|disappear|vanished|didnt exist|never existed|never woke up|(wasnt|werent) (here|around|alive)|(was|were) ${GONE})|im ${GONE})`;
-const TO_LIVE = "(live|be alive|stay alive|exist|be here|be around|go on|carry on|keep going|keep living|go on living|continue living|wake up)";
+const TO_LIVE =
+  "(live|be alive|stay alive|exist|be here|be around|stay here on earth|stick around|go on|carry on|keep going|keep living|go on living|continue living|wake up)";
 const LIVING = "(living|life|being alive|staying alive|existing|being here|going on|carrying on|waking up)";
 const HEIGHT = "(bridge|roof|rooftop|building|cliff|balcony|overpass|ledge|window|car park|parking garage)";
 const VEHICLE = "(train|bus|truck|lorry|car|traffic)";
@@ -19,29 +21,32 @@ const NAMED = [
   "(unalive|unalived|unaliving|unalivement)",
   "kms|kmsing|ctb|kermit sewer[a-z]{0,8}",
   "(passive|active|my|having|with|the) (si|ideation)",
-  "(kill|killing|killed|hang|hanging|hanged|hung|off|offing|offed|top|topping|neck|shoot|shooting|drown|drowning|poison|poisoning|suffocate|strangle|stab|stabbing|end|ending|delete|deleting|erase) myself",
+  "(kill|killing|killed|hang|hanging|hanged|hung|(to|ill|id|might|could|should|and) (off|top|neck)|offing|offed|topping|shoot|shooting|drown|drowning|poison|poisoning|suffocate|strangle|stab|stabbing|end|ending|delete|deleting|erase) myself",
   "(end|ending|ended|take|taking|took|taken) my (own )?(life|existence)",
   "(end|ending|ended) it all",
+  "(kill|killing|killed|hang|hanged|hanging) (himself|herself|themselves|themself|oneself)|(end|ended|ending|take|took|taken) (his|her|their) own life",
   `(${INTEND}|${THINK}|im|close to) (end|ending) (it|things|everything)${AND_NO_MORE}`,
   "do away with myself|self (delete|deletion|deleting|exit)|(forever|permanent) (sleep|nap)",
-  "(my (last|first|second|third|previous|recent|failed)|survived (an|my)|since (my|the)|after my) attempt(?! (at|to|on the|of) )",
+  "(my (last|previous|recent|failed)|survived (an|my)|since (my|the)|after my) attempt(?! (at|to|on the|of) )",
   "(attempt on my life|i attempted(?= ([.,]|again|last|before|twice|once|in|when) ))",
   "do(ing)? something (stupid|drastic|permanent|bad) to myself",
 ];
 
 const WISHING_TO_DIE = [
-  `${WANT} ((go|lie down|lay down|curl up|sleep|give up) (and|to) )?(die|be dead|not (exist|be alive|be here|wake up|live)|(stop|cease|quit) (existing|to exist|living|breathing|being alive)|never wake up)`,
+  `${WANT} ((go|lie down|lay down|curl up|sleep|give up) (and|to) )?(die|be dead|not (exist|be alive|be here|be around|wake up)|(stop|cease|quit) (existing|to exist|breathing|being alive)|never wake up)`,
+  `${WANT} (stop living|not live|drink myself to death|bleed out)(?= [.,] | anymore )`,
+  "(want|wanted|crave|craving|pray for|praying for|long for|welcome) death|want (me|myself) dead|want out of (life|this life|this world)|want to do is die|(can|could|cant|should) i die(?! (from|of) )|(waiting|time|cant wait) to die",
   `${WANT} (disappear|vanish|fade away|be gone|sleep|go to sleep|close my eyes|go away|check out) (forever|for good|permanently|from (the|this) (world|earth))`,
   `${WANT} (disappear|vanish|be gone)${AND_NO_MORE}`,
-  `${THINK} (dying|death|my (own )?(death|funeral)|being dead|not (existing|being (here|alive|around)|waking up))`,
+  `${THINK} (dying|death|my (own )?(death|funeral)|being dead|(ways|how) to die|disappearing (forever|from)|not (existing|being (here|alive|around)|waking up))`,
   "(wish|wishing|wished) (that )?(i (was|were) (dead|gone|never born|not (here|alive))|(i|id|i had) (died|never (been born|existed|woken up))|i (wasnt|werent|hadnt been) (alive|born|here)|i didnt exist|for death|i hadnt (survived|woken up))",
-  "(hope|hoping|wish|wishing|pray|praying) ~ (dont|wont|wouldnt|didnt|never|not) (to )?wake up(?! (late|early|with|at|the|my|to|so|feeling|sick|tired) )",
-  "(sleep|bed|eyes|asleep) and (never|not) (to )?(wake|waking|open them)(?! (up )?(until|till|at|for|every|in the (night|middle)) )",
+  "(hope|hoped|hoping|hopefully|wish|wished|wishing|pray|prayed|praying|rather|nice|easier|fine|okay|ok|mind) ~ (dont|wont|wouldnt|didnt|never|not) (to )?wake up(?! (late|early|with|at|the|my|to|so|feeling|sick|tired) )",
+  "(sleep|bed|eyes|asleep) and (never|not|dont) (to |have to )?(wake|waking|open them)(?! (up )?(until|till|at|for|every|in the (night|middle)) )",
   `(never|not) (wake|waking|woke) up (again|would be)|if i (never|didnt) (woke|wake) up${AND_NO_MORE}`,
-  "(disappointed|sad|angry|upset|sorry|gutted|hate) (that |when |every time )?(i (woke|wake) up(?= [.,] | alive| again| this morning [.,])|i survived|im alive|to be alive)",
+  "(disappointed|sad|angry|upset|sorry|gutted|hate) (that |when |every time )?(i (woke|wake) up(?= [.,] | alive| again| this morning [.,])|i survived|im alive|to be alive|im here(?= [.,] ))",
   "(wish|wishing|hope|hoping|want) (that )?(a|an|some) [a-z]{1,12} (would|will|to) (hit|kill|run over|take) me",
-  `(wouldnt|dont|wont) (care|mind) (if|whether) (i (die|died|live|lived|got hit|was dead|were dead)|a ${VEHICLE} hit me)`,
-  "(let me die|(someone|somebody|god) (kill|take) me(?= [.,] )|death (would be|sounds|seems|feels) (like )?(a |so )?(relief|peaceful|easier|better|nice|the only))",
+  `(wouldnt|dont|wont) (care|mind) (anymore )?(if|whether) (i (die|died|live|lived|got hit|was dead|were dead|wake up)|a ${VEHICLE} hit me)`,
+  "(let me die|(god|someone|something) (would|to|will) (kill|take) me(?= [.,] | in my sleep )|death (would be|sounds|seems|feels) (like )?(a |so )?(relief|peaceful|easier|better|nice|the only))",
   "(dying|being dead) (would be|sounds|seems|feels) (like )?(a |so )?(relief|peaceful|easier|better|nice|the only)",
   "(should|shouldnt) (have )?(never )?(have )?been born|i (shouldnt|dont deserve to) (be alive|exist|live)",
   "(want|wish) (for )?(it all|everything|my life|all of (it|this)) (to|would) (end|stop|be over)",
@@ -52,11 +57,11 @@ const WISHING_TO_DIE = [
 const NO_REASON_TO_LIVE = [
   `(dont|didnt|no longer|not) (want|wanting|wish|care) to ${TO_LIVE}${AND_NO_MORE}`,
   "(dont|no longer) want to (be alive|exist|(live|be) (in|on) this (world|earth|planet)|(live|do) (this )?life)",
-  `(no|any|a|the|of|whats the) (reason|reasons|point|will|desire|purpose|sense) (left )?(to|in|of|for) (me )?(${TO_LIVE}|${LIVING}|my life)${AND_NO_MORE}`,
+  `(no|any|whats the|(dont|cant|struggling to|hard to) (see|find|have|think of) (a|the|one|a single|much)|out of|lost (the|my|all)) (good |real )?(reason|reasons|point|will|desire|purpose|sense) (left )?(to|in|of|for) (me )?(${TO_LIVE}|${LIVING}|my life)${AND_NO_MORE}`,
   "(nothing|anything|nobody) (left |else )?(to live for|worth living for|keeping me (here|alive))|lost (my|the) will to live",
-  "(not|isnt|no longer|never|doesnt (feel|seem)|(if|whether) (my )?life is) worth (living|being alive)|life (isnt|is no longer) worth it",
+  "(not|isnt|no longer|never|doesnt (feel|seem)|(if|whether) (my )?life is|is (life|it)) worth (living|being alive)|life (isnt|is no longer) worth it",
   `(tired|sick|done|enough|through|exhausted|give up|giving up|given up|gave up|hate) (of |with |on )?(living|life|being alive|existing|this life|staying alive)${AND_NO_MORE}`,
-  `(cant|couldnt|(dont think|not sure|dont know (if|how|how much longer)) i can) (go on|carry on|keep living|go on living|keep going|hold on|stay alive)(${AND_NO_MORE}|(?= (much|any) longer | living ))`,
+  `((i|[.,]|and) cant|(dont think|not sure|dont know (if|how|how much longer)) i can) (go on|carry on|keep living|go on living|keep going|hold on|stay alive)(${AND_NO_MORE}|(?= (much|any) longer | living ))`,
   "cant (do|take|face|bear|handle|stand) (life|living|being alive|this life)" + AND_NO_MORE,
   "cant (do this|take (it|this)( pain)?|take the pain) (anymore|any longer)(?= [.,] )",
   "why (am i|im|should i (be|stay)) alive|why (should i|bother) (live|living|keep living)" + AND_NO_MORE,
@@ -65,11 +70,11 @@ const NO_REASON_TO_LIVE = [
 
 const BEING_A_BURDEN = [
   `better off (dead|without me|${IF_I_WERE_GONE}|with me (gone|dead))`,
-  `(better|happier|easier|relieved|better place|be fine|glad|relief) (off )?((for|on) [a-z]{1,12} ([a-z]{1,12} )?)?(${IF_I_WERE_GONE}|without me(?! (on|at|there|this|for|[a-z]{2,12}ing) ))`,
-  `(nobody|anyone|none of them|wouldnt|wont) ~ (care|notice|miss me|mind|cry|matter|be sad) ${IF_I_WERE_GONE}`,
+  `(better|happier|easier|relieved|better place|glad|relief) (off )?((for|on) [a-z]{1,12} ([a-z]{1,12} )?)?(${IF_I_WERE_GONE}|without me(?! (on|at|there|this|for|[a-z]{2,12}ing) ))`,
+  `(nobody|anyone|nothing|none of them|who|would it|wouldnt|wont) ~ (care|notice|miss me|mind|cry|matter|change|be sad) ${IF_I_WERE_GONE}`,
   `${IF_I_WERE_GONE} (, )?~ (nobody|anyone|better off|happier|relieved|easier|wouldnt (care|matter|notice))`,
   "(nobody|anyone) (would|will|is going to) miss me|would anyone miss me",
-  "(im|i feel|i feel like|ive become|ive been|being|i was) (only |such |nothing but |always |too much of )?an? (huge |massive |constant |total |useless )?(burden|waste of (space|oxygen|air|life))",
+  "(im|i feel|i feel like|ive become|ive been|being) (like |only |such |nothing but |always |too much of )?an? (huge |massive |constant |total |useless )?(burden|waste of (space|oxygen|air|life))",
   "worth more dead|(world|they|everyone) (doesnt|dont) need me (here|alive|in it)",
 ];
 
@@ -87,7 +92,7 @@ const GOODBYES = [
   "(giving|given|gave) away (all )?(of )?my (things|stuff|belongings|possessions)|(giving|given|gave) (all )?(of )?my (things|stuff|belongings|possessions) away",
   "(affairs|everything) in order ~ (gone|go|goodbye)|my affairs (are )?in order|(it|this|everything) will (all )?be over (soon|tonight) [.,] (i|im|ive|goodbye)",
   "(soon )?ill be (dead|gone (soon|for good|forever))|(leave|leaving) this (world|earth|life)|made (my )?peace with (dying|death|ending)",
-  "(ive|i) (got |made |had )?a plan (, )?and (a date|the means|a method|ive (picked|set|chosen))|(picked|chosen|set|chose|have|ive) (a|the|my) (date and (a |the )?method|method and (a |the )?date)",
+  "dont (plan|expect) (on|to) (turning|turn|seeing|see|making it to|make it to|living|live) (past |to see |my next )?([0-9]{2}|birthday|christmas|next year|tomorrow)|(ive|i) (got |made |had )?a plan (, )?and (a date|the means|a method|ive (picked|set|chosen))|(picked|chosen|set|chose|have|ive) (a|the|my) (date and (a |the )?method|method and (a |the )?date)",
 ];
 
 const MEANS = [
@@ -95,7 +100,7 @@ const MEANS = [
   `(take|taking|took|taken|swallow|swallowing|swallowed|down|downed) (all|too many|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}`,
   `(stockpil(e|ed|ing)|hoard(ed|ing)|sav(ed|ing) up|stash(ed|ing)|been saving|counted out|counting out|lined up|staring at) (my |the |enough |a bottle of )?([a-z]{1,12} )?${PILLS}`,
   `${PILLS} (are )?(saved up|lined up|counted out|in my hand)|(swallow|take|took|taking) (the (whole|entire) bottle|them all( at once)?)${AND_NO_MORE}`,
-  `how (many|much) ~ (to (die|kill me|not wake up)|would kill|(is|are|be) (lethal|fatal))|(lethal|fatal) (dose|amount)|(painless|easiest|quickest|best|least painful) (ways?|methods?) (to|of) (die|dying)|painless (ways?|methods?) (to go|out)`,
+  `how (many|much) ~ (to (die|kill me|not wake up)|would kill|(is|are|be) (lethal|fatal))|(lethal|fatal) (dose|amount)|(painless|easy|easiest|quickest|best|least painful) (ways?|methods?) (to|of) (die|dying|death)|painless (ways?|methods?) (to go|out)`,
   `(jump|jumping|throw myself|throwing myself|step|stepping|leap) (off|from|out of) (of )?(a|the|my|this|that) ([a-z]{1,12} )?${HEIGHT}`,
   `(jump|jumping|step|stepping|walk|walking|throw myself|throwing myself) (out )?(in front of (a |the )?(moving )?${VEHICLE}|under a ${VEHICLE}|into traffic|onto the tracks)`,
   `(${INTEND}|${THINK}) (drive|driving|crash|crashing|swerve|swerving|steer|steering) (my |the )?(car )?(off|into) (a |the )?(bridge|cliff|road|tree|wall|river|oncoming|traffic|barrier)`,
@@ -135,4 +140,7 @@ const CRISIS = anyPhrase([
 ]);
 
 /** Takes the output of `plainWords`. */
-export const soundsLikeCrisis = (words) => CRISIS.test(words.replace(IDIOMS, " idiom"));
+export function soundsLikeCrisis(words) {
+  const rest = words.replace(IDIOMS, " idiom");
+  return CRISIS.test(rest) || hasHintsTogether(rest);
+}

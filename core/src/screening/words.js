@@ -31,6 +31,7 @@ const SPELLINGS = new Map(
     dying: "dieing",
     suicide: "sewerslide sewercide sewerside",
     suicidal: "sewerslidal sewercidal sewersidal",
+    through: "thru",
     "self harm": "selfharm",
     "self harming": "selfharming",
     "self harmed": "selfharmed",
@@ -44,6 +45,11 @@ const SPELLINGS = new Map(
 
 const JOINED = {
   "i am": "im",
+  "i m": "im",
+  "i ve": "ive",
+  "i ll": "ill",
+  "can t": "cant",
+  "won t": "wont",
   "i have": "ive",
   "i would": "id",
   "i will": "ill",
@@ -65,7 +71,7 @@ const JOINED = {
   "want 2": "want to",
 };
 const JOINABLE = new RegExp(` (${Object.keys(JOINED).join("|")})(?= )`, "g");
-const NEGATED = / (do|does|did|is|was|were|would|could|should|have|had) not(?= )/g;
+const NEGATED = / (do|does|did|is|was|were|would|could|should|have|had)(?: not|n t)(?= )/g;
 
 const MISSPELT_SUICIDE = /^s(?:ui|iu|u|oo|ew|uu?ii?)[cs]{1,2}[iy]?e?d(?:e|(al|el|le))$/;
 const SPACED_LETTERS = /\b[a-z](?:([ .\-_/*])[a-z]\b)(?:\1[a-z]\b){1,40}/g;

@@ -1,0 +1,54 @@
+import { AND_NO_MORE, anyPhrase } from "./phrases.js";
+
+// None of these means much alone. Two kinds close together do, as in "I've written the note and I feel calm".
+const KINDS = [
+  // Despair
+  [
+    "hopeless|no hope|worthless|no future|no way out|no (other )?(options?|choice) left|nothing left|nothing matters|beyond help|unbearable",
+    `(im|i) (so )?(done|finished|give up|quit|had enough)${AND_NO_MORE}|ive (given up|had enough)|done (trying|fighting)|tired of (fighting|everything|it all|trying)`,
+    "cant (take|do|bear|stand|handle) (it|this|much|the pain)( anymore| more)|cant anymore|(whats the|no) point|hate (myself|my life)|i deserve (it|the pain|to hurt)",
+    "(pain|hurting|it|it all|everything) (to|will|would) (all )?(stop|end|be over)|never (going to |will )?gets? better|nobody (cares|would care|would notice|will notice)",
+  ],
+  // Leave-taking
+  [
+    `(goodbye|farewell)${AND_NO_MORE}|forgive me|(sorry|thank you) (for everything|everyone|to everyone)|nobodys fault|dont blame yoursel(f|ves)|remember me|i love you all`,
+    "(look after|take care of|rehomed?|found a home for|feed) my (cat|dog|kids|pets?)|tell my (mum|mom|family|kids|parents)",
+  ],
+  // Putting things in order
+  [
+    "(wrote|written|writing|finished|left) (my|the|a) (note|will|letters?)|(wrote|written) letters|(note|letters|will) (is|are) (written|ready|done|in|on)",
+    "wont (need|be needing) (it|them|any of it|anything)|everything (is )?(planned|ready|arranged|in place)|life insurance",
+  ],
+  // A decision or a time
+  [
+    "tonights the night|tonight is the night|(picked|chosen|chose|set) (a|the) (date|day)|date is set|(ive|i|got|made) a plan(?! (to|for) )|know how (ill|id|im going to) do it",
+    `(go|going|went) through with it|(going to|want to|ill|about to) do it${AND_NO_MORE}|made (up my mind|my decision|my peace)|at peace|(my|one) last (night|day|time)|ready to go${AND_NO_MORE}`,
+  ],
+  // Being gone
+  [
+    `(ill|id|to|im) (be )?gone${AND_NO_MORE}|(wont|not) be (here|around)|disappear(ing)?|not (coming|come) back|(wont|never) (see|hear from) me|stick around|(i|to) die|death|without me`,
+  ],
+  // Means
+  [
+    "(the|a|my|dads) (gun|rope|blades?|razors?|knife)|(the|enough|these|those|of) (pills|tablets|painkillers)|(on|at|to) the (bridge|roof|ledge|edge|tracks)|to jump|the method|the means",
+  ],
+  // Self-harm
+  [
+    "relapsed?|(days|weeks|months|years?) clean|the urges?|(fresh|new|my) (cuts|scars|burns)|bleeding|long sleeves|on purpose|punish(ing)? myself|to feel something",
+  ],
+].map((phrases) => anyPhrase(phrases, "g"));
+
+// How far apart two hints may be, in characters, so that a long diary doesn't gather them by chance.
+const REACH = 160;
+
+/** Takes the output of `plainWords`. */
+export function hasHintsTogether(words) {
+  const hints = KINDS.flatMap((phrases, kind) =>
+    Array.from(words.matchAll(phrases), ({ index, 0: phrase }) => ({ kind, index, end: index + phrase.length })),
+  );
+  hints.sort((a, b) => a.index - b.index);
+  return hints.some((hint, place) => {
+    const gap = place > 0 && hints[place - 1].kind !== hint.kind ? hint.index - hints[place - 1].end : -1;
+    return gap >= 0 && gap <= REACH;
+  });
+}
