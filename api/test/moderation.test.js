@@ -108,7 +108,7 @@ test("a suspended handle can't write or rename, keeps self-care, and can be rein
   const checkIn = aCheckIn();
   await author.put(`/checkins/${checkIn.id}`, checkIn).expect(200);
   await author.get("/content").expect(200);
-  expect((await moderator.get("/moderation/suspensions")).body.handles).toEqual([author.handle]);
+  expect((await moderator.get("/moderation/suspensions")).body.suspensions).toMatchObject([{ handle: author.handle }]);
 
   await moderator.delete(suspension).expect(200);
   for (const attempt of tries) await attempt().expect(200);

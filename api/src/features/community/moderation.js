@@ -31,7 +31,6 @@ export async function reviewQueue(db) {
       harm,
       reportedAt,
       reasons: sql`array_agg(${reports.reason})`,
-      total: sql`count(*) OVER ()`.mapWith(Number),
     })
     .from(reports)
     .innerJoin(items, eq(items.id, reports.itemId))
@@ -40,7 +39,8 @@ export async function reviewQueue(db) {
     .groupBy(items.id, pseudonyms.userId)
     .orderBy(sql`${harm} DESC`, reportedAt)
     .limit(PAGE_SIZE);
-  const queue = rows.map(({ item, author, total: _, ...findings }) => ({
+  const queue = rows.map(({ item, author, ...findings }) => ({
+    id: item.id,
     targetType: item.kind,
     targetId: item.id,
     text: item.body,
@@ -48,7 +48,7 @@ export async function reviewQueue(db) {
     author: presentPseudonym(author),
     ...findings,
   }));
-  return { queue, total: rows[0]?.total ?? 0 };
+  return { queue };
 }
 
 export async function reviewItem(context, moderator, { targetType, targetId, action }) {
@@ -76,9 +76,9 @@ export async function setSuspended(context, moderator, handle, suspended) {
   });
 }
 
-export async function suspendedHandles(db) {
+export async function suspensions(db) {
   const rows = await db.select().from(pseudonyms).where(eq(pseudonyms.suspended, true)).orderBy(pseudonyms.handleKey);
-  return rows.map(({ handle }) => handle);
+  return rows.map(({ handleKey, handle }) => ({ id: handleKey, handle }));
 }
 
 export async function actionLog(db, cursor) {

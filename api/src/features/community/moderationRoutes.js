@@ -1,7 +1,7 @@
 import { linkRequestSchema, reviewSchema } from "@wellness/core";
 import { z } from "zod";
 import { byHandle } from "./memberRoutes.js";
-import { actionLog, reviewItem, reviewQueue, setRole, setSuspended, suspendedHandles } from "./moderation.js";
+import { actionLog, reviewItem, reviewQueue, setRole, setSuspended, suspensions } from "./moderation.js";
 import { cursorQuery } from "./paging.js";
 import { refuseIfSuspended } from "./pseudonyms.js";
 
@@ -56,7 +56,7 @@ export const moderationRoutes = [
     method: "get",
     path: "/moderation/suspensions",
     summary: "The suspended handles",
-    handle: async ({ context }) => ({ handles: await suspendedHandles(context.db) }),
+    handle: async ({ context }) => ({ suspensions: await suspensions(context.db) }),
   },
   suspensionRoute("put", true),
   suspensionRoute("delete", false),

@@ -1,4 +1,4 @@
-import { firstCharacters } from "@wellness/core";
+import { countCharacters, firstCharacters } from "@wellness/core";
 import { and, desc, eq, isNotNull } from "drizzle-orm";
 import { items } from "./tables.js";
 
@@ -7,7 +7,7 @@ const EXCERPT_LENGTH = 80;
 export const presentNotice = ({ id, kind, body, hiddenBy, notice }) => ({
   id,
   targetType: kind,
-  excerpt: firstCharacters(body, EXCERPT_LENGTH),
+  excerpt: countCharacters(body) > EXCERPT_LENGTH ? `${firstCharacters(body, EXCERPT_LENGTH)}…` : body,
   hiddenBy,
   harm: notice === "harm",
 });

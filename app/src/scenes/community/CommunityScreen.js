@@ -1,5 +1,79 @@
+import { useFocusEffect } from "@react-navigation/native";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+import { Segments } from "../../components/Choices";
+import { ErrorNotice, OfflineBanner, Spinner } from "../../components/Notice";
+import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useCommunity } from "../../stores/community";
+import { refreshProfile } from "../../stores/session";
+import { useOnline } from "../../stores/surroundings";
+import { NOT_WATCHED } from "./HouseRules";
+import { Avatar } from "./parts/Byline";
+import { MemberNotices } from "./parts/MemberNotices";
+import { useIsModerator } from "./parts/useIsModerator";
+import { PseudonymForm } from "./PseudonymScreen";
 
-export function CommunityScreen() {
-  return <Screen title="Community" />;
+const PLACES = [
+  { value: "boards", label: "Boards" },
+  { value: "chatGroups", label: "Chat groups" },
+];
+
+function Places({ navigation }) {
+  const { pseudonym, boards, chatGroups } = useCommunity();
+  const [shown, setShown] = useState("boards");
+  const isModerator = useIsModerator();
+  return (
+    <>
+      <MemberNotices />
+      <View className="flex-row items-center gap-3">
+        <Avatar handle={pseudonym.handle} large />
+        <View className="flex-1">
+          <Text weight="semibold">You're here as {pseudonym.handle}</Text>
+          <Text variant="caption" tone="hint">
+            {NOT_WATCHED}
+          </Text>
+        </View>
+      </View>
+      {isModerator && (
+        <Row icon={ShieldCheck} title="Moderation" detail="Review what was reported" onPress={() => navigation.navigate("Moderation")} />
+      )}
+      <Segments label="Where to go" options={PLACES} value={shown} onChange={setShown} />
+      <View className="gap-2">
+        {shown === "boards"
+          ? boards.map((board) => (
+              <Row key={board.id} title={board.topic} detail={board.description} onPress={() => navigation.navigate("Board", { board })} />
+            ))
+          : chatGroups.map((group) => (
+              <Row key={group.id} icon={MessageCircle} title={group.topic} onPress={() => navigation.navigate("Chat", { group })} />
+            ))}
+      </View>
+      <Row icon={ScrollText} title="House rules and contact" onPress={() => navigation.navigate("HouseRules")} />
+    </>
+  );
+}
+
+export function CommunityScreen({ navigation }) {
+  const { loaded, pseudonym } = useCommunity();
+  const online = useOnline();
+  const [error, setError] = useState(null);
+
+  const refresh = useCallback(() => {
+    setError(null);
+    // The profile too, so that a new moderator needn't restart the app.
+    Promise.all([useCommunity.refresh(), refreshProfile()]).catch(setError);
+  }, []);
+  useFocusEffect(refresh);
+
+  return (
+    <Screen title="Community">
+      <OfflineBanner>The community needs a connection. Your check-ins and tools still work.</OfflineBanner>
+      {!loaded && online && (error ? <ErrorNotice error={error} onRetry={refresh} /> : <Spinner />)}
+      {loaded && (pseudonym ? <Places navigation={navigation} /> : <PseudonymForm />)}
+    </Screen>
+  );
 }

@@ -1,0 +1,23 @@
+import { EmptyState } from "../../components/EmptyState";
+import { OfflineBanner } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { setBlocked, useCommunity } from "../../stores/community";
+import { HandleRow } from "./parts/HandleRow";
+
+export function BlockedScreen() {
+  const blocked = useCommunity((state) => state.blocked);
+  return (
+    <Screen title="Blocked members">
+      <OfflineBanner>You can unblock someone once you're back online.</OfflineBanner>
+      {blocked.length === 0 ? (
+        <EmptyState drawing="chat" title="Nobody is blocked" />
+      ) : (
+        <Text tone="hint">You don't see what they write, even if they change their name.</Text>
+      )}
+      {blocked.map((handle) => (
+        <HandleRow key={handle} handle={handle} verb="Unblock" onPress={() => setBlocked(handle, false)} />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { Button } from "../../../components/Button";
+import { Field } from "../../../components/Field";
+import { HelpCard } from "../../../components/HelpCard";
+import { ErrorNotice, OfflineBanner } from "../../../components/Notice";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { api } from "../../../services/api";
+import { usePseudonym } from "../../../stores/community";
+import { SuspendedNotice } from "../parts/MemberNotices";
+import { useDraft } from "../parts/useDraft";
+
+const FIELD = { minHeight: 168, maxHeight: 280 };
+
+export function NewPostScreen({ navigation, route }) {
+  const { board } = route.params;
+  const pseudonym = usePseudonym();
+  const draft = useDraft("post", board.id, async ({ id, text, crisis }) => {
+    await api.post(`/boards/${board.id}/posts`, { id, body: text });
+    if (navigation.isFocused()) navigation.popTo("Board", { board, postedId: id, offerHelp: crisis });
+  });
+  const footer = (
+    <>
+      <ErrorNotice error={draft.error} />
+      <Button label="Post" busy={draft.busy} {...draft.button} />
+    </>
+  );
+  return (
+    <Screen title="New post" footer={footer}>
+      <OfflineBanner>Your draft is kept on this device. Post it when you're back online.</OfflineBanner>
+      <SuspendedNotice />
+      <Field label="Your post" placeholder="What's on your mind?" multiline autoFocus style={FIELD} {...draft.field} />
+      {draft.crisis && <HelpCard />}
+      <Text variant="caption" tone="hint">
+        It goes to {board.topic}, as {pseudonym?.handle}. Any member can read it, so leave out anything that could identify you.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Segments } from "../../../components/Choices";
+import { EmptyState } from "../../../components/EmptyState";
+import { OfflineBanner } from "../../../components/Notice";
+import { Row } from "../../../components/Row";
+import { Screen } from "../../../components/Screen";
+import { useMomentWords } from "../parts/Byline";
+import { HandleRow } from "../parts/HandleRow";
+import { PagedList } from "../parts/PagedList";
+import { usePages } from "../parts/usePages";
+import { QueueCard, setSuspended } from "./QueueCard";
+
+const DONE = { hide: "Hid", restore: "Restored", dismiss: "Dismissed reports on", suspend: "Suspended", reinstate: "Reinstated" };
+
+function ActionRow({ action: { action, targetType, handle, moderatorHandle, createdAt } }) {
+  const subject = handle ?? "a former member";
+  const title = `${DONE[action]} ${targetType ? `a ${targetType} by ${subject}` : subject}`;
+  return <Row title={title} detail={`${moderatorHandle ?? "A moderator"} · ${useMomentWords(createdAt)}`} />;
+}
+
+// Each is a list at /moderation/<value>, named the same in the reply.
+const VIEWS = [
+  { value: "queue", label: "Queue", empty: "Nothing to review", draw: (entry, reload) => <QueueCard entry={entry} onChanged={reload} /> },
+  {
+    value: "suspensions",
+    label: "Suspended",
+    empty: "Nobody is suspended",
+    draw: ({ handle }, reload) => <HandleRow handle={handle} verb="Reinstate" onPress={() => setSuspended(handle, false).then(reload)} />,
+  },
+  { value: "actions", label: "Record", empty: "Nothing has been done yet", draw: (action) => <ActionRow action={action} /> },
+];
+
+export function ModerationScreen() {
+  const [shown, setShown] = useState("queue");
+  const view = VIEWS.find(({ value }) => value === shown);
+  const pages = usePages(`/moderation/${shown}`, shown);
+  const { bottom } = useSafeAreaInsets();
+  const header = (
+    <>
+      <OfflineBanner>Moderating needs a connection.</OfflineBanner>
+      <Segments label="What to show" options={VIEWS} value={shown} onChange={setShown} />
+    </>
+  );
+  return (
+    <Screen title="Moderation" scroll={false}>
+      <View className="flex-1" style={{ paddingBottom: bottom }}>
+        <PagedList
+          pages={pages}
+          header={header}
+          empty={<EmptyState drawing="sunrise" title={view.empty} />}
+          draw={(item) => view.draw(item, pages.reload)}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import dayjs from "dayjs";
+import Flag from "lucide-react-native/icons/flag";
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+import { IconButton } from "../../../components/Button";
+import { Text } from "../../../components/Text";
+import { formatTime, relativeDay } from "../../../services/dayWords";
+import { usePseudonym } from "../../../stores/community";
+import { useToday } from "../../../stores/surroundings";
+
+export function Avatar({ handle, large }) {
+  return (
+    <View aria-hidden className={`items-center justify-center rounded-full border border-line bg-info ${large ? "h-11 w-11" : "h-9 w-9"}`}>
+      <Text weight="bold" tone="soft" allowFontScaling={false}>
+        {handle?.[0].toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+/** "Today, 9:30 pm" */
+export function useMomentWords(instant) {
+  const moment = dayjs(instant);
+  return `${relativeDay(moment.format("YYYY-MM-DD"), useToday())}, ${formatTime(moment.format("HH:mm"))}`;
+}
+
+export const useIsMine = ({ authorHandle }) => usePseudonym()?.handle === authorHandle;
+
+/** Opens the ItemSheet. There is nothing to do about what a deleted account left. */
+export function ItemButton({ item, targetType, onSelect }) {
+  const mine = useIsMine(item);
+  if (!item.authorHandle) return null;
+  const label = mine ? `Delete your ${targetType}` : `Report or block ${item.authorHandle}`;
+  return <IconButton icon={mine ? Trash : Flag} size={18} tone="hint" label={label} onPress={() => onSelect({ item, targetType })} />;
+}
+
+/** Only moderators are ever sent a hidden item. */
+export function HiddenMark({ item }) {
+  if (!item.hidden) return null;
+  return (
+    <Text variant="caption" weight="semibold" tone="onError" className="self-start rounded-chip bg-error px-2">
+      Hidden from members
+    </Text>
+  );
+}
+
+/** Who wrote a post or reply, and when. */
+export function Byline({ item, ...button }) {
+  return (
+    <View className="-mr-2 flex-row items-center gap-3">
+      <Avatar handle={item.authorHandle} />
+      <View className="flex-1">
+        {Boolean(item.authorHandle) && <Text weight="semibold">{item.authorHandle}</Text>}
+        <Text variant="caption" tone="hint">
+          {useMomentWords(item.createdAt)}
+        </Text>
+      </View>
+      <ItemButton item={item} {...button} />
+    </View>
+  );
+}

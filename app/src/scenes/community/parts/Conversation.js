@@ -1,0 +1,58 @@
+import SendHorizontal from "lucide-react-native/icons/send-horizontal";
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+import { IconButton } from "../../../components/Button";
+import { Field } from "../../../components/Field";
+import { HelpCard } from "../../../components/HelpCard";
+import { ErrorNotice } from "../../../components/Notice";
+import { Screen } from "../../../components/Screen";
+import { MemberNotices } from "./MemberNotices";
+
+const NOTICES = { flexGrow: 0, maxHeight: "60%" };
+const FIELD_HEIGHT = { least: 48, most: 120 };
+
+function Composer({ label, draft }) {
+  const [textHeight, setTextHeight] = useState(0);
+  const height = draft.field.value ? Math.max(FIELD_HEIGHT.least, Math.min(FIELD_HEIGHT.most, textHeight)) : FIELD_HEIGHT.least;
+  return (
+    <View className="flex-row items-start gap-2">
+      <Field
+        label={label}
+        placeholder={label}
+        hideLabel
+        multiline
+        rows={1}
+        className="flex-1"
+        style={{ minHeight: height, maxHeight: FIELD_HEIGHT.most }}
+        onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+        {...draft.field}
+      />
+      <IconButton
+        icon={SendHorizontal}
+        label="Send"
+        tone="onBrand"
+        className="h-12 w-12 bg-brand"
+        {...draft.button}
+        aria-busy={draft.busy}
+        disabled={draft.button.disabled || draft.busy}
+      />
+    </View>
+  );
+}
+
+/** A screen with a list above a place to write, and the notices about that writing between them. `draft` is from `useDraft`. */
+export function Conversation({ label, draft, closed, banner, children, ...screen }) {
+  return (
+    <Screen scroll={false} footer={!closed && <Composer label={label} draft={draft} />} {...screen}>
+      <View className="flex-1">{children}</View>
+      <ScrollView style={NOTICES} keyboardShouldPersistTaps="handled">
+        <View className="gap-2 px-4 pb-2">
+          {draft.crisis && <HelpCard>{null}</HelpCard>}
+          <ErrorNotice error={draft.error} />
+          {banner}
+          <MemberNotices />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

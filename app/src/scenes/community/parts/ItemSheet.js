@@ -1,0 +1,66 @@
+import { REPORT_REASONS } from "@wellness/core";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/Button";
+import { Option } from "../../../components/Choices";
+import { ErrorNotice } from "../../../components/Notice";
+import { ConfirmSheet, Sheet } from "../../../components/Sheet";
+import { Text } from "../../../components/Text";
+import { useAction } from "../../../components/useAction";
+import { api } from "../../../services/api";
+import { showToast } from "../../../services/toast";
+import { setBlocked } from "../../../stores/community";
+import { useIsMine } from "./Byline";
+import { useIsModerator } from "./useIsModerator";
+
+const PATHS = { post: "/posts", reply: "/replies", message: "/messages" };
+
+function ReportSheet({ item, targetType, onClose, onChanged }) {
+  const [reason, setReason] = useState(null);
+  const isModerator = useIsModerator();
+  const target = { targetType, targetId: item.id };
+  const { run, busy, error } = useAction(async (call, outcome) => {
+    await call();
+    onClose();
+    showToast(outcome);
+    onChanged();
+  });
+  const report = () => run(() => api.post("/reports", { ...target, reason }), "Thank you. A moderator will look at it.");
+  const block = () => run(() => setBlocked(item.authorHandle, true), `${item.authorHandle} is blocked. You can undo this in Profile.`);
+  const review = () =>
+    run(() => api.post("/moderation/actions", { ...target, action: item.hidden ? "restore" : "hide" }), item.hidden ? "Restored" : "Hidden");
+
+  return (
+    <Sheet open title={`Report this ${targetType}`} onClose={onClose}>
+      <View role="radiogroup" aria-label="Reason" className="gap-2">
+        {REPORT_REASONS.map(({ id, label }) => (
+          <Option key={id} role="radio" label={label} selected={reason === id} onPress={() => setReason(id)} />
+        ))}
+      </View>
+      <Text variant="caption" tone="hint">
+        They won't know who reported it. Reports aren't read at once, so they can't bring emergency help.
+      </Text>
+      <ErrorNotice error={error} />
+      <Button label="Send report" disabled={!reason} busy={busy} onPress={report} />
+      <Button label={`Block ${item.authorHandle}`} variant="outlined" onPress={block} />
+      {isModerator && <Button label={item.hidden ? "Restore as moderator" : "Hide as moderator"} variant="text" onPress={review} />}
+    </Sheet>
+  );
+}
+
+function ItemSheet(props) {
+  const { item, targetType, onClose, onChanged } = props;
+  if (!useIsMine(item)) return <ReportSheet {...props} />;
+  const remove = () => api.delete(`${PATHS[targetType]}/${item.id}`).then(() => void onChanged());
+  return (
+    <ConfirmSheet open title={`Delete your ${targetType}?`} confirmLabel="Delete" onConfirm={remove} onClose={onClose}>
+      {`This can't be undone.${item.replyCount > 0 ? " The replies will stay." : ""}`}
+    </ConfirmSheet>
+  );
+}
+
+/** Gives `[sheet, select]`. `select({ item, targetType })` offers to delete one's own item, or to report or block another's. */
+export function useItemSheet(onChanged) {
+  const [selected, select] = useState(null);
+  return [selected && <ItemSheet {...selected} onChanged={onChanged} onClose={() => select(null)} />, select];
+}

@@ -1,0 +1,55 @@
+import { countCharacters, reasonToBlock, screenText, WRITING_LIMITS } from "@wellness/core";
+import { useEffect, useState } from "react";
+import { useAction } from "../../../components/useAction";
+import { showFailure } from "../../../services/toast";
+import { keepCommunityDraft, refreshCommunityQuietly, useCommunityDrafts, usePseudonym } from "../../../stores/community";
+import { useOnline } from "../../../stores/surroundings";
+
+const TYPING_PAUSE_MS = 400;
+const SHOW_COUNT_FROM = 0.9;
+
+/**
+ * The writing of a post, reply or message. The text is kept on the device until `deliver({ id, text, crisis })` has succeeded.
+ * `crisis` turns on at a pause in typing, so that help is offered even if the text is never sent, and then stays on.
+ */
+export function useDraft(kind, parentId, deliver, { connected = true } = {}) {
+  const place = `${kind}:${parentId}`;
+  const { id, text } = useCommunityDrafts((state) => state.drafts[place]) ?? { text: "" };
+  const [crisis, setCrisis] = useState(false);
+  const [triedId, setTriedId] = useState(null);
+  const suspended = usePseudonym()?.suspended;
+  const online = useOnline();
+
+  useEffect(() => {
+    const timer = setTimeout(() => screenText(text).crisis && setCrisis(true), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const setText = (next) => keepCommunityDraft(place, next).catch(showFailure);
+
+  const sending = useAction(async () => {
+    const findings = screenText(text);
+    if (findings.crisis) setCrisis(true);
+    setTriedId(id);
+    const refusal = reasonToBlock(findings);
+    if (refusal) throw new Error(refusal.message);
+    await deliver({ id, text, crisis: findings.crisis }).catch((error) => {
+      if (error.code === "suspended") refreshCommunityQuietly();
+      throw error;
+    });
+    // Whatever was typed while it was on its way stays.
+    const typed = useCommunityDrafts.getState().drafts[place]?.text ?? "";
+    if (typed.startsWith(text)) await setText(typed.slice(text.length).trimStart());
+  });
+
+  const [length, limit] = [countCharacters(text.trim()), WRITING_LIMITS[kind]];
+  const count = `${length.toLocaleString("en-US")} of ${limit.toLocaleString("en-US")} characters`;
+  return {
+    crisis,
+    field: { value: text, onChangeText: setText, hint: length >= SHOW_COUNT_FROM * limit && count, error: length > limit && count },
+    button: { disabled: !online || !connected || suspended || length === 0 || length > limit, onPress: () => sending.run() },
+    busy: sending.busy,
+    // An edit clears the notice, and a suspension has its own.
+    error: triedId === id && !suspended ? sending.error : null,
+  };
+}

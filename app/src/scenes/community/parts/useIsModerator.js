@@ -1,0 +1,3 @@
+import { useUser } from "../../../stores/session";
+
+export const useIsModerator = () => Boolean(useUser()?.roles.includes("moderator"));

@@ -1,0 +1,44 @@
+import { api } from "../services/api";
+import { newId } from "../services/ids";
+import { createAccountStore } from "./accountStore";
+
+async function fetchCommunity() {
+  const standing = await api.get("/me/community");
+  const places = standing.pseudonym ? await Promise.all([api.get("/boards"), api.get("/chat-groups")]) : [];
+  return Object.assign({ loaded: true }, standing, ...places);
+}
+
+/** The member's standing in the community, and its boards and chat groups. What others write is never kept on the device. */
+export const useCommunity = createAccountStore(
+  "community",
+  { loaded: false, pseudonym: null, blocked: [], notices: [], boards: [], chatGroups: [] },
+  fetchCommunity,
+);
+
+export const usePseudonym = () => useCommunity((state) => state.pseudonym);
+
+/** For when the screen has something to show either way. A failure is left for the next time. */
+export const refreshCommunityQuietly = () => void useCommunity.refresh().catch(() => {});
+
+export async function choosePseudonym(choice) {
+  await api.put("/me/pseudonym", choice);
+  await useCommunity.refresh();
+}
+
+export async function setBlocked(handle, blocked) {
+  await useCommunity.save(await api[blocked ? "put" : "delete"](`/me/blocks/${encodeURIComponent(handle)}`));
+}
+
+export async function dismissNotice(id) {
+  await api.delete(`/me/notices/${id}`);
+  await useCommunity.save({ notices: useCommunity.getState().notices.filter((notice) => notice.id !== id) });
+}
+
+/** Unsent writing, as `{ id, text }` by place. */
+export const useCommunityDrafts = createAccountStore("communityDrafts", { drafts: {} });
+
+/** The id lasts as long as the text does: sending it again posts once, and an edit is never mistaken for a retry. */
+export function keepCommunityDraft(place, text) {
+  const { [place]: _previous, ...others } = useCommunityDrafts.getState().drafts;
+  return useCommunityDrafts.save({ drafts: text ? { ...others, [place]: { id: newId(), text } } : others });
+}

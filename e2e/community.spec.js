@@ -1,0 +1,201 @@
+import { runCommand } from "../api/test/support/command.js";
+import { joinCommunity, newHandle, openSocket, reportFromMany } from "../api/test/support/community.js";
+import { expect, test } from "./support/fixtures.js";
+import { button, expectAccessible, heading, openTab, shown, signIn } from "./support/steps.js";
+
+const field = (page, name) => page.getByRole("textbox", { name });
+const helpCard = (page) => button(page, "Talk to someone now");
+
+// The tests share a server, so each takes a board or a chat group of its own.
+const boardAt = async (member, place) => (await member.get("/boards")).body.boards[place];
+const groupAt = async (member, place) => (await member.get("/chat-groups")).body.chatGroups[place];
+const postAs = async (member, board, body) => (await member.post(`/boards/${board.id}/posts`, { body }).expect(200)).body;
+
+async function openPlace(page, member, place) {
+  await signIn(page, member);
+  await openTab(page, "Community");
+  if (place.channelName) await page.getByRole("radio", { name: "Chat groups" }).click();
+  await button(page, new RegExp(`^${place.topic}`)).click();
+}
+
+async function report(page, handle, reason) {
+  await button(page, `Report or block ${handle}`).click();
+  await page.getByRole("radio", { name: reason }).click();
+  await button(page, "Send report").click();
+  await expect(shown(page, "A moderator will look at it")).toBeVisible();
+}
+
+async function say(page, text, label = "Write a message") {
+  await field(page, label).fill(text);
+  await button(page, "Send").click();
+  await expect(field(page, label)).toHaveValue("");
+}
+
+test("Acceptance check 7: Community asks for a pseudonym, and a post shows only that handle", async ({ page, member }) => {
+  const [handle, board] = [newHandle(), await boardAt(member, 0)];
+  await signIn(page, member);
+  await openTab(page, "Community");
+  await expect(heading(page, "Pick a pseudonym")).toBeVisible();
+  await field(page, "Pseudonym").fill("The_Admin");
+  await button(page, "Join the community").click();
+  await expect(shown(page, "can't be taken for staff")).toBeVisible();
+  await expect(shown(page, "Accept the house rules to join")).toBeVisible();
+  await expectAccessible(page);
+
+  await field(page, "Pseudonym").fill(handle);
+  await page.getByRole("checkbox", { name: "I accept the house rules" }).click();
+  await button(page, "Join the community").click();
+  await expect(shown(page, `You're here as ${handle}`)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, new RegExp(`^${board.topic}`)).click();
+  await expect(heading(page, "No posts here yet")).toBeVisible();
+  await button(page, "Write a post").click();
+  await field(page, "Your post").fill("First time here <b>hello</b>");
+  await expectAccessible(page);
+  await button(page, "Post").click();
+
+  await expect(button(page, "First time here <b>hello</b>")).toBeVisible();
+  await expect(shown(page, handle)).toBeVisible();
+  await expect(shown(page, member.email)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await button(page, "Back").click();
+  await openTab(page, "Profile");
+  await expect(button(page, new RegExp(`Pseudonym.*${handle}`))).toBeVisible();
+  await button(page, "House rules and contact").click();
+  await expect(shown(page, "hasn't published contact details")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("Acceptance check 8: three reports hide a post for everyone except moderators", async ({ page, server, newDevice }) => {
+  const [author, reader, moderator] = await Promise.all([1, 2, 3].map(() => joinCommunity(server)));
+  expect(await runCommand(["role", "grant", moderator.email, "moderator"], server.environment)).toMatchObject({ code: 0 });
+  const board = await boardAt(author, 1);
+  const { id } = await postAs(author, board, "A post that worries people");
+  await reportFromMany(server, { targetType: "post", targetId: id }, 2);
+
+  await openPlace(page, reader, board);
+  await report(page, author.handle, "Someone may be at risk of harm");
+  await expect(heading(page, "No posts here yet")).toBeVisible();
+
+  const authors = await newDevice();
+  await openPlace(authors, author, board);
+  await expect(heading(authors, "No posts here yet")).toBeVisible();
+  await expect(shown(authors, "Your post is hidden")).toBeVisible();
+  await expect(helpCard(authors)).toBeVisible();
+
+  const moderators = await newDevice();
+  await openPlace(moderators, moderator, board);
+  await expect(button(moderators, "A post that worries people")).toBeVisible();
+  await expect(shown(moderators, "Hidden from members")).toBeVisible();
+  await button(moderators, "Back").click();
+  await button(moderators, /^Moderation/).click();
+  await button(moderators, `Suspend ${author.handle}`).click();
+  await expect(button(moderators, `Reinstate ${author.handle}`)).toBeVisible();
+  await expectAccessible(moderators);
+  await button(moderators, "Restore").click();
+  await expect(heading(moderators, "Nothing to review")).toBeVisible();
+  await moderators.getByRole("radio", { name: "Record" }).click();
+  await expect(shown(moderators, `Restored a post by ${author.handle}`)).toBeVisible();
+
+  await page.getByRole("radio", { name: "Top" }).click();
+  await expect(button(page, "A post that worries people")).toBeVisible();
+  await button(authors, "Write a post").click();
+  await field(authors, "Your post").fill("Let me in");
+  await button(authors, "Post").click();
+  await expect(shown(authors, "A moderator has suspended your pseudonym")).toBeVisible();
+  await expect(field(authors, "Your post")).toHaveValue("Let me in");
+});
+
+test("a chat between two browsers survives a server restart", async ({ page, server, newDevice }) => {
+  const [ana, ben] = await Promise.all([joinCommunity(server), joinCommunity(server)]);
+  const [group, bens] = [await groupAt(ana, 0), await newDevice()];
+  // Ben's connection can be held back, so that he is sure to miss a message.
+  let heldBack = false;
+  await bens.routeWebSocket(/socket\.io/, (socket) => (heldBack ? socket.close() : socket.connectToServer()));
+  await Promise.all([openPlace(page, ana, group), openPlace(bens, ben, group)]);
+  await expect(shown(page, "2 people online")).toBeVisible();
+  await say(page, "Anyone awake?");
+  await expect(shown(bens, "Anyone awake?")).toBeVisible();
+  await expectAccessible(bens);
+
+  await field(bens, "Write a message").fill("Yes, me");
+  heldBack = true;
+  await server.restart("SIGKILL", async () => {
+    await expect(shown(bens, "You're offline")).toBeVisible();
+    await expect(button(bens, "Send")).toBeDisabled();
+  });
+  await expect(shown(page, /(person|people) online/)).toBeVisible({ timeout: 30_000 });
+  await say(page, "Still here");
+  heldBack = false;
+  await expect(shown(bens, "Still here")).toBeVisible({ timeout: 30_000 });
+  await button(bens, "Send").click();
+  for (const each of [page, bens]) for (const text of ["Anyone awake?", "Still here", "Yes, me"]) await expect(shown(each, text)).toHaveCount(1);
+});
+
+test("a reported message leaves a live room at once, and an ended session leads to sign-in", async ({ page, server }) => {
+  const [ana, ben] = await Promise.all([joinCommunity(server), joinCommunity(server)]);
+  const group = await groupAt(ana, 1);
+  await openPlace(page, ana, group);
+  await expect(shown(page, "1 person online")).toBeVisible();
+  const bens = await openSocket(server.url, ben.token, group.id);
+  const { id } = await bens.say("Buy my miracle tea");
+  bens.socket.close();
+  await report(page, ben.handle, "Spam or selling");
+  await expect(shown(page, "Buy my miracle tea")).toBeVisible();
+  await reportFromMany(server, { targetType: "message", targetId: id }, 2);
+  await expect(shown(page, "Buy my miracle tea")).toHaveCount(0);
+
+  await ana.post("/auth/signout-everywhere").expect(200);
+  await expect(button(page, "Sign in")).toBeVisible();
+});
+
+test("a blocked or lost post keeps its text, offers help, and is posted once", async ({ page, server }) => {
+  const author = await joinCommunity(server);
+  const board = await boardAt(author, 2);
+  await openPlace(page, author, board);
+  await button(page, "Write a post").click();
+  await field(page, "Your post").fill("I want to die. Call me on 202 555 0143");
+  await button(page, "Post").click();
+  await expect(shown(page, "To keep everyone anonymous")).toBeVisible();
+  await expect(helpCard(page)).toBeVisible();
+
+  await field(page, "Your post").fill("I want to die.");
+  await page.route("**/posts", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, "Post").click();
+  await expect(shown(page, "We can't reach the server")).toBeVisible();
+  await button(page, "Post").click();
+  await expect(button(page, "I want to die.")).toHaveCount(1);
+  await expect(helpCard(page)).toBeVisible();
+  expect((await author.get(`/boards/${board.id}/posts`)).body.posts).toHaveLength(1);
+});
+
+test("hearts, replies, deleting and blocking show at once, on the board too", async ({ page, server }) => {
+  const [ana, ben] = await Promise.all([joinCommunity(server), joinCommunity(server)]);
+  const board = await boardAt(ana, 3);
+  await postAs(ben, board, "Made it outside today");
+  await openPlace(page, ana, board);
+  await button(page, "Made it outside today").click();
+  await expect(shown(page, "No replies yet")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Heart, 0 so far" }).click();
+  for (const text of ["Well done", "Oops"]) await say(page, text, "Write a reply");
+  await expectAccessible(page);
+  await button(page, "Delete your reply").last().click();
+  await button(page, "Delete").click();
+  await expect(shown(page, "Oops")).toHaveCount(0);
+
+  await button(page, "Back").click();
+  await expect(button(page, "1 reply")).toBeVisible();
+  await expect(page.getByRole("checkbox", { name: "Heart, 1 so far" })).toBeChecked();
+  await button(page, `Report or block ${ben.handle}`).click();
+  await expectAccessible(page);
+  await button(page, `Block ${ben.handle}`).click();
+  await expect(heading(page, "No posts here yet")).toBeVisible();
+
+  await button(page, "Back").click();
+  await openTab(page, "Profile");
+  await button(page, /^Blocked members/).click();
+  await expectAccessible(page);
+  await button(page, `Unblock ${ben.handle}`).click();
+  await expect(heading(page, "Nobody is blocked")).toBeVisible();
+});
