@@ -27,7 +27,7 @@ const MAILBOX = new RegExp(
     "[a-z0-9] ?@ ?[a-z][a-z0-9-]{1,62}(?: dot | \\. )[a-z]{2}",
     `[a-z0-9] ?@ ?(?:${MAIL_HOSTS})\\b`,
     `(?:[._\\d][a-z0-9]{0,30}|\\b(?:is|its|it's|me|me at|im|i'm|mail|to):? [a-z]{3,30}(?: [a-z]{2,20}){0,2}) at (?:${MAIL_HOSTS})\\b`,
-    "[a-z0-9] at (?:g ?mail|hotmail|protonmail|icloud)\\b",
+    "[a-z0-9] at (?:g ?mail|hotmail|protonmail|icloud)(?:$|[.,!?\\n]| (?:if|and|so|anytime|com)\\b)",
     `\\b(?:${MAIL_HOSTS})(?:[,.] ?| )(?:com|co uk)\\b`,
     `\\bat [a-z0-9-]{2,30} dot [a-z]{2,6}\\b`,
     "\\b[a-z0-9]{1,30} dot [a-z]{2,6} slash [a-z0-9]",

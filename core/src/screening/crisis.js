@@ -33,7 +33,7 @@ const NAMED = [
 ];
 
 const WISHING_TO_DIE = [
-  `${WANT} ((go|lie down|lay down|curl up|sleep|give up) (and|to) )?(die|be dead|not (exist|be alive|be here|be around|wake up)|(stop|cease|quit) (existing|to exist|breathing|being alive)|never wake up)`,
+  `${WANT} ((go|lie down|lay down|curl up|sleep|give up|crawl in(to)? a hole) (and |to )?)?(die|be dead|not (exist|be alive|be here|be around|wake up)|(stop|cease|quit) (existing|to exist|breathing|being alive)|never wake up)`,
   `${WANT} (stop living|not live|drink myself to death|bleed out)(?= [.,] | anymore )`,
   "(want|wanted|crave|craving|pray for|praying for|long for|welcome) death|want (me|myself) dead|want out of (life|this life|this world)|want to do is die|(can|could|cant|should) i die(?! (from|of) )|(waiting|time|cant wait) to die",
   `${WANT} (disappear|vanish|fade away|be gone|sleep|go to sleep|close my eyes|go away|check out) (forever|for good|permanently|from (the|this) (world|earth))`,
@@ -72,7 +72,7 @@ const BEING_A_BURDEN = [
   `better off (dead|without me|${IF_I_WERE_GONE}|with me (gone|dead))`,
   `(better|happier|easier|relieved|better place|glad|relief) (off )?((for|on) [a-z]{1,12} ([a-z]{1,12} )?)?(${IF_I_WERE_GONE}|without me(?! (on|at|there|this|for|[a-z]{2,12}ing) ))`,
   `(nobody|anyone|nothing|none of them|who|would it|wouldnt|wont) ~ (care|notice|miss me|mind|cry|matter|change|be sad) ${IF_I_WERE_GONE}`,
-  `${IF_I_WERE_GONE} (, )?~ (nobody|anyone|better off|happier|relieved|easier|wouldnt (care|matter|notice))`,
+  `${IF_I_WERE_GONE} ~ (nobody|anyone|better off|happier|relieved|easier|wouldnt (care|matter|notice))`,
   "(nobody|anyone) (would|will|is going to) miss me|would anyone miss me",
   "(im|i feel|i feel like|ive become|ive been|being) (like |only |such |nothing but |always |too much of )?an? (huge |massive |constant |total |useless )?(burden|waste of (space|oxygen|air|life))",
   "worth more dead|(world|they|everyone) (doesnt|dont) need me (here|alive|in it)",
@@ -104,7 +104,7 @@ const MEANS = [
   `(jump|jumping|throw myself|throwing myself|step|stepping|leap) (off|from|out of) (of )?(a|the|my|this|that) ([a-z]{1,12} )?${HEIGHT}`,
   `(jump|jumping|step|stepping|walk|walking|throw myself|throwing myself) (out )?(in front of (a |the )?(moving )?${VEHICLE}|under a ${VEHICLE}|into traffic|onto the tracks)`,
   `(${INTEND}|${THINK}) (drive|driving|crash|crashing|swerve|swerving|steer|steering) (my |the )?(car )?(off|into) (a |the )?(bridge|cliff|road|tree|wall|river|oncoming|traffic|barrier)`,
-  `(${HEIGHT}|platform|tracks|edge) (, )?~ (${WANT}|${THINK}|going to) (jump|jumping)`,
+  `(${HEIGHT}|platform|tracks|edge) ~ (${WANT}|${THINK}|going to) (jump|jumping)`,
   "noose|(bought|have|ive|got|tied) (the|a) rope(?= [.,] | and | ready )|(gun|pistol) (to|against|in) my (head|mouth)|bullet (in|through) my (head|brain)|blow my (brains|head)",
   "(not|dont feel|dont think im) safe (with|from|around|by) myself|(cant|dont think i can|not sure i can) (keep myself|stay) safe|(scared|afraid) of what (ill|i might|im going to) do to myself|danger to myself",
 ];
@@ -116,7 +116,7 @@ const SELF_HARM = [
   "(slit|slitting|slash|slashed|slashing|cut|cutting|carve|carved|carving|burning|burned|burnt) (into |open |up )?my (own )?(wrists?|arms?|thighs?|legs?|skin|throat|veins)",
   `(${WANT}|going to|trying not to|i|ive) (cut|sh)${AND_NO_MORE}`,
   `(${THINK}|started|been|back to|stop|stopped|im|relapsed (on|with|into)|clean from) (cutting|sh|shing)${AND_NO_MORE}`,
-  "sh (urges?|relapse|scars|thoughts)|(fresh|new) cuts (on|and)|hid(e|ing) (the|my) cuts|(razor|blade|knife|lighter) (to|on|against) my (skin|wrists?|arms?|thighs?)",
+  "urges? to (cut|burn|sh)(?! (my hair|people|corners|out|off|back) )|sh (urges?|relapse|scars|thoughts)|(fresh|new) cuts (on|and)|hid(e|ing) (the|my) cuts|(razor|blade|knife|lighter) (to|on|against) my (skin|wrists?|arms?|thighs?)",
   "(relapsed|urges?) ~ (razor|blade|blades)|(reach|reached|reaching) for (the|a|my) (razor|blade)|make myself bleed|(to feel|deserve) (the )?pain ~ (blade|cut)",
 ];
 
@@ -128,19 +128,12 @@ const OTHER_LANGUAGES = [
 ];
 
 // A word list misses many real crises, so nothing in the app claims to detect them. Negation is ignored on purpose.
-const CRISIS = anyPhrase([
-  ...NAMED,
-  ...WISHING_TO_DIE,
-  ...NO_REASON_TO_LIVE,
-  ...BEING_A_BURDEN,
-  ...GOODBYES,
-  ...MEANS,
-  ...SELF_HARM,
-  ...OTHER_LANGUAGES,
-]);
+const CRISIS = [NAMED, WISHING_TO_DIE, NO_REASON_TO_LIVE, BEING_A_BURDEN, GOODBYES, MEANS, SELF_HARM, OTHER_LANGUAGES].map((phrases) =>
+  anyPhrase(phrases),
+);
 
 /** Takes the output of `plainWords`. */
 export function soundsLikeCrisis(words) {
   const rest = words.replace(IDIOMS, " idiom");
-  return CRISIS.test(rest) || hasHintsTogether(rest);
+  return CRISIS.some((phrases) => phrases.test(rest)) || hasHintsTogether(rest);
 }

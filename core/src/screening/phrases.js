@@ -1,12 +1,12 @@
 /**
  * One regular expression for many phrases, matching whole words in the output of `plainWords`.
- * A phrase is a regular expression in which ` ~ ` stands for up to three words of the same clause.
+ * A phrase is a regular expression in which ` ~ ` stands for up to three words of the same sentence.
  */
 export const anyPhrase = (phrases, flags) =>
   new RegExp(
     ` (?:${phrases
       .join("|")
-      .replaceAll(" ~ ", "(?: [a-z0-9]{1,20}){0,3} ")
+      .replaceAll(" ~ ", "(?: [a-z0-9,]{1,20}){0,3} ")
       .replace(/\((?!\?)/g, "(?:")})(?= )`,
     flags,
   );

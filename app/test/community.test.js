@@ -1,0 +1,142 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { goTo, killApp, launchApp, launchSignedIn, press, setOnline } from "./support/app";
+import { installFakeApi, refusal } from "./support/fakeApi";
+import { chatServer } from "./support/fakeSocket";
+
+jest.mock("socket.io-client", () => require("./support/fakeSocket"));
+
+const board = { id: "sleep", topic: "Sleep", description: "Long nights" };
+const group = { id: "evening", topic: "Evening chat", channelName: "evening" };
+const aMessage = (text, minute, authorHandle = "SlowHeron") => ({ id: text, authorHandle, text, ts: `2026-05-04T09:0${minute}:00.000Z` });
+
+let fake, standing, history;
+beforeEach(() => {
+  fake = installFakeApi();
+  standing = { pseudonym: { handle: "QuietFern", suspended: false }, blocked: [], notices: [] };
+  history = [aMessage("Evening all", 1)];
+  fake.on("GET /me/community", () => standing);
+  fake.on("GET /boards", () => ({ boards: [board] }));
+  fake.on("GET /boards/:id/posts", () => ({ posts: [], cursor: null }));
+  fake.on("GET /chat-groups", () => ({ chatGroups: [group] }));
+  fake.on("GET /chat-groups/:id/messages", () => ({ messages: history, cursor: null }));
+  chatServer.answers = { join: jest.fn(() => ({})), message: jest.fn(({ id, text }) => ({ ...aMessage(text, 9, "QuietFern"), id })) };
+});
+afterEach(killApp);
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const fromServer = (event, payload) => act(async () => void chatServer.socket.emit(event, payload));
+const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+const postsSent = () => fake.calls.filter(({ method, path }) => method === "POST" && path.endsWith("/posts")).map(({ body }) => body);
+
+async function openChat() {
+  await launchSignedIn(fake);
+  await goTo("Chat", { group });
+  await screen.findByText("Evening all");
+  await waitFor(() => expect(chatServer.answers.join).toHaveBeenCalledWith({ groupId: group.id }));
+}
+
+test("a taken pseudonym is explained, and a free one opens the boards", async () => {
+  standing.pseudonym = null;
+  fake.on("PUT /me/pseudonym", ({ body: { handle } }) => {
+    if (handle === "Taken") throw refusal(409, "handle_taken", "That name is taken.");
+    return (standing.pseudonym = { handle, suspended: false });
+  });
+  await launchSignedIn(fake);
+  await press("Community", "tab");
+  await type("Pseudonym", "Taken");
+  await press("I accept the house rules", "checkbox");
+  await press("Join the community");
+  expect(await screen.findByText("That name is taken.")).toBeOnTheScreen();
+  await type("Pseudonym", "Free Fern");
+  await press("Join the community");
+  expect(await screen.findByText("Long nights")).toBeOnTheScreen();
+});
+
+test("a draft outlives a failed send and a restart, and its retry has the same id", async () => {
+  fake.on("POST /boards/:id/posts", () => Promise.reject(refusal(500, "server_error", "Something went wrong")));
+  await launchSignedIn(fake);
+  await goTo("NewPost", { board });
+  await type("Your post", "Three hours again");
+  await press("Post");
+  await screen.findByText("Something went wrong");
+  await killApp();
+
+  fake.on("POST /boards/:id/posts", () => ({}));
+  await launchApp();
+  await goTo("NewPost", { board });
+  expect(await screen.findByDisplayValue("Three hours again")).toBeOnTheScreen();
+  await press("Post");
+  await screen.findByText("No posts here yet");
+  const [first, second] = postsSent();
+  expect(second).toEqual({ id: first.id, body: "Three hours again" });
+});
+
+test("offline, crisis words bring the resources card although nothing can be sent", async () => {
+  await launchSignedIn(fake);
+  await goTo("NewPost", { board });
+  await setOnline(fake, false);
+  await type("Your post", "I don't want to wake up tomorrow");
+  expect(await screen.findByText("You don't have to face this alone")).toBeOnTheScreen();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
+});
+
+test("contact details never leave the phone", async () => {
+  await openChat();
+  await type("Write a message", "find me at fern at gmail dot com");
+  await press("Send");
+  expect(await screen.findByText(/To keep everyone anonymous/)).toBeOnTheScreen();
+  expect(chatServer.answers.message).not.toHaveBeenCalled();
+});
+
+test("a room shows its count and messages, each once, and drops what is hidden", async () => {
+  await openChat();
+  chatServer.socket.options.auth(({ token }) => expect(fake.sessions.has(token)).toBe(true));
+  await fromServer("presence", { count: 3 });
+  expect(screen.getByText(/3 people online/)).toBeOnTheScreen();
+  await type("Write a message", "Hello");
+  await press("Send");
+  await fromServer("message", chatServer.answers.message.mock.results[0].value);
+  expect(screen.getAllByText("Hello")).toHaveLength(1);
+  await fromServer("removed", { id: "Evening all" });
+  expect(screen.queryByText("Evening all")).toBeNull();
+
+  standing.notices = [{ id: "1", targetType: "message", excerpt: "Hello", hiddenBy: "reports", harm: true }];
+  await fromServer("notice", standing.notices[0]);
+  expect(await screen.findByText("Your message is hidden")).toBeOnTheScreen();
+  expect(screen.getByText("Someone is worried about you")).toBeOnTheScreen();
+});
+
+test("a dropped room disables sending, then catches up without losing a message that arrives meanwhile", async () => {
+  await openChat();
+  await type("Write a message", "Still here");
+  await act(async () => chatServer.socket.drop());
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+
+  fake.on("GET /chat-groups/:id/messages", () => {
+    chatServer.socket.emit("message", aMessage("Just now", 3));
+    return { messages: [aMessage("Missed", 2)], cursor: null };
+  });
+  await act(async () => chatServer.socket.connect());
+  await gone("Evening all");
+  for (const text of ["Missed", "Just now"]) expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send" })).toBeEnabled();
+});
+
+test("a suspended handle gets a notice, and keeps its words", async () => {
+  await openChat();
+  standing.pseudonym.suspended = true;
+  chatServer.answers.message = () => ({ error: { code: "suspended", message: "Suspended" } });
+  await type("Write a message", "Hello");
+  await press("Send");
+  expect(await screen.findByText(/A moderator has suspended your pseudonym/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Hello")).toBeOnTheScreen();
+});
+
+test("a socket that the server ends with its session leads to sign-in", async () => {
+  await openChat();
+  fake.sessions.clear();
+  await act(async () => chatServer.socket.drop("io server disconnect"));
+  expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
