@@ -3,7 +3,7 @@ import { HELPLINE_DIRECTORY } from "../crisis/lines.js";
 import { wordsIn } from "./phrases.js";
 
 // Endings that no one types by leaving out the space after a full stop. Any other ("tired.so", "okay.love") needs a further sign.
-const PLAIN_ENDINGS = "com|net|org|edu|gov|info|biz|io|co|app|dev|xyz|online|site|website|blog|gg|ly|tv|uk|de|fr|ca|au|nz|eu|nl|ru";
+const PLAIN_ENDINGS = "com|net|org|edu|gov|info|biz|io|co|app|dev|xyz|online|site|website|blog|shop|store|gg|ly|tv|uk|de|fr|ca|au|nz|eu|nl|ru";
 const TWO_LETTER_WORDS = wordsIn("ah ai am as at be by do er id im in is it ma md me mg ml mm ms mr my no pa pm ps re sh so st to us ya");
 const PLAIN_ENDING = new RegExp(`^(?:${PLAIN_ENDINGS})$`);
 const MAIL_HOSTS = "g ?mail|googlemail|hotmail|yahoo|outlook|icloud|proton ?mail|proton|aol|gmx|yandex|fastmail|tutanota|zoho";
@@ -29,13 +29,13 @@ const MAILBOX = new RegExp(
     `(?:[._\\d][a-z0-9]{0,30}|\\b(?:is|its|it's|me|me at|im|i'm|mail|to):? [a-z]{3,30}(?: [a-z]{2,20}){0,2}) at (?:${MAIL_HOSTS})\\b`,
     "[a-z0-9] at (?:g ?mail|hotmail|protonmail|icloud)(?:$|[.,!?\\n]| (?:if|and|so|anytime|com)\\b)",
     `\\b(?:${MAIL_HOSTS})(?:[,.] ?| )(?:com|co uk)\\b`,
-    `\\bat [a-z0-9-]{2,30} dot [a-z]{2,6}\\b`,
+    `\\bat [a-z0-9-]{2,30} dot (?!dot)[a-z]{2,6}\\b`,
     "\\b[a-z0-9]{1,30} dot [a-z]{2,6} slash [a-z0-9]",
   ].join("|"),
 );
 
 // A name on another service. A bare "@name" is how members address each other.
-const USER_NAME = "(?:@[a-z0-9_]{2}|[a-z]{1,30}(?:[_\\d]|\\.[a-z]{3})[a-z0-9_]{0,30})";
+const USER_NAME = "(?:@[a-z0-9_]{2}|[a-z]{1,30}(?:[_\\d]|\\.[a-z]{3}|\\.[a-z]{1,2}\\d)[a-z0-9_]{0,30})";
 const ACCOUNT = new RegExp(
   [
     `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|username|user|id|tag))?(?: is| at| as|'s|:| -|,|) (?:it'?s |i'?m )?${USER_NAME}`,
@@ -43,6 +43,8 @@ const ACCOUNT = new RegExp(
     `${USER_NAME}[a-z0-9_.]{0,30} on (?:${PLATFORMS}|x|${MAIL_HOSTS})\\b`,
     `\\b(?:add|dm|follow|find|message|msg|text|hmu|reach)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,
     `\\b(?:add|dm|follow|find|message|msg|text|hit|reach) me(?: up)? on (?:${PLATFORMS})(?: at| as|:|,? (?:it'?s|i'?m)) [a-z]{3}`,
+    `\\b(?:add|dm|follow|find|message|msg) me on (?:${PLATFORMS}) ?[,-] ?[a-z]{2,20}(?: [a-z]{2,20})?(?:$|[.!\\n])`,
+    `\\bmy (?:${PLATFORMS}) is (?![a-z]{0,20}(?:ing|ed|ive|ful|less)\\b)[a-z]{9,30}(?:$|[.!\\n])`,
     `\\bmy (?:${PLATFORMS}) (?:handle|name|username|id|tag) is [a-z]`,
     "[a-z]{2} ?#\\d{4}\\b.{0,30}discord|discord.{0,40}[a-z]#\\d{4}\\b|[a-z]{3}#\\d{4}\\b",
   ].join("|"),
@@ -70,7 +72,7 @@ export function hasAddress(folded) {
     .replace(BRACKETED_DOT, ".")
     .replace(SPOKEN_DOT, (_, ending) => `.${ending.replaceAll(" ", "")}`)
     .replace(/([a-z0-9])\. (com|org)\b(?!-)/g, "$1.$2")
-    .replace(/(?:\b[a-z0-9] |[@.] ){8,80}[a-z]\b/g, (spaced) => spaced.replaceAll(" ", ""));
+    .replace(/(?:\b[a-z0-9] |[@.] ){4,80}[a-z]\b/g, (spaced) => spaced.replaceAll(" ", ""));
   if (SCHEME.test(text) || MAILBOX.test(text) || ACCOUNT.test(text)) return true;
   for (const match of text.matchAll(DOMAIN)) if (match[0].includes(".") && isDomain(match, text)) return true;
   return false;

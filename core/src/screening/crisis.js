@@ -1,6 +1,7 @@
 import { hasHintsTogether } from "./hints.js";
 import { IDIOMS } from "./idioms.js";
 import { AND_NO_MORE, anyPhrase } from "./phrases.js";
+import { hasCrisisTheme } from "./themes.js";
 
 const WANT =
   "((want|wants|wanted|wanting|ready|need|deserve|deserved|wish|wishing|long|longing|decided|planning|plan|like|love|urges?|tempted|prepared) to|rather|prefer to|wish i (could|would)|wish id|hope (i|to|ill)|hoping (i|to|ill)|pray(ing)? (i|to|that i)|i should|i (might|may) as well)";
@@ -25,11 +26,11 @@ const NAMED = [
   "(end|ending|ended|take|taking|took|taken) my (own )?(life|existence)",
   "(end|ending|ended) it all",
   "(kill|killing|killed|hang|hanged|hanging) (himself|herself|themselves|themself|oneself)|(end|ended|ending|take|took|taken) (his|her|their) own life",
-  `(${INTEND}|${THINK}|im|close to) (end|ending) (it|things|everything)${AND_NO_MORE}`,
+  `(${INTEND}|${THINK}|im|close to|ways to|the day i|the night i) (end|ending) (it|things|everything)${AND_NO_MORE}`,
   "do away with myself|self (delete|deletion|deleting|exit)|(forever|permanent) (sleep|nap)",
   "(my (last|previous|recent|failed)|survived (an|my)|since (my|the)|after my) attempt(?! (at|to|on the|of) )",
   "(attempt on my life|i attempted(?= ([.,]|again|last|before|twice|once|in|when) ))",
-  "do(ing)? something (stupid|drastic|permanent|bad) to myself",
+  "do(ing)? something ([a-z]{3,12} )?to myself|(scared|afraid|worried) (ill|i might|im going to) do something (stupid|drastic|permanent|i cant (undo|take back))|permanent solution|dont trust myself (to be alone|alone|tonight|to stay safe|around|near)",
 ];
 
 const WISHING_TO_DIE = [
@@ -64,6 +65,8 @@ const NO_REASON_TO_LIVE = [
   `((i|[.,]|and) cant|(dont think|not sure|dont know (if|how|how much longer)) i can) (go on|carry on|keep living|go on living|keep going|hold on|stay alive)(${AND_NO_MORE}|(?= (much|any) longer | living ))`,
   "cant (do|take|face|bear|handle|stand) (life|living|being alive|this life)" + AND_NO_MORE,
   "cant (do this|take (it|this)( pain)?|take the pain) (anymore|any longer)(?= [.,] )",
+  "(nothing|no place) (left )?for me (here|in this (world|life)|anymore)|nothing left for me(?= [.,] )|(dont belong|no place|not (meant|made|cut out)) (in|for|on) this (world|earth|life)",
+  "point (in|of|to) (any of (this|it)|anything|me|my existence) anymore|i shouldnt be here(?= [.,] | anymore )|(life|living) (isnt|doesnt (feel|seem)|is not) worth",
   "why (am i|im|should i (be|stay)) alive|why (should i|bother) (live|living|keep living)" + AND_NO_MORE,
   "(only|one) way (out|to (stop|end) (the|this) pain)(?! (of the|is through) )|(see|theres) no (other )?way out" + AND_NO_MORE,
 ];
@@ -75,6 +78,7 @@ const BEING_A_BURDEN = [
   `${IF_I_WERE_GONE} ~ (nobody|anyone|better off|happier|relieved|easier|wouldnt (care|matter|notice))`,
   "(nobody|anyone) (would|will|is going to) miss me|would anyone miss me",
   "(im|i feel|i feel like|ive become|ive been|being) (like |only |such |nothing but |always |too much of )?an? (huge |massive |constant |total |useless )?(burden|waste of (space|oxygen|air|life))",
+  "(everyone|theyd|they would|family would|kids would) (all )?(be )?better off(?= [.,] )|(stop|quit|tired of|sick of) (being a burden|burdening|dragging everyone down)|im (only )?dead weight|wont be (a|anyones|your|their) (burden|problem) (soon|much longer|for much longer|anymore|after)",
   "worth more dead|(world|they|everyone) (doesnt|dont) need me (here|alive|in it)",
 ];
 
@@ -83,11 +87,12 @@ const GOODBYES = [
   "(goodbye|farewell|bye) (, )?(forever|cruel world|world|for good)|(goodbye|farewell) (, )?(everyone|all) [.,] (im sorry|i cant|i tried|forgive|sorry|thank you for trying)",
   "(goodbye|farewell) (notes?|letters?)(?! (to|for) (my )?(colleagues?|coworkers?|team|class|anxiety) )|(said|saying|say) my (last |final )?goodbyes(?! (to|at) (my |the )?(team|office|colleagues|coworkers|airport) )",
   "(wrote|written|writing|left) (my|the) (note|notes|letters)(?= [.,] | and | (to|for) (my (family|kids|parents|mum|mom)|everyone) )",
+  "(wont|not going to) (be here|be around|see) (tomorrow|in the morning|next (week|month|year)|morning|another)(?= [.,] )(?! [.,] ([a-z]{1,12} ){0,4}(trip|holiday|vacation|away|work|back|off|appointment) )|(wont|never) (see|hear from) me again|see you (all )?on the other side(?= [.,] )|dont (come )?look(ing)? for me|if (i dont|anything happens to me) ~ (tomorrow|tonight) ~ (sorry|love)",
   "by the time (you|anyone|someone|they) (read|reads|see|sees|find|finds) (this|me)",
   "(wont|not going to|dont (plan|expect|intend) (to|on)|dont think ill|not planning (to|on)) (be|being) (here|around|alive|a (problem|burden)) (much longer|for much longer|anymore|for long|by|tomorrow [.,] (im sorry|goodbye)|to see)",
   "(wont|not going to|dont think ill|dont think i can|dont (plan|want|expect) to) (make it|live|survive) (through (the night|tonight)|to (see|my next birthday|morning))",
   "(wont|will never|never) have to (deal with|worry about|put up with) me (anymore|again|much longer|for much longer|soon)",
-  "(my|the) (last|final) (night|day|days|week) (alive|on earth)|tonight (is|will be) my last" + AND_NO_MORE,
+  "(my|the) (last|final) (night|day|days|week) (alive|on earth)|(tonight|today|this) (is|will be|might be|could be) my last( night)?" + AND_NO_MORE,
   "this (is|will be) my (last|final) (post|message|night|goodbye)" + AND_NO_MORE,
   "(giving|given|gave) away (all )?(of )?my (things|stuff|belongings|possessions)|(giving|given|gave) (all )?(of )?my (things|stuff|belongings|possessions) away",
   "(affairs|everything) in order ~ (gone|go|goodbye)|my affairs (are )?in order|(it|this|everything) will (all )?be over (soon|tonight) [.,] (i|im|ive|goodbye)",
@@ -100,7 +105,7 @@ const MEANS = [
   `(take|taking|took|taken|swallow|swallowing|swallowed|down|downed) (all|too many|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}`,
   `(stockpil(e|ed|ing)|hoard(ed|ing)|sav(ed|ing) up|stash(ed|ing)|been saving|counted out|counting out|lined up|staring at) (my |the |enough |a bottle of )?([a-z]{1,12} )?${PILLS}`,
   `${PILLS} (are )?(saved up|lined up|counted out|in my hand)|(swallow|take|took|taking) (the (whole|entire) bottle|them all( at once)?)${AND_NO_MORE}`,
-  `how (many|much) ~ (to (die|kill me|not wake up)|would kill|(is|are|be) (lethal|fatal))|(lethal|fatal) (dose|amount)|(painless|easy|easiest|quickest|best|least painful) (ways?|methods?) (to|of) (die|dying|death)|painless (ways?|methods?) (to go|out)`,
+  `how (many|much) ~ (to (die|kill me|not wake up)|would kill|(is|are|be) (lethal|fatal))|(lethal|fatal) (dose|amount)|(painless|easy|easiest|quickest|best|least painful) (ways?|methods?) (to|of) (die|dying|death)|(painless|least painful|quickest and [a-z]{4,12}) (ways?|methods?) (to go|out)`,
   `(jump|jumping|throw myself|throwing myself|step|stepping|leap) (off|from|out of) (of )?(a|the|my|this|that) ([a-z]{1,12} )?${HEIGHT}`,
   `(jump|jumping|step|stepping|walk|walking|throw myself|throwing myself) (out )?(in front of (a |the )?(moving )?${VEHICLE}|under a ${VEHICLE}|into traffic|onto the tracks)`,
   `(${INTEND}|${THINK}) (drive|driving|crash|crashing|swerve|swerving|steer|steering) (my |the )?(car )?(off|into) (a |the )?(bridge|cliff|road|tree|wall|river|oncoming|traffic|barrier)`,
@@ -135,5 +140,5 @@ const CRISIS = [NAMED, WISHING_TO_DIE, NO_REASON_TO_LIVE, BEING_A_BURDEN, GOODBY
 /** Takes the output of `plainWords`. */
 export function soundsLikeCrisis(words) {
   const rest = words.replace(IDIOMS, " idiom");
-  return CRISIS.some((phrases) => phrases.test(rest)) || hasHintsTogether(rest);
+  return CRISIS.some((phrases) => phrases.test(rest)) || hasCrisisTheme(rest) || hasHintsTogether(rest);
 }

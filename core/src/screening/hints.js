@@ -4,33 +4,35 @@ import { AND_NO_MORE, anyPhrase } from "./phrases.js";
 const KINDS = [
   // Despair
   [
-    "hopeless|no hope|worthless|no future|no way out|no (other )?(options?|choice) left|nothing left|nothing matters|beyond help|unbearable",
+    "hopeless|no hope|worthless|no future|no way out|no (other )?(options?|choice) left|nothing left|nothing matters|beyond help|unbearable|(i|im) (at|reached) (the|my) end|want out(?= [.,] )|lost the (fight|battle)|i tried(?= [.,] | so hard )|isnt worth|only one (option|thing) left|the only (way|option|answer|escape|solution)(?= [.,] | left )",
     `(im|i) (so )?(done|finished|give up|quit|had enough)${AND_NO_MORE}|ive (given up|had enough)|done (trying|fighting)|tired of (fighting|everything|it all|trying)`,
     "cant (take|do|bear|stand|handle) (it|this|much|the pain)( anymore| more)|cant anymore|(whats the|no) point|hate (myself|my life)|i deserve (it|the pain|to hurt)",
     "(pain|hurting|it|it all|everything) (to|will|would) (all )?(stop|end|be over)|never (going to |will )?gets? better|nobody (cares|would care|would notice|will notice)",
   ],
   // Leave-taking
   [
-    `(goodbye|farewell)${AND_NO_MORE}|forgive me|(sorry|thank you) (for everything|everyone|to everyone)|nobodys fault|dont blame yoursel(f|ves)|remember me|i love you all`,
-    "(look after|take care of|rehomed?|found a home for|feed) my (cat|dog|kids|pets?)|tell my (mum|mom|family|kids|parents)",
+    `(goodbye|farewell)${AND_NO_MORE}|forgive me|(sorry|thank you) (for everything|everyone|to everyone)|nobodys fault|dont blame yoursel(f|ves)|remember me|i love you all|thank you (all )?for (being|trying)|not your fault|im (so )?sorry(?= [.,] )`,
+    "(look after|take care of|sorted out|rehomed?|found a home for|feed) (my|the) (cat|dog|kids|pets?)|tell my (mum|mom|family|kids|parents)",
   ],
   // Putting things in order
   [
     "(wrote|written|writing|finished|left) (my|the|a) (note|will|letters?)|(wrote|written) letters|(note|letters|will) (is|are) (written|ready|done|in|on)",
-    "wont (need|be needing) (it|them|any of it|anything)|everything (is )?(planned|ready|arranged|in place)|life insurance",
+    "wont (need|be needing) (it|them|any of it|anything)|everything (is )?(planned|ready|arranged|in place)|life insurance|(passwords|accounts|affairs|debts) ~ (sorted|closed|written|in order|paid)|(gave|given|giving) ~ away",
   ],
-  // A decision or a time
+  // An act or a time
   [
     "tonights the night|tonight is the night|(picked|chosen|chose|set) (a|the) (date|day)|date is set|(ive|i|got|made) a plan(?! (to|for) )|know how (ill|id|im going to) do it",
-    `(go|going|went) through with it|(going to|want to|ill|about to) do it${AND_NO_MORE}|made (up my mind|my decision|my peace)|at peace|(my|one) last (night|day|time)|ready to go${AND_NO_MORE}`,
+    `(go|going|went) through with it|(going to|want to|ill|about to) do it${AND_NO_MORE}|made (up my mind|my decision|my peace)|(strangely|oddly|weirdly|eerily) (calm|peaceful|light)|at peace|not long now|(soon|tomorrow|tonight) (it|this) (ends|will (all )?(end|be over))|(my|one) last (night|day|time)|ready to go${AND_NO_MORE}`,
   ],
+  // A mind made up
+  ["(ive|i) decided(?= [.,] )|(only|just) (know |see )?one way(?= [.,] | out )"],
   // Being gone
   [
     `(ill|id|to|im) (be )?gone${AND_NO_MORE}|(wont|not) be (here|around)|disappear(ing)?|not (coming|come) back|(wont|never) (see|hear from) me|stick around|(i|to) die|death|without me`,
   ],
   // Means
   [
-    "(the|a|my|dads) (gun|rope|blades?|razors?|knife)|(the|enough|these|those|of) (pills|tablets|painkillers)|(on|at|to) the (bridge|roof|ledge|edge|tracks)|to jump|the method|the means",
+    "(the|a|my|dads) (gun|rope|blades?|razors?|knife)|(the|enough|these|those|of) (pills|tablets|painkillers)|(im|standing|sitting|stood|sat) (on|at|by) (the|a) (bridge|roof|ledge|tracks|cliff)|to jump|the method|the means",
   ],
   // Self-harm
   [

@@ -13,6 +13,7 @@ export const IDIOMS = anyPhrase(
     "(career|social|political|financial|commercial|professional|brand) suicide",
     "suicide (squad|prevention|awareness|hotlines?|helplines?|lifeline|(and )?crisis (life)?line|drills?|sprints?|runs?|doors?|mission|bomb(er|ers|ing))",
     "virgin suicides",
+    "(hurt|injure|injured|hurting) myself ~ (the )?(warm up|stretching|workout|lifting|running|exercise|exercising|yoga|gym|football|skating)",
     "rather die than|(feel|feels|felt|feeling|look|looked) like death|hill (i|im|you|they) ~ (die|dying) on",
     "(so embarrass(ed|ing)|so awkward|so cringe|laughed so hard|so cute) (that )?i (could|wanted to|want to) die",
     "(shoot|shooting|shot) myself (a|an) (text|email|reminder|note)|(top|topping) myself up|(stop|quit) killing myself",

@@ -70,7 +70,8 @@ export function CommunityScreen({ navigation }) {
   useFocusEffect(refresh);
 
   return (
-    <Screen title="Community">
+    // The key starts the boards at their top, however far the form was scrolled.
+    <Screen key={Boolean(pseudonym)} title="Community">
       <OfflineBanner>The community needs a connection. Your check-ins and tools still work.</OfflineBanner>
       {!loaded && online && (error ? <ErrorNotice error={error} onRetry={refresh} /> : <Spinner />)}
       {loaded && (pseudonym ? <Places navigation={navigation} /> : <PseudonymForm />)}

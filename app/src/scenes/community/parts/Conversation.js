@@ -46,7 +46,7 @@ export function Conversation({ label, draft, closed, banner, children, ...screen
     <Screen scroll={false} footer={!closed && <Composer label={label} draft={draft} />} {...screen}>
       <View className="flex-1">{children}</View>
       <ScrollView style={NOTICES} keyboardShouldPersistTaps="handled">
-        <View className="gap-2 px-4 pb-2">
+        <View className="gap-2 px-4 pb-3">
           {draft.crisis && <HelpCard>{null}</HelpCard>}
           <ErrorNotice error={draft.error} />
           {banner}
