@@ -57,6 +57,18 @@ test("saved offline, killed, and started online, it is uploaded once", async ({ 
   await notesOnServer(member).toEqual(["once"]);
 });
 
+test("the web app opens with no connection, with its diary and its crisis lines", async ({ page, server, member }) => {
+  await signIn(page, member);
+  await save(page, "written earlier");
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await server.restart("SIGTERM", async () => {
+    await page.reload();
+    await expect(shown(page, "written earlier")).toBeVisible();
+    await button(page, "Get help").click();
+    await expect(button(page, /^Call 988/)).toBeVisible();
+  });
+});
+
 test("a 401 returns to sign-in and keeps the queue", async ({ page, context, server, member }) => {
   await signIn(page, member);
   await context.setOffline(true);

@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { ToastHost } from "./components/ToastHost";
 import { Router } from "./navigation/Router";
+import { keepAppForOffline } from "./services/offlineShell";
 import { restoreSession, useSession, watchOtherTabs } from "./stores/session";
 import { watchSurroundings } from "./stores/surroundings";
 import { FONT_FILES } from "./theme/fonts";
@@ -22,7 +23,11 @@ export function App() {
   useEffect(() => void restoreSession(), []);
   useEffect(() => watchSurroundings(), []);
   useEffect(() => watchOtherTabs(), []);
-  useEffect(() => void (ready && SplashScreen.hide()), [ready]);
+  useEffect(() => {
+    if (!ready) return;
+    SplashScreen.hide();
+    keepAppForOffline();
+  }, [ready]);
 
   return (
     <GestureHandlerRootView>

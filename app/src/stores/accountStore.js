@@ -10,6 +10,7 @@ import { followAccount } from "./accountLife";
 export function createAccountStore(name, initial, fetchLatest) {
   const store = create(() => initial);
   let stored = null;
+  let stopWatching;
 
   store.save = async (changes) => {
     if (!stored) return;
@@ -26,12 +27,17 @@ export function createAccountStore(name, initial, fetchLatest) {
   followAccount({
     async open(userId) {
       const value = accountValue(userId, name);
-      store.setState({ ...initial, ...(await value.read()) }, true);
+      const show = (state) => store.setState({ ...initial, ...state }, true);
+      show(await value.read());
       stored = value;
+      // Another browser tab's change is taken in, so that this tab's next save doesn't undo it.
+      stopWatching?.();
+      stopWatching = value.watch(() => value.read().then((state) => stored === value && show(state)));
     },
     refresh: store.refresh,
     close() {
       stored = null;
+      stopWatching?.();
       store.setState(initial, true);
     },
   });

@@ -5,6 +5,7 @@ import { plural } from "../../components/plural";
 import { Row } from "../../components/Row";
 import { ConfirmSheet } from "../../components/Sheet";
 import { api } from "../../services/api";
+import { useCheckInDrafts } from "../../stores/checkInDrafts";
 import { syncNow, useDiaryStatus, wholeDiaryRead } from "../../stores/diary";
 import { leaveAccount, signOut } from "../../stores/session";
 
@@ -27,6 +28,8 @@ export function SignOutRows() {
   const [asked, setAsked] = useState(null);
   const unsent = useDiaryStatus(({ waiting, refused }) => waiting + refused);
 
+  const hasDrafts = useCheckInDrafts(({ drafts }) => Object.keys(drafts).length > 0);
+
   function ask(way) {
     syncNow();
     // The count is whole only once every record has been read.
@@ -36,7 +39,7 @@ export function SignOutRows() {
   const consequence =
     unsent > 0
       ? `${plural(unsent, "record hasn't", "records haven't")} reached your account yet, and would be lost.`
-      : "It all comes back when you sign in.";
+      : "All that you have saved comes back when you sign in.";
   return (
     <>
       {WAYS.map((way) => (
@@ -53,6 +56,7 @@ export function SignOutRows() {
           onClose={() => setAsked(null)}
         >
           {asked.effect} {consequence}
+          {hasDrafts && " A check-in that you haven't finished would be lost."}
         </ConfirmSheet>
       )}
     </>

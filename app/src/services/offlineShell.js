@@ -1,0 +1,2 @@
+/** A phone app's code is on the phone already. */
+export function keepAppForOffline() {}

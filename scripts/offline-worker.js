@@ -1,0 +1,26 @@
+// The web app's service worker: it keeps the app's own files, and nothing else, so that the app opens with no connection.
+/* global BUILD, FILES -- build-web.js puts these in front */
+const SLOW_PAGE_MS = 3000;
+
+self.addEventListener("install", (event) => event.waitUntil(caches.open(BUILD).then((cache) => cache.addAll(FILES))));
+
+async function dropOlderBuilds() {
+  await Promise.all((await caches.keys()).filter((name) => name.startsWith("app-") && name !== BUILD).map((name) => caches.delete(name)));
+  await self.clients.claim();
+}
+
+self.addEventListener("activate", (event) => event.waitUntil(dropOlderBuilds()));
+
+const kept = (path) => caches.match(path, { cacheName: BUILD, ignoreVary: true });
+
+// The server comes first, so that a new release shows at once.
+async function page(request) {
+  const reply = await fetch(request, { signal: AbortSignal.timeout(SLOW_PAGE_MS) }).catch(() => null);
+  return reply && reply.status < 500 ? reply : kept("/");
+}
+
+self.addEventListener("fetch", (event) => {
+  const { pathname } = new URL(event.request.url);
+  if (event.request.mode === "navigate") event.respondWith(page(event.request));
+  else if (FILES.includes(pathname)) event.respondWith(kept(pathname).then((file) => file ?? fetch(event.request)));
+});
