@@ -12,7 +12,11 @@ export default {
     fontFamily: Object.fromEntries(Object.entries(FONTS).map(([name, family]) => [name, [family]])),
     fontWeight: {},
     fontSize: Object.fromEntries(Object.entries(TYPE_SIZES).map(([name, sizes]) => [name, sizes.map((size) => `${size / 16}rem`)])),
-    extend: { borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])) },
+    extend: {
+      // Tailwind's reset takes the colour of an empty field from here.
+      colors: { gray: { 400: "var(--hint)" } },
+      borderRadius: Object.fromEntries(Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`])),
+    },
   },
   plugins: [({ addBase }) => addBase({ ":root": variables(LIGHT), "@media (prefers-color-scheme: dark)": { ":root": variables(DARK) } })],
 };
