@@ -4,6 +4,7 @@ import { v5 as nameBasedUuid } from "uuid";
 import { noteOf, tagsOf } from "../checkIns/overflow.js";
 import { tagKey } from "../checkIns/vocabulary.js";
 import { MINUTE_MS, wallClockOf } from "../days.js";
+import { groupBy } from "./groupBy.js";
 
 // Changing this would double every diary that is imported again.
 const NAMESPACE = Uint8Array.from([0x6b, 0x1e, 0x52, 0xc4, 0x0d, 0x37, 0x4a, 0x8f, 0x9c, 0x21, 0x7e, 0x55, 0xb3, 0x08, 0xd9, 0x46]);
@@ -18,16 +19,6 @@ export const contentKey = (checkIn) => `${moodKey(checkIn)} ${wordsKey(checkIn)}
 
 // Signs that a row and a record are one entry, reworded on either side: from the surest to mere order.
 const LIKENESSES = [noteOf, moodKey, () => "any"];
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** Gives rows the ids of the records that they are alike by `keyOf`, and takes those records out of `free`. */
 function pairUp(rows, free, keyOf, ids) {

@@ -3,7 +3,8 @@ import { InputError } from "../input.js";
 import { RECORD_TYPES } from "../records/types.js";
 import { nextUpdatedAt } from "../records/versions.js";
 import { candidatesFromArchive, candidatesFromRows } from "./candidates.js";
-import { contentKey, groupBy } from "./identity.js";
+import { groupBy } from "./groupBy.js";
+import { contentKey } from "./identity.js";
 import { IMPORT_LIMITS } from "./limits.js";
 import { byLine } from "./readFile.js";
 

@@ -6,7 +6,11 @@ const summarize = (checkIns, more) => summarizePeriod({ checkIns, results: [], f
 test("means are of days, within the period as the person lived it", () => {
   const lateOnTheLastDay = on(18, 5, { createdAt: "2026-05-18T01:00:00.000Z", utcOffsetMin: -240 });
   const summary = summarize([on(18, 1), lateOnTheLastDay, on(11, 1), on(11, 1), on(11, 1), on(10, 2), on("03", 5)]);
-  expect(summary).toMatchObject({ length: 7, checkInCount: 4, mean: 3, meanBefore: 2, weeks: [{ mood: 3 }] });
+  expect(summary).toMatchObject({ length: 7, count: 4, mean: 3, meanBefore: 2, daysLoggedBefore: 1, weekly: [{ offset: 3, mean: 3 }] });
+  expect(summary.daily.map(({ offset, mean }) => [offset, mean])).toEqual([
+    [0, 1],
+    [6, 5],
+  ]);
   expect(summary.spread.map(({ count }) => count)).toEqual([3, 0, 0, 0, 1]);
 });
 

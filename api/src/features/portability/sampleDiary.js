@@ -2,6 +2,7 @@
 // with friends are higher, and things slowly improve. The same seed is used every time, so the patterns are always there to find.
 import { createHash, randomUUID } from "node:crypto";
 import { addDays, dayOf, feelingsFor, instantAt, scoreAssessment } from "@wellness/core";
+import { SAMPLE_NOTES } from "./sampleNotes.js";
 
 const DAYS = 183;
 const SEED = "lighthouse";
@@ -15,15 +16,6 @@ const HABITS = [
   { tag: "Family", chance: 0.15, lift: 0 },
   { tag: "Chores", chance: 0.2, lift: 0 },
 ];
-
-const NOTES = {
-  Work: ["The Inspector of Lamps wants every form in triplicate again.", "Foghorn stuck on for six hours. Couldn't hear myself think."],
-  Outdoors: ["Walked round the island twice. The puffins pretended not to know me.", "Rowed out to Teapot Rock and back. Arms tired, head clear."],
-  Friends: ["The ferry captain stayed for soup and lost at dominoes.", "Sea shanty night. Nobody knew the second verse."],
-  "Late night": ["Up until two finishing a ship in a bottle.", "Stayed up counting shooting stars. Eleven."],
-  Family: ["Aunt Marigold sent another jumper. This one has three sleeves.", "Long call with my brother at the other lighthouse."],
-  Chores: ["Swept all 212 steps, top to bottom.", "Polished the big lens. A gull undid it within the hour."],
-};
 
 // A score for each month, oldest first.
 const SCORES = { anxiety: [14, 13, 11, 9, 8, 6], depression: [12, 12, 9, 8, 6, 5], stress: [16, 15, 15, 12, 10, 9] };
@@ -52,12 +44,21 @@ function checkInsUpTo(today, momentAt, random) {
       const mood = Math.min(5, Math.max(daysAgo <= 3 ? 3 : 1, Math.round(level + (random() - 0.5) * 1.4)));
       const fitting = feelingsFor(mood).slice(0, 6);
       const feelings = [pick(fitting), pick(fitting)];
-      const note = tags.length > 0 && random() < 0.35 ? pick(NOTES[pick(tags)]) : null;
-      checkIns.push({ id: randomUUID(), mood, feelings, tags, note, ...momentAt(day, `${hour}:${pick(["05", "20", "35", "50"])}`) });
+      checkIns.push({ id: randomUUID(), mood, feelings, tags, ...momentAt(day, `${hour}:${pick(["05", "20", "35", "50"])}`) });
     }
   }
-  checkIns.at(-1).note = "This is a sample diary. Its keeper, Robin of Teapot Island lighthouse, is made up, and so is everything in it.";
   return checkIns;
+}
+
+/** Uses each note once, newest first, so that the latest weeks have the most. */
+function addNotes(checkIns, random) {
+  const unused = structuredClone(SAMPLE_NOTES);
+  const [latest, ...earlier] = [...checkIns].reverse();
+  latest.note = "This is a sample diary. Its keeper, Robin of Teapot Island lighthouse, is made up, and so is everything in it.";
+  for (const checkIn of earlier.filter(() => random() < 0.5)) {
+    const fitting = checkIn.tags.map((tag) => unused[tag][checkIn.mood > 3 ? "good" : "hard"]);
+    checkIn.note = fitting.find((notes) => notes.length > 0)?.shift();
+  }
 }
 
 /** Answers that add up to the score, spread evenly, with none on the self-harm item. */
@@ -92,7 +93,9 @@ const thoughtRecordOn = (moment) => ({
 /** The `{ type, record }` changes of the sample diary. `definitions` are the published questionnaires. */
 export function sampleDiary({ today, utcOffsetMin, definitions }) {
   const momentAt = (day, time) => ({ createdAt: instantAt(day, time, utcOffsetMin), utcOffsetMin });
-  const checkIns = checkInsUpTo(today, momentAt, seededRandom());
+  const random = seededRandom();
+  const checkIns = checkInsUpTo(today, momentAt, random);
+  addNotes(checkIns, random);
   const goal = { id: randomUUID(), title: "Walk round the island", timesPerWeek: 3, createdAt: checkIns[0].createdAt };
   const byType = {
     checkIn: checkIns,

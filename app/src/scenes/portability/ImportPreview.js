@@ -77,7 +77,7 @@ export function ImportPreview({ fileName, plan, onBack, onEnd }) {
     );
 
   return (
-    <Screen title="Check the import" onBack={onBack} footer={footer}>
+    <Screen title="Preview" onBack={onBack} footer={footer}>
       <Overview fileName={fileName} plan={plan} />
       <Problems problems={plan.problems} />
       {plan.deleted.length > 0 && (

@@ -24,14 +24,13 @@ const OWN_DATES = "Choose dates";
 const LETTER_PAPER_COUNTRIES = ["US", "CA", "MX"];
 
 function Contents({ summary, isEmpty }) {
-  const { checkInCount, days, scores, noted } = summary;
+  const { count, daily, scores, noted } = summary;
   const results = scores.flatMap((history) => history.results);
   const lines = [
-    checkInCount > 0 &&
-      `A mood chart of ${plural(checkInCount, "check-in")} on ${plural(days.length, "day")}, with your commonest feelings and tags.`,
+    count > 0 && `A mood chart of ${plural(count, "check-in")} on ${plural(daily.length, "day")}, with your commonest feelings and tags.`,
     results.length > 0 && `${plural(results.length, "assessment score")}, counting baselines.`,
     results.some(({ selfHarm }) => selfHarm) && "A mark beside each assessment in which you reported thoughts of self-harm.",
-    noted ? `${plural(noted.length, "note")}.` : "No notes.",
+    noted ? `${plural(noted.length, "note")}.` : "Your notes are left out.",
   ];
   return (
     <Card surface="tint" role="status">
@@ -60,7 +59,7 @@ export function SummaryScreen() {
     () => isSpan && summarizePeriod({ checkIns, results, from, to, withNotes }),
     [isSpan, checkIns, results, from, to, withNotes],
   );
-  const isEmpty = !summary || summary.checkInCount + summary.scores.length === 0;
+  const isEmpty = !summary || summary.count + summary.scores.length === 0;
 
   const saving = useAction(() =>
     savePdf({
@@ -78,7 +77,7 @@ export function SummaryScreen() {
   );
 
   return (
-    <Screen title="Summary for a clinician" footer={footer}>
+    <Screen title="PDF summary" footer={footer}>
       <Text tone="hint">A page or two to take to a doctor or therapist. It is made on this device, and goes only where you send it.</Text>
       <StillArriving />
       <Labelled label="Period">

@@ -1,4 +1,4 @@
-import { MOODS, dayToNumber, numberToDay } from "@wellness/core";
+import { MOODS, addDays } from "@wellness/core";
 import { formatDay } from "../../../services/dayWords";
 import { LIGHT } from "../../../theme/tokens";
 import { markup } from "./markup";
@@ -12,17 +12,16 @@ const MOST_DAYS_IN_LINE = 62;
 export const isWeekly = ({ length }) => length > MOST_DAYS_IN_LINE;
 
 export function moodChart(summary) {
-  const { from, length, days, weeks } = summary;
-  const first = dayToNumber(from);
-  const x = (number) => (PLOT.left + (PLOT.right - PLOT.left) * (length > 1 ? (number - first) / (length - 1) : 0.5)).toFixed(1);
+  const { from, length, daily, weekly } = summary;
+  const x = (offset) => (PLOT.left + (PLOT.right - PLOT.left) * (length > 1 ? offset / (length - 1) : 0.5)).toFixed(1);
   const y = (mood) => (PLOT.bottom - ((PLOT.bottom - PLOT.top) * (mood - 1)) / 4).toFixed(1);
 
-  const points = isWeekly(summary) ? weeks : days.map((day) => ({ ...day, step: day.number }));
-  const line = points.map(({ number, mood, step }, index) => `${points[index - 1]?.step === step - 1 ? "L" : "M"}${x(number)} ${y(mood)}`);
+  const points = isWeekly(summary) ? weekly : daily;
+  const line = points.map(({ offset, mean, step }, index) => `${points[index - 1]?.step === step - 1 ? "L" : "M"}${x(offset)} ${y(mean)}`);
   const dots = (marks, radius, fill) =>
-    marks.map(({ number, mood }) => markup`<circle cx="${x(number)}" cy="${y(mood)}" r="${radius}" fill="${fill}"/>`);
-  const labelled = new Set(Array.from({ length: DATE_LABELS }, (_, index) => first + Math.round((index * (length - 1)) / (DATE_LABELS - 1))));
-  const dateLabel = (number) => formatDay(numberToDay(number), length > 366 ? "MMM YYYY" : "MMM D");
+    marks.map(({ offset, mean }) => markup`<circle cx="${x(offset)}" cy="${y(mean)}" r="${radius}" fill="${fill}"/>`);
+  const labelled = new Set(Array.from({ length: DATE_LABELS }, (_, index) => Math.round((index * (length - 1)) / (DATE_LABELS - 1))));
+  const dateLabel = (offset) => formatDay(addDays(from, offset), length > 366 ? "MMM YYYY" : "MMM D");
 
   return markup`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Mood over the period" font-size="12" fill="${LIGHT.hint}">
     ${MOODS.map(
@@ -30,8 +29,8 @@ export function moodChart(summary) {
         <path d="M${PLOT.left} ${y(value)}H${PLOT.right}" stroke="${LIGHT.line}" stroke-dasharray="3 3"/>
         <text x="0" y="${y(value)}" dy="4">${value} ${word}</text>`,
     )}
-    ${[...labelled].map((number) => markup`<text x="${x(number)}" y="${HEIGHT - 8}" text-anchor="middle">${dateLabel(number)}</text>`)}
-    ${isWeekly(summary) && dots(days, 1.6, LIGHT.control)}
+    ${[...labelled].map((offset) => markup`<text x="${x(offset)}" y="${HEIGHT - 8}" text-anchor="middle">${dateLabel(offset)}</text>`)}
+    ${isWeekly(summary) && dots(daily, 1.6, LIGHT.control)}
     <path d="${line.join("")}" fill="none" stroke="${LIGHT.link}" stroke-width="2" stroke-linejoin="round"/>
     ${dots(points, points.length > MOST_DAYS_IN_LINE ? 1.5 : 3, LIGHT.link)}
   </svg>`;

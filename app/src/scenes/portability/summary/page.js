@@ -32,14 +32,14 @@ function commonest(title, head, uses, write = String) {
 }
 
 function moodSection(summary) {
-  const { length, days, checkInCount, mean, meanBefore, spread, feelings, tags } = summary;
+  const { length, daily, count: checkInCount, mean, meanBefore, daysLoggedBefore, spread, feelings, tags } = summary;
   if (checkInCount === 0) return markup`<h2>Mood</h2><p>No check-ins in this period.</p>`;
   const shares = [...spread].reverse().map(({ mood, count }) => [`${mood} ${moodWord(mood)}`, count, `${Math.round((100 * count) / checkInCount)}%`]);
   return markup`<h2>Mood</h2>
     <div class="columns">
       ${figure(`${mean.toFixed(1)} of 5`, "Mean daily mood")}
-      ${meanBefore !== null && figure(`${meanBefore.toFixed(1)} of 5`, `In the ${plural(length, "day")} before`)}
-      ${figure(`${days.length} of ${length}`, `Days logged, with ${plural(checkInCount, "check-in")}`)}
+      ${meanBefore !== null && figure(`${meanBefore.toFixed(1)} of 5`, `Period before, from ${plural(daysLoggedBefore, "logged day")}`)}
+      ${figure(`${daily.length} of ${length}`, `Days logged, with ${plural(checkInCount, "check-in")}`)}
     </div>
     ${moodChart(summary)}
     <p class="aside">
@@ -68,7 +68,7 @@ function scoreTable({ kind, results }, definitions) {
   return markup`<div class="together">
     <h3>${ASSESSMENT_TITLES[kind]}${name && ` (${name})`}</h3>
     ${table(["Date", "Score", "Range", "Change"], rows)}
-    <p class="aside">${reliableChange && `* A change of ${reliableChange} or more is beyond ordinary variation. `}${about}</p>
+    <p class="aside">${reliableChange && `* A change of ${reliableChange} or more is beyond ordinary variation. `}${about && `From the app: ${about}`}</p>
   </div>`;
 }
 
