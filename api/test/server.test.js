@@ -70,6 +70,7 @@ describe("the embedded database", () => {
       states.push(...(await rowsOf(db, sql`SELECT pg_table_size('database_facts')::int AS bytes, redo_lsn::text FROM pg_control_checkpoint()`)));
     }
     expect(states.at(-1).bytes).toBeLessThan(states[0].bytes * 1.5);
+    expect(await rowsOf(db, sql`SELECT attname FROM pg_stats WHERE tablename = 'database_facts'`)).toHaveLength(2);
     expect(new Set(states.map(({ redo_lsn }) => redo_lsn)).size).toBe(states.length);
   });
 });

@@ -1,4 +1,3 @@
-import { createWriteStream } from "node:fs";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
@@ -36,11 +35,11 @@ async function* backupLines(db, secretKey) {
 const keyToInclude = ({ SECRET_KEY, DATA_DIR }) =>
   SECRET_KEY ? undefined : readFile(join(DATA_DIR, SECRET_KEY_FILE), "utf8").catch(() => undefined);
 
-/** Writes the whole database, as it stood at one instant, to a file. */
-export async function writeBackup({ db, settings }, path) {
+/** Writes the whole database, as it stood at one instant, to the last step of a pipeline. */
+export async function writeBackup({ db, settings }, destination) {
   const secretKey = await keyToInclude(settings);
-  await db.transaction(
-    (snapshot) => pipeline(backupLines(snapshot, secretKey), createGzip({ level: 1 }), createWriteStream(path, { mode: 0o600, flush: true })),
-    { isolationLevel: "repeatable read", accessMode: "read only" },
-  );
+  await db.transaction((snapshot) => pipeline(backupLines(snapshot, secretKey), createGzip({ level: 1 }), destination), {
+    isolationLevel: "repeatable read",
+    accessMode: "read only",
+  });
 }

@@ -1,5 +1,5 @@
-import { createWriteStream, existsSync } from "node:fs";
-import { rename, rm } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { open, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { FolderInUseError } from "../../db/folderLock.js";
@@ -24,11 +24,12 @@ async function withDatabase({ alone, mustExist }, work) {
 }
 
 async function backUpTo(path) {
+  const toFile = async () => (await open(path, "w", 0o600)).createWriteStream({ flush: true });
   try {
-    await withDatabase({ mustExist: true }, (opened) => writeBackup(opened, path));
+    await withDatabase({ mustExist: true }, async (opened) => writeBackup(opened, await toFile()));
   } catch (error) {
     if (!(error instanceof FolderInUseError)) throw error;
-    await pipeline((await callAsOperator("GET", "/operator/backup")).body, createWriteStream(path, { mode: 0o600, flush: true }));
+    await pipeline((await callAsOperator("GET", "/operator/backup")).body, await toFile());
   }
 }
 

@@ -7,10 +7,15 @@ import { writeBackup } from "./backup.js";
 // Written to a file first: the embedded database serves nobody else during a transaction, so it must not wait on the caller.
 async function sendBackup({ context, response }) {
   const path = join(context.settings.DATA_DIR, `backup-${randomUUID()}.tmp`);
-  const file = await writeBackup(context, path)
-    .then(() => open(path))
-    .finally(() => rm(path, { force: true }));
-  await pipeline(file.createReadStream(), response.type("application/gzip"));
+  const file = await open(path, "w+", 0o600);
+  try {
+    // With no name, the copy can't outlive a server that is killed.
+    await rm(path);
+    await writeBackup(context, (chunks) => file.writeFile(chunks));
+    await pipeline(file.createReadStream({ start: 0 }), response.type("application/gzip"));
+  } finally {
+    await file.close();
+  }
 }
 
 export const operations = {

@@ -20,7 +20,7 @@ import { deleteMyData } from "../../stores/session";
 const WHAT_GOES = [
   [BookOpen, "Your check-ins, scores, thought records, goals and progress."],
   [UserRound, "Your account, pseudonym and health plan details."],
-  [MessagesSquare, 'Your posts and messages. They will read "[deleted]", with no name.'],
+  [MessagesSquare, "Your posts and messages. Others will see [deleted], with no name."],
   [Smartphone, "Data, downloads and reminders on this device, and on your others when they next connect."],
 ];
 
@@ -47,13 +47,14 @@ function SubscriptionWarning() {
     ));
 }
 
-export function DeleteDataScreen() {
+export function DeleteDataScreen({ navigation }) {
   const [typed, setTyped] = useState("");
   const { run, busy, error } = useAction(deleteMyData);
   const confirmed = typed.trim().toUpperCase() === "DELETE";
   return (
     <Screen title="Delete my data" footer={<Button label="Delete everything" variant="danger" disabled={!confirmed} busy={busy} onPress={run} />}>
-      <Text>This can't be undone. To keep a copy, go back and export your data first.</Text>
+      <Text>This can't be undone.</Text>
+      <Button label="Export a copy first" variant="outlined" onPress={() => navigation.navigate("Export")} />
       <Card>
         <Text variant="section">What is deleted</Text>
         {WHAT_GOES.map(([icon, words]) => (
