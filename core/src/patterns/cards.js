@@ -47,7 +47,7 @@ function indexFeelings(days) {
   return [...feelings.values()];
 }
 
-/** The feelings that come up on these days more than on others. */
+/** The feelings that come up on a fair share of these days, and clearly more than on others. */
 function feelingsOn(rows, feelings, dayCount) {
   return feelings
     .map(({ name, felt, total }) => {
@@ -55,7 +55,7 @@ function feelingsOn(rows, feelings, dayCount) {
       for (let index = 0; index < rows.length; index++) days += felt[rows[index]];
       return { name, days, excess: days - (total * rows.length) / dayCount };
     })
-    .filter(({ days, excess }) => days >= 2 && excess > 0)
+    .filter(({ days, excess }) => days >= Math.max(2, rows.length / 5) && excess >= rows.length / 10)
     .sort((a, b) => b.excess - a.excess || (a.name < b.name ? -1 : 1))
     .slice(0, FEELINGS_SHOWN)
     .map(({ name, days }) => ({ name, days }));

@@ -55,7 +55,7 @@ function mood({ tags, technique }, moment) {
     ...when(isLow && tags.includes("easy"), moment.mood === 1 ? 2 : 0.8, "it asks little on a hard day"),
     ...when(isLow && moment.feelings.length === 0 && tags.includes("low-mood"), technique === "activation" ? 2.2 : 1.2, "your mood was low"),
     ...when(isLow && tags.includes("good-mood"), -4),
-    ...when(moment.mood >= 4 && tags.includes("good-mood"), 2.5, "you're in a good moment to build on"),
+    ...when(moment.mood >= 4 && tags.includes("good-mood"), 2.5, "a good mood is worth building on"),
   ];
 }
 
@@ -70,7 +70,7 @@ export function patternFit(tool, { kind, subject, direction, feelings: felt }) {
   const isOnTopic = tool.tags.includes(topic);
   if (direction === "higher") return BUILDING.includes(tool.technique) ? 0.3 + 0.7 * isOnTopic : 0;
   if (tool.tags.includes("good-mood")) return 0;
-  const forFeelings = Math.min(0.5, Math.max(0, ...felt.map(({ name }) => feelingFit(tool, name))) / 7);
+  const forFeelings = Math.min(0.5, Math.max(0, ...felt.map(({ name }, rank) => feelingFit(tool, name) / (1 + rank))) / 7);
   return isOnTopic + forFeelings || 0.3 * (tool.technique === "activation");
 }
 

@@ -70,7 +70,7 @@ export function TagTableScreen() {
   const rows = useMemo(() => compareTags({ checkIns, today }), [checkIns, today]);
   const paddingBottom = useBottomRoom();
   return (
-    <Screen title="With and without" scroll={false}>
+    <Screen title="Your tags" scroll={false}>
       <FlatList
         tabIndex={0}
         data={rows}
