@@ -58,7 +58,9 @@ test("a solid pattern shows its evidence, its days and a tool", async ({ page, m
   await expect(heading(page, "What it can't tell you")).toBeVisible();
   await expectAccessible(page);
   await closeSheet(page);
-  await button(page, /\d{4}, Low$/).first().click();
+  await button(page, /\d{4}, Low$/)
+    .first()
+    .click();
   await expect(button(page, /anxious/i)).toBeVisible();
 });
 

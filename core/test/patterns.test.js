@@ -42,7 +42,9 @@ describe("early hints", () => {
   test("need seven check-ins that are not deleted", () => {
     const six = WORK_WEEK.slice(0, 6);
     expect(find([])).toEqual([]);
-    expect(find([...six, { id: "gone", deletedAt: "2026-06-01T00:00:00.000Z" }, { ...WORK_WEEK[6], deletedAt: "2026-06-30T00:00:00.000Z" }])).toEqual([]);
+    expect(find([...six, { id: "gone", deletedAt: "2026-06-01T00:00:00.000Z" }, { ...WORK_WEEK[6], deletedAt: "2026-06-30T00:00:00.000Z" }])).toEqual(
+      [],
+    );
     expect(patternsWait({ checkIns: six, today: TODAY })).toEqual({ checkInsToGo: 1, daysToGo: 8 });
   });
 
@@ -117,11 +119,17 @@ describe("solid patterns", () => {
   });
 
   test.each([
-    ["Mood higher the day after Exercise", (daysAgo) => [entry(daysAgo, (isOn(daysAgo + 1) ? 4 : 2) + wobble(daysAgo), isOn(daysAgo) ? ["Exercise"] : [])]],
+    [
+      "Mood higher the day after Exercise",
+      (daysAgo) => [entry(daysAgo, (isOn(daysAgo + 1) ? 4 : 2) + wobble(daysAgo), isOn(daysAgo) ? ["Exercise"] : [])],
+    ],
     ["Mood lower on Tuesdays", (daysAgo) => [entry(daysAgo, (daysAgo % 7 === 0 ? 2 : 4) + wobble(daysAgo))]],
     ["Mood higher on weekends", (daysAgo) => [entry(daysAgo, ([2, 3].includes(daysAgo % 7) ? 4 : 2) + wobble(daysAgo))]],
     ["Mood lower over the last 2 weeks", (daysAgo) => [entry(daysAgo, (daysAgo < 14 ? 2 : 4) + wobble(daysAgo))]],
-    ["Mood lower at night", (daysAgo) => ["08:00", "18:00", "23:00"].map((time, part) => entry(daysAgo, (part === 2 ? 2 : 4) + wobble(daysAgo + part), [], { time }))],
+    [
+      "Mood lower at night",
+      (daysAgo) => ["08:00", "18:00", "23:00"].map((time, part) => entry(daysAgo, (part === 2 ? 2 : 4) + wobble(daysAgo + part), [], { time })),
+    ],
   ])("%s", (text, makeDay) => {
     expect(solidIn(daily(90, makeDay).flat()).map((pattern) => pattern.text)).toEqual([text]);
   });

@@ -16,7 +16,9 @@ describe("safety", () => {
   const daysAgo = (days) => ago(days * DAY_MS);
   const note = (fields) => ({ checkIns: [aCheckIn(3, [], [], { note: CRISIS_WORDS, ...fields })] });
   const selfHarm = (days) => ({ kind: "depression", score: 1, selfHarm: true, createdAt: daysAgo(days) });
-  const days = (...moods) => ({ checkIns: moods.flatMap((day, index) => [day].flat().map((mood) => aCheckIn(mood, [], [], { createdAt: daysAgo(2 * index) }))) });
+  const days = (...moods) => ({
+    checkIns: moods.flatMap((day, index) => [day].flat().map((mood) => aCheckIn(mood, [], [], { createdAt: daysAgo(2 * index) }))),
+  });
 
   test.each([
     ["crisis words in a note", note({ createdAt: daysAgo(2.9) }), "crisisWords"],
@@ -28,6 +30,7 @@ describe("safety", () => {
     ["an idiom", note({ note: "Dead tired, but killing it at work" }), null],
     ["crisis words in a thought record", { thoughtRecords: [{ situation: "", thought: CRISIS_WORDS, createdAt: ago(0) }] }, "crisisWords"],
     ["a self-harm answer, even with a clear result since", { assessmentResults: [resultOf("depression", 0), selfHarm(13.9)] }, "selfHarm"],
+    ["a self-harm answer in an unfinished assessment", { unsubmittedSelfHarmAt: daysAgo(1) }, "selfHarm"],
     ["a self-harm answer over 14 days ago", { assessmentResults: [selfHarm(14.1)] }, null],
     ["three logged days that average 1.5", days(1, [1, 2], 2, 5), "lowRun"],
     ["three that average more", days(1, 2, 2, 1), null],
@@ -189,7 +192,8 @@ describe("for any mood, feelings, scores, history and library", () => {
     for (const { reason } of suggestions) {
       expect(reason).toMatch(/^[A-Z].{10,}$/);
       expect(reason).not.toMatch(/undefined|cause/);
-      for (const feeling of /You felt (\w+)(?: and (\w+))?/.exec(reason)?.slice(1).filter(Boolean) ?? []) expect(member.checkIn.feelings).toContain(feeling);
+      for (const feeling of /You felt (\w+)(?: and (\w+))?/.exec(reason)?.slice(1).filter(Boolean) ?? [])
+        expect(member.checkIn.feelings).toContain(feeling);
     }
   });
 });

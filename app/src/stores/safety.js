@@ -1,5 +1,6 @@
 import { MINUTE_MS, assessSafety } from "@wellness/core";
 import { useRecords } from "./diary";
+import { useUnsubmittedSelfHarm } from "./scores";
 import { useSurroundings } from "./surroundings";
 
 const TICK_MS = 5 * MINUTE_MS;
@@ -21,6 +22,7 @@ export function useSafety() {
     checkIns: useRecords("checkIn"),
     thoughtRecords: useRecords("thoughtRecord"),
     assessmentResults: useRecords("assessmentResult"),
+    unsubmittedSelfHarmAt: useUnsubmittedSelfHarm((state) => state.answeredAt),
     now: useRoughTime(),
   });
 }

@@ -35,9 +35,11 @@ function hasCrisisWords({ checkIns, thoughtRecords, now }) {
   return texts.some((text) => text && screenText(text).crisis);
 }
 
-function hasSelfHarmAnswer({ assessmentResults, now }) {
+function hasSelfHarmAnswer({ assessmentResults, unsubmittedSelfHarmAt, now }) {
   const since = daysBefore(now, SAFETY_RULES.selfHarmDays);
-  return assessmentResults.some(({ selfHarm, createdAt, deletedAt }) => selfHarm && !deletedAt && createdAt >= since);
+  return (
+    unsubmittedSelfHarmAt >= since || assessmentResults.some(({ selfHarm, createdAt, deletedAt }) => selfHarm && !deletedAt && createdAt >= since)
+  );
 }
 
 function hasLowRun({ checkIns }) {
@@ -49,13 +51,15 @@ function hasLowRun({ checkIns }) {
 const URGENT = { crisisWords: hasCrisisWords, selfHarm: hasSelfHarmAnswer, lowRun: hasLowRun };
 
 /**
- * Whether people should come before tools. `now` is in milliseconds.
+ * Whether people should come before tools. `now` is in milliseconds. `unsubmittedSelfHarmAt` is the instant of a self-harm answer
+ * in an assessment that was left unfinished.
  * - `urgent`: crisisWords, selfHarm, lowRun or null
  * - `professional`: first, suggested or null
  * - `peopleFirst`: either of those, so no lock or upsell may show
  */
-export function assessSafety({ checkIns = [], thoughtRecords = [], assessmentResults = [], now }) {
-  const urgent = Object.keys(URGENT).find((reason) => URGENT[reason]({ checkIns, thoughtRecords, assessmentResults, now })) ?? null;
+export function assessSafety({ checkIns = [], thoughtRecords = [], assessmentResults = [], unsubmittedSelfHarmAt, now }) {
+  const diary = { checkIns, thoughtRecords, assessmentResults, unsubmittedSelfHarmAt, now };
+  const urgent = Object.keys(URGENT).find((reason) => URGENT[reason](diary)) ?? null;
   const clinical = currentResults(assessmentResults, now).filter(({ kind }) => kind !== "stress");
   const reaches = (cutOff) => clinical.some(({ score }) => score >= cutOff);
   const professional = reaches(SAFETY_RULES.professionalFirstFrom) ? "first" : reaches(SAFETY_RULES.professionalFrom) ? "suggested" : null;

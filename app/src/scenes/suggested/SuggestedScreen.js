@@ -6,12 +6,15 @@ import { Suggestions } from "../../components/Suggestions";
 import { Text } from "../../components/Text";
 import { useLeave } from "../../components/useLeave";
 import { useRecord } from "../../stores/diary";
+import { useSafety } from "../../stores/safety";
 
 const closingWords = (mood) => (mood <= 2 ? "Thank you for checking in on a hard day." : "Here's what might fit right now.");
 
-export function SuggestedScreen({ route }) {
+export function SuggestedScreen({ navigation, route }) {
   const leave = useLeave();
   const checkIn = useRecord("checkIn", route.params?.checkInId);
+  // The sheet covers the header's help button, so a very low mood gets its own way there.
+  const offersCrisisLines = !useSafety().urgent && checkIn?.mood === 1;
   return (
     <Sheet open title="Suggested for you" onClose={leave}>
       {checkIn && (
@@ -26,6 +29,7 @@ export function SuggestedScreen({ route }) {
         </View>
       )}
       <Suggestions checkIn={checkIn} />
+      {offersCrisisLines && <Button label="I'd rather talk to someone" variant="outlined" onPress={() => navigation.navigate("Crisis")} />}
       <Button label="Not now" variant="text" onPress={leave} />
     </Sheet>
   );
