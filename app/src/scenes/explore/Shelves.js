@@ -16,11 +16,19 @@ function Shelf({ items, ...section }) {
   );
 }
 
-const onePerTechnique = (items) => items.filter((item, index) => items.findIndex(({ technique }) => technique === item.technique) === index);
+/** A different free and easy item for each of the hardest feelings. */
+function forAHardMoment(items) {
+  const picked = [];
+  for (const feeling of ["panicky", "hopeless", "overwhelmed"]) {
+    const fit = items.find((item) => !item.premium && item.tags.includes("easy") && item.tags.includes(feeling) && !picked.includes(item));
+    if (fit) picked.push(fit);
+  }
+  return picked;
+}
 
 /** A few items of each category, after some that ask very little. */
 export function Shelves({ items, onSeeAll }) {
-  const easy = onePerTechnique(items.filter(({ tags, premium }) => tags.includes("easy") && !premium)).slice(0, SHELF_LENGTH);
+  const easy = forAHardMoment(items);
   const rest = items.filter((item) => !easy.includes(item));
   return (
     <View className="gap-4">

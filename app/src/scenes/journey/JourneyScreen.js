@@ -48,6 +48,8 @@ function Step({ number, item, state, onPress }) {
       aria-label={`Step ${number}: ${item.title}. ${detail}. ${words}`}
       disabled={state === "ahead"}
       onPress={onPress}
+      // What is to come should stay readable.
+      style={state === "ahead" ? { opacity: 0.8 } : undefined}
       className={`min-h-16 flex-row items-center gap-3 rounded-tile border px-4 py-2 ${row}`}
     >
       <View className={`h-8 w-8 items-center justify-center rounded-full border ${mark}`}>
@@ -91,7 +93,7 @@ function Journey({ journey }) {
         <View className="gap-2">
           <ProgressBar value={doneCount / steps.length} label={progress} />
           <Text variant="caption" tone="hint">
-            {progress}. Each opens the next, and one a day is plenty.
+            {progress}. One a day is plenty.
           </Text>
         </View>
       ) : (

@@ -26,11 +26,14 @@ export function Afterwards({ item, completion }) {
 
   return (
     <Screen title="Finished" footer={<Button label="Done" onPress={leave} />}>
-      <EmptyState drawing="sunrise" title="You made time for yourself">
-        {item.title}
-      </EmptyState>
+      {mood === 1 ? (
+        <HelpCard />
+      ) : (
+        <EmptyState drawing="sunrise" title="You made time for yourself">
+          {item.title}
+        </EmptyState>
+      )}
       <MoodQuestion question="How do you feel now?" mood={mood} onMood={answer} />
-      {mood === 1 && <HelpCard />}
       {mood > 1 && completion.moodBefore !== null && <Notice>{changeWords(completion.moodBefore, mood)}</Notice>}
     </Screen>
   );

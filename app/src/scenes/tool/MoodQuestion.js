@@ -9,7 +9,7 @@ export function MoodQuestion({ question, mood, onMood }) {
       <Text variant="heading">{question}</Text>
       <MoodPicker label={question} value={mood} onChange={(tapped) => onMood(tapped === mood ? null : tapped)} />
       <Text variant="caption" tone="hint">
-        You can skip this. Answering shows which tools help you.
+        Optional. It shows which tools help you.
       </Text>
     </Card>
   );
