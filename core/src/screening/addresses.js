@@ -38,7 +38,7 @@ const MAILBOX = new RegExp(
 const USER_NAME = "(?:@[a-z0-9_]{2}|[a-z]{1,30}(?:[_\\d]|\\.[a-z]{3}|\\.[a-z]{1,2}\\d)[a-z0-9_]{0,30})";
 const ACCOUNT = new RegExp(
   [
-    `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|username|user|id|tag))?(?: is| at| as|'s|:| -|,|) (?:it'?s |i'?m )?${USER_NAME}`,
+    `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|username|user|id|tag|me))?(?: is| at| as|'s|:| -|,|) (?:it'?s |i'?m )?${USER_NAME}`,
     `\\b(?:${PLATFORMS}) ?[:=] ?(?:${USER_NAME}|[a-z]{4,30}(?:$|\\n))`,
     `${USER_NAME}[a-z0-9_.]{0,30} on (?:${PLATFORMS}|x|${MAIL_HOSTS})\\b`,
     `\\b(?:add|dm|follow|find|message|msg|text|hmu|reach)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,

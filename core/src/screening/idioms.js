@@ -20,7 +20,7 @@ export const IDIOMS = anyPhrase(
     "(remembered|remember|managed|forgot|forget) to take (all )?(of )?my (pills|meds|medication|tablets)",
     "(things|stuff|belongings) (away )?(to (charity|goodwill|a charity)|(before|for) (the|we|i|my) (move|moving))",
     "(die|died|dying|dead) (of|from|with) (the |pure |sheer )?(embarrassment|shame|boredom|laughter|laughing|cringe|cuteness|curiosity|thirst|hunger|old age|heat|cold|jealousy)",
-    "(die|dying) (laughing|on (this|that) hill|my hair|happy|(for|without) (a|an|some|my)|to (know|see|try|hear|meet|go|get|read|tell|watch|find))",
+    "(die|dying) (laughing|on (this|that) hill|my hair|happy|old|(for|without) (a|an|some|my)|to (know|see|try|hear|meet|go|get|read|tell|watch|find))",
     "(dead|death) (tired|serious|last|set|end|weight|easy|on my feet|to the world|metal|stare|quiet|wrong|line)",
     "(dont|never|didnt) want to die (young|alone|before|without|from|of)",
     "(scared|afraid|terrified|fear|worried|convinced|thought|think|felt like|feels like|feel like|sure) (that )?(im|i was) (going to die|dying|about to die)",

@@ -42,7 +42,7 @@ const spellInDigits = (text) =>
     .replace(/[a-z0-9]+/g, asDigits)
     .replace(/\b(double|triple|treble)[ -](\d)/g, (_, times, digit) => digit.repeat(times === "double" ? 2 : 3))
     .replace(/(\d) hundred\b/g, (_, digit) => `${digit}00`)
-    .replace(/(\d) (?:dash|hyphen|dot|space|then|and then) (?=\d)/g, "$1 ");
+    .replace(/(\d) (?:dash|hyphen|dot|space) (?=\d)|(\d{3}),? (?:and )?then (?=\d{3}[ ,]|\d{4})/g, "$1$2 ");
 
 const DAY = "(?:0?[1-9]|[12]\\d|3[01])";
 const YEAR = "(?:19|20)\\d\\d";
@@ -61,7 +61,7 @@ const OTHER_NUMBERS = new RegExp(
     "\\d{1,3}(?:,\\d{3}){1,4}(?:\\.\\d\\d)?(?!,?\\d)",
     `\\d{1,7}(?:\\.\\d{1,2})?(?:[-/]\\d{1,5}){0,1} ?(?:(?:${MEASURES})\\b|%)`,
     "\\d{1,3}/\\d{1,3}",
-    "\\d\\.\\d{1,12}",
+    "\\d\\.\\d{1,12}|\\d{2,3}\\.\\d",
   ].join("|")})(?![./-]?\\d)`,
   "g",
 );
@@ -93,7 +93,8 @@ function isPhoneNumber({ 0: run, index }, text) {
   if (groups.every((group) => group.length <= 2))
     return digits.length >= 10 && digits.length <= 13 && (digits.startsWith("0") || isSpacedOut(run, groups));
   if (digits.length < 9) return /^\d{3,4}[ .-]\d{4}$/.test(run);
-  return !run.includes(",") || /^\d{3}, ?\d{3}, ?\d{4}$/.test(run);
+  const clauses = run.split(",").map((clause) => digitsOf(clause).length);
+  return clauses.length === 1 || clauses.join() === "3,3,4";
 }
 
 const isSpacedOut = (run, groups) => (groups.every((group) => group.length === 1) ? /[06-9]/.test(run) : !run.includes(","));

@@ -100,6 +100,12 @@ const closeUp = (letters, gap) => letters.replaceAll(gap, "").replace(KNOWN_WORD
 
 /** Folded text as words in one spelling each, with a space on both sides. "." ends a sentence, and "," a clause. */
 export function plainWords(folded) {
-  const tokens = folded.replaceAll("'", "").replaceAll("w/o", "without").replace(SPACED_LETTERS, closeUp).match(TOKEN) ?? [];
+  const tokens =
+    folded
+      .replaceAll("'", "")
+      .replaceAll("w/o", "without")
+      .replace(/\bs\/h\b(?: ?ing)?/g, "self harm")
+      .replace(SPACED_LETTERS, closeUp)
+      .match(TOKEN) ?? [];
   return ` . ${tokens.map(plainWord).filter(Boolean).join(" ")} . `.replace(NEGATED, " $1nt").replace(JOINABLE, (_, words) => ` ${JOINED[words]}`);
 }
