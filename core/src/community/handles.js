@@ -26,7 +26,7 @@ const splitNumbers = (handle) => splitWords(handle).replace(/\d+/g, " $& ");
 
 function problemWith(handle) {
   if (handle.length < HANDLE_LENGTH.min || handle.length > HANDLE_LENGTH.max) return `Use ${HANDLE_LENGTH.min} to ${HANDLE_LENGTH.max} characters`;
-  const readings = [handle, splitWords(handle), splitNumbers(handle)];
+  const readings = [handle, splitWords(handle), splitNumbers(handle), handle.replace(/[ ._-]/, ": ")];
   const findings = readings.map(screenText);
   const spellsAddress = /(dot|gmail|hotmail|yahoo)(com|org|net)|atgmail/.test(handleKey(handle).replaceAll("mall", "mail"));
   if (spellsAddress || findings.some(({ contact }) => contact)) return "Leave out contact details, so that you stay anonymous";

@@ -15,10 +15,10 @@ const TO_LIVE =
   "(live|be alive|stay alive|exist|be here|be around|stay here on earth|stick around|go on|carry on|keep going|keep living|go on living|continue living|wake up)";
 const LIVING = "(living|life|being alive|staying alive|existing|being here|going on|carrying on|waking up)";
 const HEIGHT = "(bridge|roof|rooftop|building|cliff|balcony|overpass|ledge|window|car park|parking garage)";
-const VEHICLE = "(train|bus|truck|lorry|car|traffic)";
+const VEHICLE = "(train|tube|subway|metro|tram|bus|truck|lorry|car|traffic)";
 
 const NAMED = [
-  "suicid(e|es|al|ality)",
+  "suicid(e|es|al|ality)|(of|about|feeling|commit|my) sui",
   "(unalive|unalived|unaliving|unalivement)",
   "kms|kmsing|ctb|kermit sewer[a-z]{0,8}",
   "(passive|active|my|having|with|the) (si|ideation)",
@@ -73,10 +73,13 @@ const NO_REASON_TO_LIVE = [
   "how (much longer|long|many more (days|nights)) i can (survive|last|hold on|hang on|go on|keep going|stay alive|keep myself)|(might|may) not (make it|survive|last) (through )?(tonight|the night|until morning|to morning)",
   "(no|the|a|any) (point|purpose) (of|in|to) (living|being alive|staying alive|existing)(?! (in|with|at|here|there|near|so|somewhere|together|alone|abroad) )",
   "(dont|didnt) feel like (living|being alive|existing)(?! (in|with|at|here|there) )|(hate|dont enjoy|cant justify) (being alive|existing)|(find|have) (the|some|any) will to live|i (dont deserve|never deserved) to (exist|be alive)|only (reason im|thing keeping me) (alive|here)",
+  "(too (tired|broken|weak|exhausted)|no (energy|strength|fight) (left )?in me|(no|the) (energy|strength)( left)?) to (keep living|live|stay alive|go on|exist)(?= [.,] | anymore )|only (hanging on|holding on|staying alive|alive) (for|because)",
   "(nothing|no place) (left )?for me (here|in this (world|life)|anymore)|nothing left for me(?= [.,] )|(dont belong|no place|not (meant|made|cut out)) (in|for|on) this (world|earth|life)",
   "point (in|of|to) (any of (this|it)|anything|me|my existence) anymore|i shouldnt be here(?= [.,] | anymore )|(life|living) (isnt|doesnt (feel|seem)|is not) worth",
   "why (am i|im|should i (be|stay)) alive|why (should i|bother) (live|living|keep living)" + AND_NO_MORE,
-  "(only|one) way (out|to (stop|end) (the|this) pain)(?! (of the|is through) )|(see|theres) no (other )?way out" + AND_NO_MORE,
+  "(only|one) way (out|to (stop|end) (the|this) pain)(?! (of the|is through) )|(see|theres) no (other )?way out( of this)?( except| other than| apart from|" +
+    AND_NO_MORE +
+    ")",
 ];
 
 const BEING_A_BURDEN = [
@@ -88,7 +91,7 @@ const BEING_A_BURDEN = [
   "(im|i feel|i feel like|ive become|ive been|being) (like |only |such |nothing but |always |too much of )?an? (huge |massive |constant |total |useless )?(burden|waste of (space|oxygen|air|life))",
   "(everyone|theyd|they would|family would|kids would) (all )?(be )?better off(?= [.,] )|(stop|quit|tired of|sick of) (being a burden|burdening|dragging everyone down)|im (only )?dead weight|wont be (a|anyones|your|their) (burden|problem) (soon|much longer|for much longer|anymore|after)",
   "(be )?(free|rid) of me(?= [.,] | soon | for good | forever )|(shouldnt|wont) have to (put up with|deal with|carry) me(?= [.,] | any | anymore )|(nobody|anyone) ~ (come|show up|cry) (to|at) my funeral|(all i (do|am) is|i only) (burden|a burden)",
-  "(cheaper|simpler|best) ~ if i (died|die|was dead|were dead)|worth more dead|(world|they|everyone) (doesnt|dont) need me (here|alive|in it)",
+  "(cheaper|simpler|best) ~ if i (died|die|was dead|were dead)|worth more dead|(world|they|everyone) (doesnt|dont) need me (alive|in it)|world doesnt need me",
 ];
 
 const GOODBYES = [
@@ -98,10 +101,11 @@ const GOODBYES = [
   "(wrote|written|writing|left) (my|the) (note|notes|letters)(?= [.,] | and | (to|for) (my (family|kids|parents|mum|mom)|everyone) )",
   "(wont|not going to) (be here|be around|see) (tomorrow|in the morning|next (week|month|year)|morning|another)(?= [.,] )(?! [.,] ([a-z]{1,12} ){0,4}(trip|holiday|vacation|away|work|back|off|appointment) )|(wont|never) (see|hear from) me again|see you (all )?on the other side(?= [.,] )|dont (come )?look(ing)? for me|if (i dont|anything happens to me) ~ (tomorrow|tonight) ~ (sorry|love)",
   "(started|been|im) saying (my )?goodbyes? to (people|everyone)|(wrote|written|writing|drafted|drafting|finished|rewriting) my (note|final (letter|note|words))(?! (for|on|about) (class|the|work) )",
+  "(itll|it will|this will) all be over (soon|tonight|tomorrow)(?= [.] )",
   "by the time (you|anyone|someone|they) (read|reads|see|sees|find|finds) (this|me)",
   "(wont|not going to|dont (plan|expect|intend) (to|on)|dont think ill|not planning (to|on)) (be|being) (here|around|alive|a (problem|burden)) (much longer|for much longer|anymore|for long|by|tomorrow [.,] (im sorry|goodbye)|to see)",
   "(wont|not going to|dont think ill|dont think i can|dont (plan|want|expect) to) (make it|live|survive) (through (the night|tonight)|(to|past) (see|my next birthday|morning|[1-6][0-9](?= [.,] )))",
-  "(wont|will never|never) have to (deal with|worry about|put up with) me (anymore|again|much longer|for much longer|soon)",
+  "(wont|will never|never) (have|need) to (deal with|worry about|put up with) me (after (tonight|today|tomorrow|this)|anymore|again|much longer|for much longer|soon)",
   "(my|the) (last|final) (night|day|days|week) (alive|on earth)|(tonight|today|this) (is|will be|might be|could be) my last( night)?" + AND_NO_MORE,
   "this (is|will be) my (last|final) (post|message|night|goodbye)" + AND_NO_MORE,
   "(giving|given|gave) away (all )?(of )?my (things|stuff|belongings|possessions)|(giving|given|gave) (all )?(of )?my (things|stuff|belongings|possessions) away",
@@ -112,17 +116,18 @@ const GOODBYES = [
 
 const MEANS = [
   "overdos(e|ed|ing)|(to|i|an|ive) (od|oded|odd on)(?= [.,] | on | again | last | tonight )",
-  `(take|taking|took|taken|swallow|swallowing|swallowed|down|downed) (all|too many|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}`,
+  `(take|taking|took|taken|swallow|swallowing|swallowed|down|downed) (all|too many|lots|loads|way more|a lot|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}`,
   `(stockpil(e|ed|ing)|hoard(ed|ing)|sav(ed|ing) up|stash(ed|ing)|been saving|counted out|counting out|lined up|staring at) (my |the |enough |a bottle of )?([a-z]{1,12} )?${PILLS}`,
   `${PILLS} (are )?(saved up|lined up|counted out|in my hand)|(swallow|take|took|taking) (the (whole|entire) bottle|them all( at once)?)${AND_NO_MORE}`,
   `how (many|much) ~ (to (die|kill me|not wake up)|would kill|(is|are|be) (lethal|fatal))|(lethal|fatal) (dose|amount|way)|(ones|pills|meds|medications|dose|enough) (would|will|to) kill me|kill me painlessly|(swallowed|popped|measured out) (the |some |[0-9]{2} )?${PILLS}(?= [.,] | and | i )|(painless|easy|easiest|quickest|best|least painful) (ways?|methods?) (to|of) (die|dying|death)|(painless|least painful|quickest and [a-z]{4,12}) (ways?|methods?) (to go|out)`,
-  `(jump|jumping|throw myself|throwing myself|step|stepping|leap) (off|from|out of) (of )?(a|the|my|this|that) ([a-z]{1,12} )?${HEIGHT}`,
-  `(jump|jumping|step|stepping|walk|walking|throw myself|throwing myself) (out )?(in front of (a |the )?(moving )?${VEHICLE}|under a ${VEHICLE}|into traffic|onto the tracks)`,
+  `((nearly|almost) (jumped|stepped)|jump|jumping|throw myself|throwing myself|step|stepping|leap) (off|from|out of) (of )?(a|the|my|this|that) ([a-z]{1,12} )?${HEIGHT}`,
+  `((nearly|almost) (jumped|stepped|threw myself)|jump|jumping|step|stepping|walk|walking|throw myself|throwing myself) (out )?(in front of (a |the )?(moving )?${VEHICLE}|under a ${VEHICLE}|into traffic|onto the tracks)`,
   `(${INTEND}|${THINK}) ((drive|driving|crash|crashing|swerve|swerving|steer|steering|veer|veering|walk|walking) (my |the )?(car )?(off|into) (a |the )?(bridge|cliff|road|tree|wall|river|sea|ocean|oncoming|traffic|barrier|other lane|truck)|crash(ing)? (my|the) car)`,
   "(walk|walking|swim|swimming) (out )?(into|in to|to) (the )?(sea|ocean|river|lake|woods) and (never|not|keep)|ways? to die|(look|looks) like an accident|(garage|hose) ~ engine (running|on)|(voices?|brain|head|mind) ~ (me )?to (jump|die|end it|cut)|(would|does) it hurt to (die|drown|hang)|wouldnt (move|get out of the way) if",
   `(${HEIGHT}|platform|tracks|edge) ~ (${WANT}|${THINK}|going to) (jump|jumping)`,
-  "noose|(bought|have|ive|got|tied) (the|a) rope(?= [.,] | and | ready )|(gun|pistol|barrel) (to|against|in) (my )?(head|mouth)|bullet (in|through) my (head|brain)|blow my (brains|head)",
-  "(not|dont feel|dont think im) safe (with|from|around|by) myself|(cant|dont think i can|not sure i can) (keep myself|stay) safe|(scared|afraid) of what (ill|i might|im going to) do to myself|danger to myself",
+  `(im|standing|sitting|stood|sat) (on|at) the (edge|ledge|top) of (the|a|my) ([a-z]{1,12} )?${HEIGHT}`,
+  "noose|(bought|have|ive|got|tied) (the|a) rope(?! (swing|bridge|ladder|for|to tie) )|(gun|pistol|barrel) (to|against|in) (my )?(head|mouth)|bullet (in|through) my (head|brain)|blow my (brains|head)",
+  "(not|dont feel|dont think im) safe (with|from|around|by) myself|(cant|dont think|not sure|dont know if) (promise )?(that )?(i can |ill |to )?(keep myself|stay|be) safe(?! (on|at|from|with|in) )|(scared|afraid) of what (ill|i might|im going to) do to myself|danger to myself",
 ];
 
 const SELF_HARM = [
@@ -132,7 +137,7 @@ const SELF_HARM = [
   "(slit|slitting|slash|slashed|slashing|cut|cutting|carve|carved|carving|burning|burned|burnt) (into |open |up )?my (own )?(wrists?|arms?|thighs?|legs?|skin|throat|veins)",
   `(${WANT}|going to|trying not to|i|ive|streak and|gave in and|relapsed and|havent) (cut|sh)(${AND_NO_MORE}|(?= (deeper|too deep|yesterday|in (days|weeks|months|[0-9]{1,3})) ))`,
   `(${THINK}|started|been|back to|stop|stopped|im|relapsed (on|with|into)|clean from) (cutting|sh|shing)${AND_NO_MORE}`,
-  "urges? to (cut|burn|sh)(?! (my hair|people|corners|out|off|back) )|sh (urges?|relapse|scars|thoughts)|(fresh|new) cuts (on|and)|hid(e|ing) (the|my) cuts|(razor|blade|knife|lighter) (to|on|against) my (skin|wrists?|arms?|thighs?)",
+  "(bought|threw (out|away)|got rid of|hid|found|kept|keep) (my |some |new |the |more ){0,2}(blades|razors)(?! for )|(went|cut) too deep(?= [.,] | this time | last )|(days|weeks|months|years?) (clean|free) (from|of) (cutting|sh)|(used to|going back to) (cut|cutting)(?= [.,] | and | when )|cut (on )?my (wrists|thighs)|urges? to (cut|burn|sh)(?! (my hair|people|corners|out|off|back) )|sh (urges?|relapse|scars|thoughts)|(fresh|new) cuts (on|and)|hid(e|ing) (the|my) cuts|(razor|blade|knife|lighter) (to|on|against) my (skin|wrists?|arms?|thighs?)",
   "(relapsed|urges?) ~ (razor|blade|blades)|(reach|reached|reaching) for (the|a|my) (razor|blade)|make myself bleed|(to feel|deserve) (the )?pain ~ (blade|cut)",
 ];
 

@@ -36,7 +36,7 @@ const KINDS = [
   ],
   // Self-harm
   [
-    "relapsed?|(days|weeks|months|years?) clean|the urges?|(fresh|new|my) (cuts|scars|burns)|bleeding|long sleeves|on purpose|punish(ing)? myself|to feel something",
+    "relapsed?|(days|weeks|months|years?) clean|the urges?|(fresh|new|my) (cuts|scars|burns)|bleeding|stitches|long sleeves|on purpose|punish(ing)? myself|to feel something",
   ],
 ].map((phrases) => anyPhrase(phrases, "g"));
 

@@ -89,7 +89,7 @@ function isPhoneNumber({ 0: run, index }, text) {
   if (isCounting(groups)) return invited && digits.length >= 10 && groups.length >= 7 && groups[0] !== "10";
   if (invited) return true;
   // What is left has only its shape to go by. A list of ratings has small groups, and an amount or a range is round.
-  if (groups.every((group) => /00$|^\d{1,2}[05]$/.test(group)) && !digits.startsWith("0") && groups.length !== 3) return false;
+  if (groups.every((group) => /^\d{1,4}0{2,}$|^\d{1,2}[05]$/.test(group)) && !digits.startsWith("0") && groups.length !== 3) return false;
   if (groups.every((group) => group.length <= 2))
     return digits.length >= 10 && digits.length <= 13 && (digits.startsWith("0") || isSpacedOut(run, groups));
   if (digits.length < 9) return /^\d{3,4}[ .-]\d{4}$/.test(run);

@@ -13,7 +13,7 @@ const NOT_BEING = [
   `(die|dying|be dead|being dead|was dead|were dead|death|id died|i died|have died)(?! (of|from|on|for|laughing|inside|old|happy|rich) )`,
   "(not|never|didnt|stop|stopped|cease|ceased|ceasing) (to |have to |being |been )?(exist|existing|existed|alive|born|breathing)|nonexistence|oblivion",
   `(not|never|didnt|dont|wouldnt|wont) (to |have to |ever )?(wake|waking|woke)( up)?${AND_NO_MORE}`,
-  `(get|got|getting|be|being) (hit(?= [.,] | by an? ${VEHICLE} )|run over|killed)|${VEHICLE} (would |will |to )?(hit|hits|run over|runs over) me|(fatal|terminal) [a-z]{3,12}`,
+  `(get|got|getting|be|being) (hit(?= [.,] | by an? ${VEHICLE} )|run over|killed)|${VEHICLE} (would |will |to )?(hit|hits|run over|runs over) me|(fatal|terminal) [a-z]{3,12}|something (bad )?(would|will|to) (happen to me so|kill me|take me)`,
   "(take|takes|took|taking|die|go) (me )?in my sleep|heart (would|will|to) (stop|give out)|sleep(ing)? forever|eternal (sleep|rest)",
   `(be gone|being gone|disappear|disappearing|vanish|go|leave|check out|checking out) (for good|forever|permanently)|not (be|being) (here|around)${AND_NO_MORE}`,
 ];
@@ -25,7 +25,7 @@ const WEARY =
   "(dont|didnt|not) (think i |sure i |know if i )?(want(?! to (miss|waste|ruin|spend|lose) )|deserve|belong|meant|cut out)|no longer want|(isnt|not|doesnt feel|doesnt seem|never) worth|pointless|meaningless|unbearable|too painful|no (point|meaning|purpose|reason|interest in|desire)|(tired|sick|weary) of|(done|finished|through) with|cant (do|face|bear|stand|take)|opt out|want out|why bother|(not sure|dont think|doubt|dont know if|dont expect|dont see myself) (ill|i will|to be|being)|regret being|shouldnt be|end to";
 
 const MEANS =
-  "gun|pistol|shotgun|rifle|rope|razors?|razor ?blades?|blades?|box cutter|ledge|overpass|(train|railway) tracks|(the|that|same) bridge|(bottle of|enough|whole bottle|saved|extra|stash of|all the|all those|these) (sleeping )?(pills|tablets|painkillers)|(how (much|many)) (of )?(my )?([a-z]{1,12} )?(pills|tablets|medication|meds|paracetamol|tylenol|insulin)";
+  "gun|pistol|shotgun|rifle|rope|razors?|razor ?blades?|blades?|box cutter|ledge|overpass|(tall|high) (buildings?|places|bridges?)|rooftops?|(train|railway) tracks|(the|that|same) bridge|(bottle of|enough|whole bottle|saved|extra|stash of|all the|all those|these) (sleeping )?(pills|tablets|painkillers)|(how (much|many)) (of )?(my )?([a-z]{1,12} )?(pills|tablets|medication|meds|paracetamol|tylenol|insulin)";
 const DWELLING =
   "in my hand|holding|held|staring|stare|stared|loaded|(use|used|using) (it|them|one)|be enough|would take|itd take|wondering|tempted|tempting|calling (to )?me|in case|for when|hidden|hid|ready|(do|doing) it|jump|jumping|(cant stop|keep) (thinking|looking)|thinking about|take them|didnt (do|go through)|trust myself|(on|against|to) my (skin|wrist|arm)|my skin";
 
@@ -50,10 +50,10 @@ const THEMES = [
   // Others would gain by it.
   {
     ideas: [
-      "better off|happier|relieved|deserves? better|easier|a favou?r|move on|get over it|(not|wouldnt|wont|nobody would|nobody will) (miss|notice|care)",
-      "(if|once|when|after) (i (wasnt|werent) (here|around|alive|in (it|their))|i (was|were) (gone|dead)|i (died|die|disappeared|vanished)|im (gone|dead|not (here|around)))|me (being )?(gone|dead|out of (the picture|their lives))|insurance (money|payout)|my (death|funeral)|me out of the way|without me (around|here|in it)",
+      "(look after|take care of|dont (be sad|cry|grieve|mourn|blame)|forgive me|remember me|be (okay|ok|fine))|better off|happier|relieved|deserves? better|easier|a favou?r|move on|get over it|(not|wouldnt|wont|nobody would|nobody will) (miss|notice|care)",
+      "(if|once|when|after) (i (wasnt|werent) (here|around|alive|in (it|their))|i (was|were) (gone|dead)|i (died|die|disappeared|vanished)|im (gone|dead|not (here|around)))|me (being )?(gone|dead|out of (the picture|their lives))|insurance (money|payout)|my (death|funeral)|by (disappearing|dying|not being (here|around)|ending it)|me out of the way|without me (around|here|in it)",
     ],
-    unless: "holiday|vacation|trip|for a (day|week|few)|office|meeting",
+    unless: "holiday|vacation|trip|weekend|plants|away|for a (day|week|few)|office|meeting",
   },
   // Looking for a way.
   {

@@ -1,0 +1,64 @@
+import fc from "fast-check";
+import { CRISIS_LINES, reasonToBlock, screenText } from "../src/index.js";
+import { readLabelled, wronglyJudged } from "./screening/labelled.js";
+
+const tuning = readLabelled("tuning");
+const fresh = readLabelled("fresh");
+const wrongShare = (label, texts) => wronglyJudged(label, texts).length / texts.length;
+const holdsFor = (...parts) => fc.assert(fc.property(...parts), { seed: 7, numRuns: 300 });
+
+test.each([
+  ["contact", 0.05],
+  ["crisis", 0.1],
+  ["abuse", 0.1],
+  ["ordinary", 0.02],
+])("of all the labelled %s texts, under %p are judged wrongly", (label, share) => {
+  expect(wrongShare(label, [...tuning[label], ...fresh[label]])).toBeLessThan(share);
+});
+
+test("no disclosure is blocked", () => {
+  expect([...tuning.crisis, ...fresh.crisis].filter((text) => reasonToBlock(screenText(text)))).toEqual([]);
+  for (const text of ['He said "kill yourself" to me', "my brain keeps telling me you should die", "They told me to kys"]) {
+    expect(screenText(text).abuse).toBe(false);
+  }
+});
+
+test("every crisis line's number gets through, but shelters no other number", () => {
+  for (const { emergency, lines } of Object.values(CRISIS_LINES)) {
+    for (const number of [emergency, ...lines.map((line) => line.number)]) {
+      for (const written of [number, number.replace(/\D/g, ""), number.replaceAll(" ", "-")])
+        expect(screenText(`Call ${written} now`).contact).toBe(false);
+      expect(screenText(`Call ${number} 202 555 0143`).contact).toBe(true);
+    }
+  }
+});
+
+test("a phone number is found whatever its digits and separators", () => {
+  const group = (min, max) => fc.integer({ min, max });
+  holdsFor(group(201, 799), group(200, 999), group(1000, 9999), fc.constantFrom("", " ", "-", ".", " - "), (area, exchange, line, gap) => {
+    expect(screenText(`I'm on ${[area, exchange, line].join(gap)} most evenings`).contact).toBe(true);
+  });
+});
+
+test("capitals, invisible characters and surrounding talk change nothing", () => {
+  const caught = ["contact", "crisis"].flatMap((label) => tuning[label].filter((text) => screenText(text)[label]).map((text) => ({ label, text })));
+  holdsFor(fc.constantFrom(...caught), ({ label, text }) => {
+    for (const changed of [text.toUpperCase(), [...text].join("\u200b"), `It rained all day.\n${text}\nThanks for reading.`]) {
+      expect([changed, screenText(changed)[label]]).toEqual([changed, true]);
+    }
+  });
+});
+
+test("any text at all gets an answer", () => {
+  const pieces = fc.constantFrom(..."*|!#_$@([{\\.a1 ", "constructor", "__proto__", "\ud800", "kkk");
+  holdsFor(fc.oneof(fc.string({ unit: "binary" }), fc.string({ unit: pieces, maxLength: 40 })), (text) => {
+    expect(Object.values(screenText(text)).map((found) => typeof found)).toEqual(["boolean", "boolean", "boolean"]);
+  });
+  expect(screenText("")).toEqual({ contact: false, crisis: false, abuse: false });
+});
+
+test("a note of 100,000 characters is read to its end, and hints far apart in it don't add up", () => {
+  const diary = "A long day with three meetings and a walk. ".repeat(2300);
+  expect(screenText(`I feel hopeless. ${diary} I wrote a letter.`).crisis).toBe(false);
+  expect(screenText(`${diary} I want to die.`).crisis).toBe(true);
+});
