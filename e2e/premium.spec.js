@@ -14,13 +14,18 @@ async function openPaywall(page) {
   await expect(heading(page, "Open every tool")).toBeVisible();
 }
 
+async function openLocked(page, { title }) {
+  await openTab(page, "Explore");
+  await page.getByRole("searchbox", { name: "Search the library" }).fill(title);
+  await lockedItem(page).filter({ hasText: title }).click();
+  await expect(heading(page, "Open every tool")).toBeVisible();
+}
+
 /** Signs in, and opens a premium tool from Explore. Gives the tool. */
 async function wantPremiumTool(page, member) {
   const tool = (await member.get("/content")).body.content.find(({ premium, type }) => premium && type === "tool");
   await signIn(page, member);
-  await openTab(page, "Explore");
-  await lockedItem(page).filter({ hasText: tool.title }).click();
-  await expect(heading(page, "Open every tool")).toBeVisible();
+  await openLocked(page, tool);
   return tool;
 }
 
@@ -147,8 +152,7 @@ test.describe("on a server whose clock can be moved", () => {
 
     server.advance(31 * DAY_MS);
     await page.goto("/");
-    await openTab(page, "Explore");
-    await lockedItem(page).filter({ hasText: tool.title }).click();
+    await openLocked(page, tool);
     await expect(shown(page, "It has ended.")).toBeVisible();
     await button(page, SUBSCRIBE).click();
     await expect(heading(page, tool.title)).toBeVisible();

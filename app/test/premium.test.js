@@ -21,6 +21,7 @@ let fake, binding;
 const entitlementOf = (account) => ({ ...account.entitlement, serverTime: new Date(realNow()).toISOString() });
 const acceptPurchase = ({ account }) => ({ status: "active", entitlement: entitlementOf(makePremium(account)) });
 const tier = () => useEntitlement.getState().tier;
+const stack = () => navigationRef.getRootState().routes.map(({ name }) => name);
 const moveClock = (days) => void (Date.now = () => realNow() + days * DAY_MS);
 
 beforeEach(() => {
@@ -52,9 +53,17 @@ describe("the Paywall", () => {
     await openPaywall({ next: { name: "Password" } });
     await screen.findByText(/You pay \$9.99 through the App Store. It renews each month/);
     await press(SUBSCRIBE);
-    await waitFor(() => expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual(["Tabs", "Password"]));
+    await waitFor(() => expect(stack()).toEqual(["Tabs", "Password"]));
     expect(binding.purchase).toHaveBeenCalledWith({ productId: "premium_monthly", accountToken: fake.account().user.id, replaces: null });
     expect(fake.calls.find(({ path }) => path === "/billing/purchases").body).toEqual({ store: "apple", proof: "signed" });
+  });
+
+  test("leaves the stack when premium arrives under another screen", async () => {
+    await openPaywall({ next: { name: "Password" } });
+    await press("Terms");
+    makePremium(fake.account());
+    await act(refreshEntitlement);
+    expect(stack()).toEqual(["Tabs", "Terms"]);
   });
 
   test("says nothing of a cancelled purchase, toasts a failure, and explains a pending one", async () => {
