@@ -1,7 +1,7 @@
 // Writes docs/openapi.json from the route declarations and core's schemas. With --check it only says whether the file is current.
 import { readFileSync, writeFileSync } from "node:fs";
 import { isDeepStrictEqual } from "node:util";
-import { RECORD_TYPES, instantSchema } from "@wellness/core";
+import { RECORD_TYPES, SYNC_BATCH_SIZE, instantSchema } from "@wellness/core";
 import { z } from "zod";
 import { ignoreOverride, zodToJsonSchema } from "zod-to-json-schema";
 import { FEATURES } from "../src/features/index.js";
@@ -28,7 +28,7 @@ const NAMED = { ...records, tombstone, change, failure };
 const RECORD_ROUTES = {
   "put /checkins/:id": { body: records.checkIn.partial({ id: true }), reply: records.checkIn.or(tombstone) },
   "post /sync": {
-    body: z.object({ changes: z.array(change) }),
+    body: z.object({ changes: z.array(change).max(SYNC_BATCH_SIZE) }),
     reply: z.object({ accepted: z.number().int(), refused: z.array(failure.extend({ index: z.number().int() })) }),
   },
   "get /sync": { reply: z.object({ changes: z.array(change), cursor: z.string(), more: z.boolean(), reset: z.boolean() }) },

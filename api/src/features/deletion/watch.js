@@ -15,9 +15,14 @@ export async function watchLedger(context) {
   async function reconcile() {
     const current = { epoch: await readEpoch(db), at: performance.now() };
     const sameHistory = current.epoch === last?.epoch;
-    if (!sameHistory) await notePending(db, await ledger.read());
+    const stored = await storedEntries(db, sameHistory ? (current.at - last.at) / 1000 + OVERLAP_SECONDS : undefined);
+    if (!sameHistory) {
+      const known = new Set(stored.map(({ accountHash }) => accountHash));
+      const forgotten = (await ledger.read()).filter(({ accountHash }) => !known.has(accountHash));
+      await notePending(db, forgotten);
+    }
     await erasePending(context);
-    await ledger.keep(await storedEntries(db, sameHistory ? (current.at - last.at) / 1000 + OVERLAP_SECONDS : undefined));
+    await ledger.keep(stored);
     last = current;
   }
 
