@@ -125,6 +125,13 @@ describe("one person, one account", () => {
     expect((await holder.member.post("/plan-check", { carrier, ...parent })).body.covered).toBe(true);
   });
 
+  test("deleting the account frees the person", async () => {
+    const person = aPerson();
+    const carrier = await addRosterCarrier(server, [person]);
+    await (await checkAsNewMember(carrier, person)).member.post("/me/delete", { confirm: "DELETE" }).expect(200);
+    expect((await checkAsNewMember(carrier, person)).covered).toBe(true);
+  });
+
   test.each([
     ["removing the plan", ({ member }) => member.delete("/plan-check").expect(200)],
     ["erasing the account's data", ({ member }) => server.context.db.transaction((tx) => healthPlan.eraseData(server.context, tx, member.user.id))],
@@ -167,7 +174,7 @@ test("details are readable in their owner's export, and in no table or log", asy
   const person = aPerson({ memberId: "PRIVATE4471", dob: "1961-12-27", firstName: "Philippa" });
   const carrier = await addRosterCarrier(server, [person]);
   const { member } = await checkAsNewMember(carrier, person);
-  const { healthPlan: exported } = await healthPlan.exportData(server.context, member.user.id);
+  const { healthPlan: exported } = (await member.get("/me/export").expect(200)).body;
   expect(exported).toMatchObject({ details: { carrier, memberId: "PRIVATE4471", dob: "1961-12-27", zip: "05401" }, status: "confirmed" });
 
   const { db } = server.context;

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, planNotice } from "@wellness/core";
-import { recheckCovers } from "../src/features/healthPlan/recheck.js";
 import { healthPlan } from "../src/features/healthPlan/index.js";
+import { recheckCovers } from "../src/features/healthPlan/recheck.js";
 import { addPayerCarrier, startPayer } from "./support/payer.js";
 import { aPerson, addRosterCarrier, dayIn, entitlementOf, loadRoster, rosterOf } from "./support/plans.js";
 import { startTestServer } from "./support/server.js";

@@ -88,7 +88,7 @@ test("after a no at the recheck, Home's notice leads to the saved details, and c
   cover(fake.account(), { days: 4, status: "refused" });
   fake.on("GET /plan-check", () => ({ carriers: [BIRCH], details: { carrier: "birch", memberId: "OLD77421", dob: "1984-03-09", zip: "05401" } }));
   await launchSignedIn(fake);
-  await screen.findByText(/Birch Mutual didn't confirm your cover, so Premium ends in 4 days/);
+  await screen.findByText(/Birch Mutual didn't confirm your coverage, so Premium ends in 4 days/);
   await press("Review plan details");
   fireEvent.changeText(await screen.findByDisplayValue("OLD77421"), "NEW88532");
   await press("Check coverage");

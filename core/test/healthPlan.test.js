@@ -92,6 +92,11 @@ describe("the notice", () => {
     expect(planNotice(entitlementWith(refused), 30 * DAY_MS - HOUR_MS).text).toContain("within a day");
   });
 
+  test("names the plan's last day", () => {
+    const ending = nextCover(null, { outcome: "covered", endsOn: "1970-01-05" }, 0);
+    expect(planNotice(entitlementWith(ending), 0).text).toContain("covers you through January 5");
+  });
+
   test("never presents the recheck date as an end, even from an old copy", () => {
     expect([29, 31].map((day) => planNotice(entitlementWith(confirmed), day * DAY_MS))).toEqual([null, null]);
   });

@@ -8,6 +8,8 @@ function within(milliseconds) {
   return wholeDays < 1 ? "within a day" : wholeDays === 1 ? "in 1 day" : `in ${wholeDays} days`;
 }
 
+const monthAndDay = (day) => new Date(day).toLocaleDateString("en-US", { month: "long", day: "numeric", timeZone: "UTC" });
+
 function noticeOf({ carrierName, status, endsOn, expiresAt }, now) {
   const left = Date.parse(expiresAt) - now;
   if (Math.abs(left) > NOTICE_MS) return null;
@@ -18,11 +20,11 @@ function noticeOf({ carrierName, status, endsOn, expiresAt }, now) {
     return { kind: "ended", title: "Premium through your plan has ended", text };
   }
   if (endOfPlanDay(endsOn) <= Date.parse(expiresAt)) {
-    const text = `${carrierName} lists your cover as ending ${within(left)}. If it renews, Premium carries on. If you have a new plan, add it.`;
-    return { kind: "ending", title: "Your plan's cover ends soon", text };
+    const text = `${carrierName} covers you through ${monthAndDay(endsOn)}. If it renews, Premium carries on. If you have a new plan, add it.`;
+    return { kind: "ending", title: "Your plan's coverage ends soon", text };
   }
   if (status === "refused") {
-    const text = `${carrierName} didn't confirm your cover, so Premium ends ${within(left)}. If you have a new card, update your details.`;
+    const text = `${carrierName} didn't confirm your coverage, so Premium ends ${within(left)}. If you have a new card, update your details.`;
     return { kind: "refused", title: "Please check your plan details", text };
   }
   if (status === "unreachable") {

@@ -33,5 +33,5 @@ export async function askPayer(context, carrier, details) {
   if (!answer.rejections?.some((code) => MAY_BE_DEPENDANT.includes(code))) return answer;
   const asDependant = await inquire(context, carrier, details, true);
   // A payer that gives everyone an ID of their own refuses the dependant form, and its first answer stands.
-  return asDependant.fault ? answer : asDependant;
+  return /^(AAA|X12_999)/.test(asDependant.fault ?? "") ? answer : asDependant;
 }

@@ -32,7 +32,7 @@ export function Covered({ title, carrierName, therapyInNetwork, onContinue }) {
       <Row
         icon={CalendarCheck}
         title={`We check again within ${PLAN_DAYS.term} days`}
-        detail={`You'll see a notice on Home before cover ends. If we can't reach your plan, Premium stays on for ${PLAN_DAYS.grace} more days.`}
+        detail={`You'll see a notice on Home before coverage ends. If we can't reach your plan, Premium stays on for ${PLAN_DAYS.grace} more days.`}
       />
       {overpayment && <Notice title={overpayment.title}>{overpayment.text}</Notice>}
     </Screen>

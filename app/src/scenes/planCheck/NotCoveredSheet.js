@@ -11,7 +11,7 @@ export function NotCoveredSheet({ open, onClose }) {
   return (
     <Sheet open={open} title="Not covered with these details" onClose={onClose}>
       <Text>Compare them with your card. If they match, the number on its back can tell you whether your plan includes this app.</Text>
-      <Text>Cover unlocks one account, so if you used it with another e-mail, sign in with that one.</Text>
+      <Text>Coverage unlocks one account, so if you used it with another e-mail, sign in with that one.</Text>
       <Text tone="hint">
         {premium ? "The Premium that you have now is unchanged." : "Check-ins, the free tools and the community stay open to you."}
       </Text>

@@ -30,8 +30,8 @@ function Introduction() {
   const notice = planNotice(entitlement, useRoughTime());
   if (notice) return <Notice title={notice.title}>{notice.text}</Notice>;
   const [title, text] = entitlement.plan?.active
-    ? ["Your plan details", "New card or new plan? Update them here. Your current cover stays while we check."]
-    : ["Is Premium part of your plan?", "Have your insurance card ready. It takes about a minute."];
+    ? ["Your plan details", "New card or new plan? Update them here. Your current coverage stays while we check."]
+    : ["Is Premium part of your plan?", "It takes a minute, with your insurance card."];
   return (
     <View>
       <Text variant="section">{title}</Text>
@@ -80,7 +80,7 @@ export function PlanForm({ title, carriers, saved, onCovered }) {
 
   const footer = (
     <>
-      <ErrorNotice error={form.error} />
+      {online && <ErrorNotice error={form.error} />}
       <Button label={form.busy ? "Asking your plan" : "Check coverage"} disabled={!online} busy={form.busy} onPress={submit} />
     </>
   );
@@ -99,7 +99,7 @@ export function PlanForm({ title, carriers, saved, onCovered }) {
       />
       <Field
         label="Member ID"
-        hint={isDemo ? "In this demo TEST12345 is covered, and SLOW12345 times out." : "On the front of your card, with any letters before it."}
+        hint={isDemo ? "Demo: TEST12345 is covered, SLOW12345 times out." : "As on your card, with any letters."}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
