@@ -28,9 +28,8 @@ const anyStep = fc.oneof(
   step(1, "deliverLate", {}),
   step(1, "replayFirstProof", { pick }),
   step(2, "setOutage", { store, down: fc.boolean() }),
-  step(2, "checkPlan", {}),
-  step(3, "setPlanAnswer", { answer: fc.constantFrom("yes", "no", "down") }),
-  step(9, "passTime", { days: fc.constantFrom(1, 2, 5, 13, 26, 26, 31) }),
+  step(2, "checkPlan", { answer: fc.constantFrom("yes", "yes", "no", "down") }),
+  step(9, "passTime", { days: fc.constantFrom(1, 2, 5, 13, 26, 26, 31), answer: fc.constantFrom("yes", "no", "down") }),
 );
 
 /** One member, a stranger who gets hold of their proofs, and what can happen to them. Each action also tells the model. */
@@ -40,10 +39,11 @@ async function createWorld() {
   const model = createPremiumModel(server.now);
   const card = { memberId: randomUUID().slice(-12).toUpperCase(), dob: "1990-01-31" };
   const [purchases, late] = [[], []];
-  let planAnswer;
 
   const isUp = (purchase) => !server[purchase.store].outage;
   const picked = (index) => purchases[index % purchases.length];
+
+  const letPlanSay = (answer) => Object.assign(payer, { down: answer === "down", members: [{ ...card, active: answer !== "no" }] });
 
   async function tell(purchase, send) {
     await send();
@@ -88,27 +88,23 @@ async function createWorld() {
 
     setOutage: ({ store, down }) => void (server[store].outage = down ? { status: 503 } : null),
 
-    setPlanAnswer({ answer }) {
-      planAnswer = answer;
-      Object.assign(payer, { down: answer === "down", members: [{ ...card, active: answer !== "no" }] });
-    },
-
-    async checkPlan() {
+    async checkPlan({ answer }) {
+      letPlanSay(answer);
       const details = { carrier, ...card, zip: "10001", firstName: "Sam", lastName: "Reed" };
-      await member.post("/plan-check", details).expect(planAnswer === "down" ? 503 : 200);
-      if (planAnswer === "yes") model.confirmCover();
+      await member.post("/plan-check", details).expect(answer === "down" ? 503 : 200);
+      if (answer === "yes") model.confirmCover();
     },
 
-    async passTime({ days }) {
+    async passTime({ days, answer }) {
+      letPlanSay(answer);
       // The extra minute keeps every check clear of the instant at which something ends.
       await server.pass(days * DAY_MS + MINUTE_MS);
       await server.runJob("recheck-plans");
-      model.recheckCover(planAnswer);
+      model.recheckCover(answer);
       for (const purchase of purchases) await tell(purchase, () => model.knows(purchase) || report(member, purchase));
     },
   };
 
-  actions.setPlanAnswer({ answer: "yes" });
   for (const store of ["apple", "google"]) actions.setOutage({ store, down: false });
   return { member, stranger, model, actions };
 }
@@ -133,5 +129,5 @@ test("store events, plan answers, outages and time, in any order, leave the righ
   if (process.env.PROPERTY_SEED) return;
   const stores = ["active true", "grace true", "onHold false", "refunded false", "ended false"].map((state) => `store ${state}`);
   const plans = ["confirmed true", "unreachable true", "unreachable false", "refused true", "refused false"].map((state) => `plan ${state}`);
-  expect([...seen]).toEqual(expect.arrayContaining([...stores, ...plans]));
+  expect([...stores, ...plans].filter((state) => !seen.has(state))).toEqual([]);
 }, 900_000);
