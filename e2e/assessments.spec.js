@@ -66,7 +66,17 @@ test("Acceptance check 4: a self-harm answer of 1 opens Crisis before the result
   await expect.poll(() => storedRecords(member, "assessmentResult")).toMatchObject([{ score: 1, selfHarm: true }]);
 });
 
-for (const [way, leave] of Object.entries({ "Stop here": (page) => button(page, "Stop here").click(), "the browser": (page) => page.goBack() })) {
+const WAYS_OUT = {
+  "Stop here": (page) => button(page, "Stop here").click(),
+  async "going back through every question"(page) {
+    for (let question = 9; question > 0; question--) {
+      await expect(shown(page, `Question ${question} of 9`)).toBeVisible();
+      await (question === 1 ? page.goBack() : button(page, "Back").click());
+    }
+  },
+};
+
+for (const [way, leave] of Object.entries(WAYS_OUT)) {
   test(`leaving by ${way} after a self-harm answer opens Crisis`, async ({ page, member }) => {
     await signIn(page, member);
     await start(page, "Depression");

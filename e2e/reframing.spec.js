@@ -11,7 +11,7 @@ const next = (page) => button(page, "Next").click();
 
 async function startRecord(page) {
   await openTab(page, "Explore");
-  await page.getByRole("textbox", { name: /Search/ }).fill("Untangle");
+  await page.getByLabel("Search the library").fill("Untangle");
   await button(page, /Untangle a thought/).click();
 }
 
@@ -37,6 +37,8 @@ test("six steps end in a before and after, a saved record and one completion", a
   await writeFirstSteps(page);
 
   for (const name of ["Ashamed", "Anxious"]) await page.getByRole("checkbox", { name }).click();
+  await expectAccessible(page);
+  await next(page);
   for (const now of [50, 60, 70]) await button(page, `More ashamed, now ${now}`).click();
   const anxious = page.getByRole("group", { name: "Anxious" });
   await anxious.scrollIntoViewIfNeeded();
@@ -79,6 +81,8 @@ test("the thought is still on screen at the thinking traps, down to the last of 
   await startRecord(page);
   await writeFirstSteps(page);
   await page.getByRole("checkbox", { name: "Sad" }).click();
+  await next(page);
+  await expect(page.getByRole("group", { name: "Sad" })).toBeInViewport();
   await next(page);
   await page.getByRole("checkbox", { name: /Personalising/ }).click();
   await expect(shown(page, THOUGHT)).toBeInViewport({ ratio: 1 });

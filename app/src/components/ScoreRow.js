@@ -3,7 +3,6 @@ import { TOP_ANSWER, changeWords } from "@wellness/core";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
 import { Icon } from "./Icon";
-import { Ring } from "./Ring";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
@@ -19,7 +18,14 @@ export function ScoreRow({ title, result }) {
       onPress={() => navigation.navigate("AssessmentResult", { id })}
       className="flex-row items-center gap-3"
     >
-      <Ring value={score / highest} label={String(score)} />
+      <View className="min-w-[52px] items-center rounded-tile bg-tint p-1">
+        <Text variant="section" plain>
+          {score}
+        </Text>
+        <Text variant="label" tone="hint">
+          of {highest}
+        </Text>
+      </View>
       <View className="flex-1">
         <Text weight="semibold">{title}</Text>
         <Text variant="caption" tone="hint">

@@ -17,8 +17,8 @@ import { useLibrary } from "../../stores/library";
 import { HelpForWords } from "./HelpForWords";
 import { USUAL_CONTENT_ID, hintsOf } from "./hints";
 import { PinnedThought } from "./PinnedThought";
-import { STEP_BODIES } from "./steps";
-import { UnfinishedOffer } from "./UnfinishedOffer";
+import { FeelingChoice, STEP_BODIES } from "./steps";
+import { EarlierRecords } from "./EarlierRecords";
 import { useDraft } from "./useDraft";
 
 const MOOD_QUESTION = "And your mood overall? (optional)";
@@ -35,13 +35,15 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
   const [resumedAt] = useState(stepToResume(record));
   const [index, setIndex] = useState(REFRAMING_STEPS.indexOf(resumedAt ?? "situation"));
   const [checked, setChecked] = useState(false);
+  const [choosing, setChoosing] = useState(record.feelings.length === 0);
   const [moodAfter, setMoodAfter] = useState(null);
   const [unsavedExit, setUnsavedExit] = useState(null);
   const toolId = record.contentId ?? contentId;
   const item = useLibrary().content.find((each) => each.id === toolId);
   const { title, text } = hintsOf(item)[index];
   const step = REFRAMING_STEPS[index];
-  const Body = STEP_BODIES[step];
+  const beforeRatings = step === "feelings" && choosing;
+  const Body = beforeRatings ? FeelingChoice : STEP_BODIES[step];
   const gap = gapInStep(step, record);
   const isLast = index === REFRAMING_STEPS.length - 1;
 
@@ -49,6 +51,13 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
     save();
     setChecked(false);
     setIndex(next);
+  }
+
+  function goOn() {
+    setChecked(Boolean(gap));
+    if (gap) return;
+    if (beforeRatings) setChoosing(false);
+    else turnTo(index + 1);
   }
 
   useStepBack(index, turnTo, async (proceed) => ((await save()) ? proceed() : setUnsavedExit({ proceed })));
@@ -65,18 +74,18 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
   return (
     <Screen
       // Each step starts at the top of its page.
-      key={step}
+      key={`${step} ${beforeRatings}`}
       title={item?.title ?? "Thought record"}
       band={<Pinned step={step} record={record} />}
       footer={
         <>
-          <ErrorNotice error={error ?? finishing.error} />
+          <ErrorNotice error={error ?? finishing.error ?? (checked && gap && { message: gap })} />
           <View className="flex-row flex-wrap gap-2">
             <Button variant="text" label="Save and close" onPress={() => navigation.pop()} />
             {isLast ? (
               <Button className="grow" label="Finish" busy={finishing.busy} onPress={finishing.run} />
             ) : (
-              <Button className="grow" label="Next" onPress={() => (gap ? setChecked(true) : turnTo(index + 1))} />
+              <Button className="grow" label="Next" onPress={goOn} />
             )}
           </View>
         </>
@@ -90,13 +99,13 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
         </Text>
         <Text tone="hint">{text}</Text>
       </View>
-      <Body record={record} change={change} gap={checked ? gap : null} />
+      <Body record={record} change={change} chooseAgain={() => setChoosing(true)} />
       {isLast && moodBefore !== null && (
         <Labelled label={MOOD_QUESTION}>
           <MoodPicker label={MOOD_QUESTION} value={moodAfter} onChange={setMoodAfter} />
         </Labelled>
       )}
-      {index === 0 && !id && !record.situation && <UnfinishedOffer exceptId={record.id} />}
+      {index === 0 && !id && !record.situation && <EarlierRecords exceptId={record.id} />}
       <ConfirmSheet
         open={unsavedExit !== null}
         title="Your latest words aren't saved"

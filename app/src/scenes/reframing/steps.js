@@ -1,6 +1,7 @@
 import { FEELINGS, MOST_RATED_FEELINGS, THINKING_TRAPS, THOUGHT_TEXT_LIMIT, feelingWord, feelingsFor } from "@wellness/core";
 import { useState } from "react";
 import { View } from "react-native";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Chip, Chips, Option, toggled } from "../../components/Choices";
 import { Field, Labelled } from "../../components/Field";
@@ -12,7 +13,7 @@ const OTHER_FEELINGS = FEELINGS.filter((feeling) => !HARD_FEELINGS.includes(feel
 const COUNT_FROM = THOUGHT_TEXT_LIMIT * 0.8;
 const MOST_QUESTIONS = 3;
 
-function Words({ part, record, change, gap, ...field }) {
+function Words({ part, record, change, label, placeholder }) {
   const { length } = record[part];
   return (
     <Field
@@ -20,10 +21,10 @@ function Words({ part, record, change, gap, ...field }) {
       inputClassName="h-36"
       maxLength={THOUGHT_TEXT_LIMIT}
       value={record[part]}
-      error={gap}
       hint={length >= COUNT_FROM ? `${length} of ${THOUGHT_TEXT_LIMIT} characters` : "Saved as you write."}
       onChangeText={(text) => change({ [part]: text })}
-      {...field}
+      label={label}
+      placeholder={placeholder}
     />
   );
 }
@@ -34,31 +35,39 @@ const Thought = (step) => <Words {...step} part="thought" label="Automatic thoug
 
 const rated = (feelings, name, rating) => feelings.map((feeling) => (feeling.name === name ? { ...feeling, ...rating } : feeling));
 
-function Feelings({ record: { feelings }, change, gap }) {
+/** Comes before the ratings as a page of its own. Below it, on a small phone, they would be passed over unseen. */
+export function FeelingChoice({ record: { feelings }, change }) {
   const [showAll, setShowAll] = useState(false);
   const chosen = feelings.map(({ name }) => name);
   const offered = new Set([...HARD_FEELINGS, ...(showAll ? OTHER_FEELINGS : []), ...chosen]);
   const toggle = (name) =>
     change({ feelings: chosen.includes(name) ? feelings.filter((each) => each.name !== name) : [...feelings, { name, before: 50, after: null }] });
   return (
+    <Labelled label={`Choose up to ${MOST_RATED_FEELINGS}`}>
+      <Chips label="Feelings">
+        {[...offered].map((name) => (
+          <Chip
+            key={name}
+            label={feelingWord(name)}
+            selected={chosen.includes(name)}
+            disabled={!chosen.includes(name) && chosen.length >= MOST_RATED_FEELINGS}
+            onPress={() => toggle(name)}
+          />
+        ))}
+        {!showAll && <Chip role="button" label="More…" aria-label="More feelings" onPress={() => setShowAll(true)} />}
+      </Chips>
+    </Labelled>
+  );
+}
+
+function Feelings({ record: { feelings }, change, chooseAgain }) {
+  return (
     <>
-      <Labelled error={gap} hint={`Choose up to ${MOST_RATED_FEELINGS}, then rate each from 0 (not at all) to 100 (the strongest ever).`}>
-        <Chips label="Feelings">
-          {[...offered].map((name) => (
-            <Chip
-              key={name}
-              label={feelingWord(name)}
-              selected={chosen.includes(name)}
-              disabled={!chosen.includes(name) && chosen.length >= MOST_RATED_FEELINGS}
-              onPress={() => toggle(name)}
-            />
-          ))}
-          {!showAll && <Chip role="button" label="More…" aria-label="More feelings" onPress={() => setShowAll(true)} />}
-        </Chips>
-      </Labelled>
+      <Text weight="semibold">How strong, from 0 (not at all) to 100?</Text>
       {feelings.map(({ name, before }) => (
         <Intensity key={name} name={name} value={before} onChange={(value) => change({ feelings: rated(feelings, name, { before: value }) })} />
       ))}
+      <Button variant="text" label="Change the feelings" onPress={chooseAgain} />
     </>
   );
 }
@@ -110,7 +119,7 @@ function BalancedThought(step) {
 function Rerating({ record: { feelings, balancedThought }, change }) {
   return (
     <>
-      <Card surface="success" className="gap-0">
+      <Card surface="success" style={{ gap: 0 }}>
         <Text variant="label" weight="semibold" tone="onSuccess">
           Your balanced thought
         </Text>
@@ -131,7 +140,7 @@ function Rerating({ record: { feelings, balancedThought }, change }) {
   );
 }
 
-/** The body of each step. It takes `{ record, change, gap }`. */
+/** The body of each step. It takes `{ record, change, chooseAgain }`. */
 export const STEP_BODIES = {
   situation: Situation,
   thought: Thought,

@@ -6,7 +6,7 @@ import { Row } from "../../components/Row";
 import { useRecords } from "../../stores/diary";
 
 /** Under a blank first step: the way back to the last record if it is unfinished, and to all of them. */
-export function UnfinishedOffer({ exceptId }) {
+export function EarlierRecords({ exceptId }) {
   const navigation = useNavigation();
   const last = useRecords("thoughtRecord").find(({ id }) => id !== exceptId);
   if (!last) return null;
