@@ -94,3 +94,21 @@ test("opening a thought record and leaving it blank keeps nothing", async () => 
   await waitFor(() => expect(screenName()).toBe("Home"));
   expect(listRecords("thoughtRecord")).toEqual([]);
 });
+
+test("a record begun from a check-in logs the mood before and after", async () => {
+  await launchSignedIn(fake);
+  await goTo("Reframing", { contentId: "answer-a-what-if", moodBefore: 2 });
+  const steps = [
+    () => write("Situation", "A letter came"),
+    () => write("Automatic thought", "It will be bad news"),
+    () => press("Worried", "checkbox"),
+    () => press("More worried, now 50"),
+    () => press(/Fortune telling/, "checkbox"),
+    () => write("Balanced thought", "I can't know until I open it"),
+  ];
+  for (const step of steps) await step().then(() => press("Next"));
+  await press("Okay, 3 of 5", "radio");
+  await press("Finish");
+  expect(await screen.findByText("It feels about the same")).toBeOnTheScreen();
+  expect(listRecords("activityCompletion")).toMatchObject([{ contentId: "answer-a-what-if", moodBefore: 2, moodAfter: 3 }]);
+});

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { ASSESSMENT_TITLES } from "@wellness/core";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
 import { Option } from "../../components/Choices";
 import { HelpCard } from "../../components/HelpCard";
-import { ErrorNotice, Spinner } from "../../components/Notice";
+import { Spinner } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { StepFooter } from "../../components/StepFooter";
 import { StepProgress } from "../../components/StepProgress";
 import { Text } from "../../components/Text";
 import { useAnswers } from "./useAnswers";
@@ -33,13 +33,11 @@ export function Questions({ definition }) {
       key={index}
       title={ASSESSMENT_TITLES[kind]}
       footer={
-        <>
-          <ErrorNotice error={submitting.error} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button variant="text" label="Stop here" onPress={() => navigation.pop()} />
-            <Button className="grow" disabled={chosen === undefined} {...onward} />
-          </View>
-        </>
+        <StepFooter
+          error={submitting.error}
+          aside={{ label: "Stop here", onPress: () => navigation.pop() }}
+          onward={{ ...onward, disabled: chosen === undefined }}
+        />
       }
     >
       <StepProgress noun="Question" index={index} count={items.length} title={text} />

@@ -1,11 +1,10 @@
 import { ASSESSMENT_TITLES, TOP_ANSWER, changeWords, dayOf, definitionOf, isBeyondVariation } from "@wellness/core";
-import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card, Section } from "../../components/Card";
+import { DeleteButton } from "../../components/DeleteButton";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
-import { ConfirmSheet } from "../../components/Sheet";
 import { Suggestions } from "../../components/Suggestions";
 import { SyncMark } from "../../components/SyncMark";
 import { Text } from "../../components/Text";
@@ -48,7 +47,6 @@ function Score({ result, definition }) {
 
 export function ResultScreen({ route: { params } }) {
   const leave = useLeave();
-  const [deleting, setDeleting] = useState(false);
   const { assessments } = useLibrary();
   const history = useScoreHistories().find(({ results }) => results.some(({ id }) => id === params.id));
   const footer = <Button label="Done" onPress={leave} />;
@@ -74,16 +72,9 @@ export function ResultScreen({ route: { params } }) {
           <Suggestions />
         </Section>
       )}
-      <Button variant="text" label="Delete this result" onPress={() => setDeleting(true)} />
-      <ConfirmSheet
-        open={deleting}
-        title="Delete this result?"
-        confirmLabel="Delete"
-        onConfirm={() => removeRecord("assessmentResult", result.id).then(leave)}
-        onClose={() => setDeleting(false)}
-      >
+      <DeleteButton noun="result" onDelete={() => removeRecord("assessmentResult", result.id).then(leave)}>
         It goes from all your devices. {result.isBaseline && "Your next score will become the baseline."}
-      </ConfirmSheet>
+      </DeleteButton>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useRef, useState } from "react";
 import { Button } from "../../components/Button";
 import { Chip, Chips } from "../../components/Choices";
 import { DateTimeField } from "../../components/DateTimeField";
+import { DeleteButton } from "../../components/DeleteButton";
 import { Field, Labelled } from "../../components/Field";
 import { ErrorNotice } from "../../components/Notice";
 import { plural } from "../../components/plural";
@@ -44,7 +45,6 @@ function GoalReminder({ time, onChange }) {
 
 export function GoalFormScreen({ navigation, route: { params } }) {
   const [goal] = useState(useRecord("goal", params?.id));
-  const [deleting, setDeleting] = useState(false);
   const [wayOut, setWayOut] = useState(null);
   const settled = useRef(false);
   const leave = useLeave();
@@ -103,18 +103,11 @@ export function GoalFormScreen({ navigation, route: { params } }) {
             value={archived}
             onChange={(on) => form.set("archived", on)}
           />
-          <Button variant="text" label="Delete this goal" onPress={() => setDeleting(true)} />
+          <DeleteButton noun="goal" onDelete={() => deleteGoal(goal.id).then(finish)}>
+            Its ticks go with it, from all your devices.
+          </DeleteButton>
         </>
       )}
-      <ConfirmSheet
-        open={deleting}
-        title="Delete this goal?"
-        confirmLabel="Delete"
-        onConfirm={() => deleteGoal(goal.id).then(finish)}
-        onClose={() => setDeleting(false)}
-      >
-        Its ticks go with it, from all your devices.
-      </ConfirmSheet>
       <ConfirmSheet
         open={wayOut !== null}
         title="Leave without saving?"

@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { AssessmentChoices } from "../../components/AssessmentChoices";
-import { Button } from "../../components/Button";
 import { Chip, Chips } from "../../components/Choices";
 import { DateTimeField } from "../../components/DateTimeField";
 import { Drawing } from "../../components/Drawing";
-import { ErrorNotice } from "../../components/Notice";
 import { ReminderGate } from "../../components/ReminderGate";
 import { Screen } from "../../components/Screen";
+import { StepFooter } from "../../components/StepFooter";
 import { StepProgress } from "../../components/StepProgress";
 import { Text } from "../../components/Text";
 import { useAction } from "../../components/useAction";
@@ -29,13 +28,11 @@ function Step({ index, onBack, onDone, drawing, title, text, keepLabel = "Contin
       title="Getting started"
       onBack={onBack}
       footer={
-        <>
-          <ErrorNotice error={moving.error} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button variant="text" label="Skip" className="px-6" onPress={() => moving.run(false)} />
-            <Button className="grow" label={keepLabel} busy={moving.busy} onPress={() => moving.run(true)} />
-          </View>
-        </>
+        <StepFooter
+          error={moving.error}
+          aside={{ label: "Skip", onPress: () => moving.run(false) }}
+          onward={{ label: keepLabel, busy: moving.busy, onPress: () => moving.run(true) }}
+        />
       }
     >
       <StepProgress index={index} count={STEPS.length} title={title} />

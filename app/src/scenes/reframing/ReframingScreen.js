@@ -1,12 +1,11 @@
 import { REFRAMING_STEPS, gapInStep, stepToResume } from "@wellness/core";
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "../../components/Button";
 import { Labelled } from "../../components/Field";
 import { MoodPicker } from "../../components/MoodPicker";
-import { ErrorNotice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { ConfirmSheet } from "../../components/Sheet";
+import { StepFooter } from "../../components/StepFooter";
 import { StepProgress } from "../../components/StepProgress";
 import { Text } from "../../components/Text";
 import { useAction } from "../../components/useAction";
@@ -78,17 +77,11 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
       title={item?.title ?? "Thought record"}
       band={<Pinned step={step} record={record} />}
       footer={
-        <>
-          <ErrorNotice error={error ?? finishing.error ?? (checked && gap && { message: gap })} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button variant="text" label="Save and close" onPress={() => navigation.pop()} />
-            {isLast ? (
-              <Button className="grow" label="Finish" busy={finishing.busy} onPress={finishing.run} />
-            ) : (
-              <Button className="grow" label="Next" onPress={goOn} />
-            )}
-          </View>
-        </>
+        <StepFooter
+          error={error ?? finishing.error ?? (checked && gap && { message: gap })}
+          aside={{ label: "Save and close", onPress: () => navigation.pop() }}
+          onward={isLast ? { label: "Finish", busy: finishing.busy, onPress: finishing.run } : { label: "Next", onPress: goOn }}
+        />
       }
     >
       <StepProgress index={index} count={REFRAMING_STEPS.length} title={title} />

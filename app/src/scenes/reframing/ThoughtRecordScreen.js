@@ -1,12 +1,11 @@
 import { dayOf, feelingsShift, stepToResume, timeOf, trapName } from "@wellness/core";
 import Pencil from "lucide-react-native/icons/pencil";
-import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { DeleteButton } from "../../components/DeleteButton";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
-import { ConfirmSheet } from "../../components/Sheet";
 import { SyncMark } from "../../components/SyncMark";
 import { Text } from "../../components/Text";
 import { useLeave } from "../../components/useLeave";
@@ -53,7 +52,6 @@ export function ThoughtRecordScreen({ navigation, route: { params } }) {
   const record = useRecord("thoughtRecord", params.id);
   const today = useToday();
   const leave = useLeave();
-  const [deleting, setDeleting] = useState(false);
 
   if (!record) {
     return (
@@ -94,16 +92,9 @@ export function ThoughtRecordScreen({ navigation, route: { params } }) {
       )}
       {record.feelings.length > 0 && <BeforeAndAfter record={record} finished={finished} />}
       <SyncMark type="thoughtRecord" id={record.id} />
-      <Button variant="text" label="Delete this record" onPress={() => setDeleting(true)} />
-      <ConfirmSheet
-        open={deleting}
-        title="Delete this record?"
-        confirmLabel="Delete"
-        onConfirm={() => removeRecord("thoughtRecord", record.id).then(leave)}
-        onClose={() => setDeleting(false)}
-      >
+      <DeleteButton noun="record" onDelete={() => removeRecord("thoughtRecord", record.id).then(leave)}>
         It goes from all your devices, and can't be brought back.
-      </ConfirmSheet>
+      </DeleteButton>
     </Screen>
   );
 }
