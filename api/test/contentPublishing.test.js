@@ -80,6 +80,7 @@ test.each([
   ["tools/t.json: Must be an object", { "tools/t.json": "null" }],
   ["tool/t.json: Must be inside one of the folders", { "tool/t.json": aTool() }],
   ["holds no items", {}],
+  ["tools/t.json: title: Holds an invisible control character", { "tools/t.json": aTool({ title: "Rest\0" }) }],
   ['tools/t.json: tags.0: "anxous"', { "tools/t.json": aTool({ tags: ["anxous"] }) }],
   ["tools/t.json: steps.0.breathing.inSec", { "tools/t.json": aTool({ steps: fastBreathing }) }],
   ['tools/b.json: id: "new-tool" is used twice', { "tools/a.json": aTool(), "tools/b.json": aTool() }],

@@ -6,7 +6,12 @@ import { TECHNIQUES } from "./techniques.js";
 
 export const CONTENT_TAGS = [...CONCERNS.map(({ id }) => id), ...FEELINGS, ...STARTER_TAGS.map(tagKey), "easy", "bedtime", "good-mood"];
 
-const words = (max) => textUpTo(max, z.string().trim().min(1, "Can't be empty"));
+const printable = z
+  .string()
+  .trim()
+  .min(1, "Can't be empty")
+  .regex(/^[\n\r\t -~\xa0-\uffff]*$/, "Holds an invisible control character");
+const words = (max) => textUpTo(max, printable);
 const wholeNumber = (min, max) => z.number().int().min(min).max(max);
 const stepsOf = (step) => z.array(step).min(1, "Needs at least one step").max(100);
 
