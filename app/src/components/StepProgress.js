@@ -16,3 +16,14 @@ export function StepProgress({ noun = "Step", index, count, title }) {
     </View>
   );
 }
+
+export function StepHeading({ title, text }) {
+  return (
+    <View className="gap-1">
+      <Text variant="title" aria-level={2}>
+        {title}
+      </Text>
+      <Text tone="hint">{text}</Text>
+    </View>
+  );
+}

@@ -7,8 +7,7 @@ import { Drawing } from "../../components/Drawing";
 import { ReminderGate } from "../../components/ReminderGate";
 import { Screen } from "../../components/Screen";
 import { StepFooter } from "../../components/StepFooter";
-import { StepProgress } from "../../components/StepProgress";
-import { Text } from "../../components/Text";
+import { StepHeading, StepProgress } from "../../components/StepProgress";
 import { useAction } from "../../components/useAction";
 import { showToast } from "../../services/toast";
 import { allowReminders, setCheckInReminder, useReminderSettings, useReminderStatus } from "../../stores/reminders";
@@ -41,12 +40,7 @@ function Step({ index, onBack, onDone, drawing, title, text, keepLabel = "Contin
           <Drawing name={drawing} width={140} />
         </View>
       )}
-      <View className="gap-1">
-        <Text variant="title" aria-level={2}>
-          {title}
-        </Text>
-        <Text tone="hint">{text}</Text>
-      </View>
+      <StepHeading title={title} text={text} />
       {children}
     </Screen>
   );

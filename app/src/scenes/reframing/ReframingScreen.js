@@ -1,13 +1,11 @@
 import { REFRAMING_STEPS, gapInStep, stepToResume } from "@wellness/core";
 import { useState } from "react";
-import { View } from "react-native";
 import { Labelled } from "../../components/Field";
 import { MoodPicker } from "../../components/MoodPicker";
 import { Screen } from "../../components/Screen";
 import { ConfirmSheet } from "../../components/Sheet";
 import { StepFooter } from "../../components/StepFooter";
-import { StepProgress } from "../../components/StepProgress";
-import { Text } from "../../components/Text";
+import { StepHeading, StepProgress } from "../../components/StepProgress";
 import { useAction } from "../../components/useAction";
 import { useStepBack } from "../../components/useStepBack";
 import { momentNow } from "../../services/clock";
@@ -86,12 +84,7 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
     >
       <StepProgress index={index} count={REFRAMING_STEPS.length} title={title} />
       <HelpForWords record={record} />
-      <View className="gap-1">
-        <Text variant="title" aria-level={2}>
-          {title}
-        </Text>
-        <Text tone="hint">{text}</Text>
-      </View>
+      <StepHeading title={title} text={text} />
       <Body record={record} change={change} chooseAgain={() => setChoosing(true)} />
       {isLast && moodBefore !== null && (
         <Labelled label={MOOD_QUESTION}>
