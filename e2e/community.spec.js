@@ -199,3 +199,33 @@ test("hearts, replies, deleting and blocking show at once, on the board too", as
   await button(page, `Unblock ${ben.handle}`).click();
   await expect(heading(page, "Nobody is blocked")).toBeVisible();
 });
+
+test("a long board and a long chat read on, page by page, to their beginning", async ({ page, server }) => {
+  const members = await Promise.all([1, 2, 3].map(() => joinCommunity(server)));
+  const [board, group] = [await boardAt(members[0], 4), await groupAt(members[0], 2)];
+  for (const [turn, member] of members.entries()) {
+    const { say: send, socket } = await openSocket(server.url, member.token, group.id);
+    for (let count = 0; count < 19; count++) {
+      await Promise.all([postAs(member, board, `Post ${turn} and ${count}.`), send(`Message ${turn} and ${count}.`)]);
+    }
+    socket.close();
+  }
+  async function scrollUntil(text, distance) {
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, distance);
+      await expect(shown(page, text)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [100] });
+  }
+
+  await openPlace(page, members[0], board);
+  await expect(shown(page, "Post 2 and 18.")).toBeInViewport();
+  await scrollUntil("Post 0 and 0.", 2000);
+  await button(page, "Back").click();
+  await page.getByRole("radio", { name: "Chat groups" }).click();
+  await button(page, group.topic).click();
+  await expect(shown(page, "Message 2 and 18.")).toBeInViewport();
+  await scrollUntil("Message 0 and 0.", -2000);
+  await say(page, "Back at the end");
+  await expect(shown(page, "Back at the end")).toBeInViewport();
+});
