@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { eq, sql } from "drizzle-orm";
-import { users } from "../src/features/accounts/tables.js";
-import { community } from "../src/features/community/index.js";
+import { sql } from "drizzle-orm";
 import { items } from "../src/features/community/tables.js";
 import { joinCommunity, newHandle } from "./support/community.js";
 import { startTestServer } from "./support/server.js";
@@ -176,7 +174,7 @@ test("an export holds the member's own community records, and erasing leaves onl
   await ana.post("/reports", { targetType: "post", targetId: bens.id, reason: "spam" });
   await ben.post("/reports", { targetType: "post", targetId: anas.id, reason: "spam" });
 
-  const exported = await community.exportData(server.context, ana.user.id);
+  const exported = (await ana.get("/me/export").expect(200)).body;
   expect(exported.community).toMatchObject({
     pseudonym: { handle: ana.handle },
     posts: [{ body: "My secret" }],
@@ -186,10 +184,7 @@ test("an export holds the member's own community records, and erasing leaves onl
   });
   expect(JSON.stringify(exported)).not.toContain(ben.user.id);
 
-  await server.context.db.transaction(async (transaction) => {
-    await community.eraseData(server.context, transaction, ana.user.id);
-    await transaction.delete(users).where(eq(users.id, ana.user.id));
-  });
+  await ana.post("/me/delete", { confirm: "DELETE" }).expect(200);
   const tombstone = { body: "[deleted]", authorHandle: null };
   expect(await postsFor(ben)).toMatchObject([{ body: "His own", hearts: 0 }, tombstone]);
   expect((await ben.get(`/posts/${bens.id}`)).body.replies).toMatchObject([tombstone]);
