@@ -98,7 +98,7 @@ test("Progress says how far off patterns are, and which tools have helped", asyn
   await upload(member, "checkIn", [entry(2, 3), entry(3, 3), entry(4, 3)]);
   await upload(member, "activityCompletion", [done(2, 4), done(3, 3), done(4, 2)]);
   await signIn(page, member);
-  await expect(shown(page, /grounding has helped you before/i).first()).toBeVisible();
+  await expect(shown(page, /has helped you before/).first()).toBeVisible();
   await openTab(page, "Progress");
   await expect(heading(page, "First hints in 4 more check-ins")).toBeVisible();
   await expect(button(page, /Felt better 2 of 3 times/)).toContainText("+1.0");

@@ -93,7 +93,7 @@ describe("ranking", () => {
 
   test("what has helped comes back, and says so", () => {
     const completions = [30, 60, 90].flatMap((hours) => [done("what-matters", hours, 2, 4), done("slow-breathing", hours, 3, 3)]);
-    expect(suggest({ completions })[0]).toMatchObject({ item: { id: "what-matters" }, reason: "Values has helped you before" });
+    expect(suggest({ completions })[0]).toMatchObject({ item: { id: "what-matters" }, reason: "This kind of exercise has helped you before" });
     expect(whatHelped({ completions: [...completions, done("five-senses", 5, 2, null)], tools: TOOLS })).toMatchObject([
       { item: { id: "what-matters" }, rated: 3, better: 3, meanChange: 2 },
       { item: { id: "slow-breathing" }, rated: 3, better: 0, meanChange: 0 },

@@ -2,7 +2,6 @@
 import { CONCERNS } from "../accounts.js";
 import { definitionOf } from "../assessments/index.js";
 import { tagKey } from "../checkIns/index.js";
-import { techniqueLabel } from "../content/index.js";
 import { patternWords } from "../patterns/index.js";
 import { currentResults } from "./safety.js";
 import { BUILDING, techniquesFor } from "./techniques.js";
@@ -109,7 +108,7 @@ export function experience({ technique }, { records }) {
   const record = records.get(technique);
   if (!record) return when(records.size > 0, 1.2);
   const hasHelped = record.rated >= 2 && record.better > record.rated / 2 && record.change > 0;
-  const because = hasHelped ? `${techniqueLabel(technique).toLowerCase()} has helped you before` : undefined;
+  const because = hasHelped ? "this kind of exercise has helped you before" : undefined;
   return [{ weight: Math.max(-2, Math.min(MOST_FOR_HELPING, 7 * record.edge)), because }];
 }
 
