@@ -15,7 +15,8 @@ const SURFACES = {
 /** With `onPress` the whole card is one button, so put no other control inside it. */
 export function Card({ surface = "plain", className = "", ...props }) {
   const Box = props.onPress ? Tap : View;
-  return <Box className={`gap-3 rounded-card border p-4 ${SURFACES[surface]} ${className}`} {...props} />;
+  const gap = className.includes("gap-") ? "" : "gap-3";
+  return <Box className={`${gap} rounded-card border p-4 ${SURFACES[surface]} ${className}`} {...props} />;
 }
 
 /** A titled part of a screen. `action` is `{ label, onPress }`. */

@@ -63,7 +63,7 @@ export function ResultScreen({ route: { params } }) {
   return (
     <Screen title={`${ASSESSMENT_TITLES[result.kind]} result`} footer={footer}>
       <Score result={result} definition={definition} />
-      <Card surface="info" style={{ gap: 4 }}>
+      <Card surface="info" className="gap-1">
         <Text variant="heading">{changeWords(result)}</Text>
         <Text>{explainChange(result, history.results[0], definition)}</Text>
       </Card>

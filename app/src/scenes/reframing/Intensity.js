@@ -18,7 +18,7 @@ export function Intensity({ name, value, was, onChange }) {
   const word = feelingWord(name);
   const nudge = (by) => onChange(Math.min(100, Math.max(0, value + by)));
   return (
-    <Card role="group" aria-label={word} style={{ gap: 0, paddingBottom: 8 }}>
+    <Card role="group" aria-label={word} className="gap-0 pb-2">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text variant="heading" plain>
           {word}

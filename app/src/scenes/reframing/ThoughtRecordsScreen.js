@@ -17,7 +17,7 @@ function RecordCard({ record, onPress }) {
   const today = useToday();
   const finished = stepToResume(record) === null;
   return (
-    <Card onPress={onPress} style={{ gap: 4 }}>
+    <Card onPress={onPress} className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="caption" weight="bold" tone="soft">
           {relativeDay(dayOf(record), today)}

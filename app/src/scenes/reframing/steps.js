@@ -119,7 +119,7 @@ function BalancedThought(step) {
 function Rerating({ record: { feelings, balancedThought }, change }) {
   return (
     <>
-      <Card surface="success" style={{ gap: 0 }}>
+      <Card surface="success" className="gap-0">
         <Text variant="label" weight="semibold" tone="onSuccess">
           Your balanced thought
         </Text>
