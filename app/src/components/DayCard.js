@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { feelingWord, moodWord, noteOf, tagsOf, timeOf } from "@wellness/core";
+import { memo } from "react";
 import { View } from "react-native";
 import { formatTime, relativeDay } from "../services/dayWords";
 import { useToday } from "../stores/surroundings";
@@ -10,7 +11,7 @@ import { Tap } from "./Tap";
 import { Text } from "./Text";
 
 /** One check-in; a tap edits it. A long note is cut short unless `whole`. */
-export function CheckInRow({ checkIn, whole }) {
+export const CheckInRow = memo(function CheckInRow({ checkIn, whole }) {
   const navigation = useNavigation();
   const { id, mood, feelings, imported } = checkIn;
   const [tags, note] = [tagsOf(checkIn), noteOf(checkIn)];
@@ -46,7 +47,7 @@ export function CheckInRow({ checkIn, whole }) {
       </View>
     </Tap>
   );
-}
+});
 
 /** One of core's `diaryDays`. The date opens the day's own screen. */
 export function DayCard({ day, checkIns }) {

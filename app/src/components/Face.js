@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 import { MOOD_COLOURS } from "../theme/tokens";
 
@@ -11,7 +12,7 @@ const FEATURES = {
 };
 
 /** The face of a mood, or of a mean of moods. It is decoration: put the word beside it or in a label. */
-export function Face({ mood, size = 32 }) {
+export const Face = memo(function Face({ mood, size = 32 }) {
   const whole = Math.round(mood);
   const { fill, line } = MOOD_COLOURS[whole];
   const stroke = { stroke: line, strokeWidth: size < 28 ? 2.4 : 2, strokeLinecap: "round", strokeLinejoin: "round" };
@@ -21,4 +22,4 @@ export function Face({ mood, size = 32 }) {
       <Path d={FEATURES[whole]} fill="none" {...stroke} />
     </Svg>
   );
-}
+});

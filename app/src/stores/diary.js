@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { afterPaint } from "../services/afterPaint";
 import { api, sessionToken } from "../services/api";
 import { createDiary } from "../services/storage/diary";
 import { keyValue } from "../services/storage/keyValue";
@@ -49,6 +50,8 @@ async function open(userId) {
       userId,
       now: Date.now,
       onChange(state) {
+        // Whatever made the change gets to show it first; the other screens follow a frame later.
+        if (useDiaryStatus.getState().complete) return void afterPaint().then(() => diary === opened && publish(state));
         if (diary !== opened) return;
         publish(state);
         resolve();

@@ -23,6 +23,9 @@ function wordsOf(checkIn) {
   return words;
 }
 
+/** Does ahead of time the work that a first search would have to. */
+export const prepareSearch = (checkIns) => checkIns.forEach(wordsOf);
+
 /** Check-ins that hold every word of `text`, in any case and with or without accents, and one choice from each filter given. */
 export function searchCheckIns(checkIns, { text = "", moods = [], feelings = [], tags = [], from = null, to = null }) {
   const words = fold(text).split(/\s+/).filter(Boolean);
@@ -33,7 +36,7 @@ export function searchCheckIns(checkIns, { text = "", moods = [], feelings = [],
     feelings.length > 0 && ((checkIn) => checkIn.feelings.some((feeling) => feelings.includes(feeling))),
     (from || to) && ((checkIn) => dayNumberOf(checkIn) >= first && dayNumberOf(checkIn) <= last),
     keys.size > 0 && ((checkIn) => tagsOf(checkIn).some((tag) => keys.has(tagKey(tag)))),
-    words.length > 0 && ((checkIn) => words.every((word) => wordsOf(checkIn).includes(word))),
+    ...words.map((word) => (checkIn) => wordsOf(checkIn).includes(word)),
   ];
   return tests.filter(Boolean).reduce((kept, test) => kept.filter(test), checkIns);
 }

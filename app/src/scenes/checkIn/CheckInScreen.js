@@ -6,13 +6,14 @@ import { ChipPicker } from "../../components/ChipPicker";
 import { Field } from "../../components/Field";
 import { HelpCard } from "../../components/HelpCard";
 import { MoodPicker } from "../../components/MoodPicker";
-import { ErrorNotice, Notice } from "../../components/Notice";
+import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useAction } from "../../components/useAction";
 import { useLeave } from "../../components/useLeave";
 import { showFailure, showToast } from "../../services/toast";
 import { listRecords, removeRecord, saveRecord } from "../../stores/diary";
 import { MOOD_COLOURS } from "../../theme/tokens";
+import { SaveButton } from "./SaveButton";
 import { TagsField, withTypedTag } from "./TagsField";
 import { useCheckInForm } from "./useCheckInForm";
 import { WhenField } from "./WhenField";
@@ -36,32 +37,24 @@ export function CheckInScreen({ navigation, route }) {
   const [usual] = useState(() => usualTags(listRecords("checkIn")));
   const leave = useLeave();
   const limits = checkInFormLimits(original);
-  const [finished, setFinished] = useState(false);
 
-  const saving = useAction(async () => {
-    const stored = await save({ tags: withTypedTag(form, usual, limits.tags) });
-    if (!stored) return;
-    setFinished(true);
+  function moveOn(stored) {
+    dropDraft();
     if (!original) return navigation.replace("Suggested", { checkInId: stored.id });
     showToast("Your changes are saved.");
     leave();
-  });
+  }
 
   const deleting = useAction(async () => {
     await removeRecord("checkIn", original.id);
     dropDraft();
-    setFinished(true);
     showToast("Check-in deleted.", { action: { label: "Undo", onPress: () => saveRecord("checkIn", original).catch(showFailure) } });
     leave();
   });
 
   const firstError = Object.values(errors)[0];
-  const footer = (
-    <>
-      <ErrorNotice error={saving.error ?? deleting.error ?? (firstError && { message: firstError })} />
-      <Button label="Save" busy={saving.busy || finished} onPress={saving.run} />
-    </>
-  );
+  const error = deleting.error ?? (firstError && { message: firstError });
+  const footer = <SaveButton save={() => save({ tags: withTypedTag(form, usual, limits.tags) })} onSaved={moveOn} error={error} />;
 
   return (
     <Screen title={original ? "Edit check-in" : "Check in"} headerFill={MOOD_COLOURS[form.mood]?.fill} footer={footer}>
@@ -79,7 +72,7 @@ export function CheckInScreen({ navigation, route }) {
       />
       <TagsField form={form} usual={usual} limit={limits.tags} onChange={change} />
       <NoteField note={form.note} limit={limits.note} error={errors.note} onChange={(note) => change({ note })} />
-      {original && <Button label="Delete check-in" variant="text" icon={Trash} busy={deleting.busy || finished} onPress={deleting.run} />}
+      {original && <Button label="Delete check-in" variant="text" icon={Trash} busy={deleting.busy} onPress={deleting.run} />}
     </Screen>
   );
 }

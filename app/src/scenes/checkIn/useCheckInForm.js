@@ -50,10 +50,7 @@ export function useCheckInForm(params) {
   /** Gives the stored check-in, or nothing if the form has errors. `fields` are last-moment changes. */
   async function save(fields) {
     const { checkIn, errors: found } = checkInOfForm({ ...form, ...fields }, { original, now: momentNow(), momentAt });
-    if (found) return setErrors(found);
-    const stored = await saveRecord("checkIn", checkIn);
-    dropDraft();
-    return stored;
+    return found ? setErrors(found) : saveRecord("checkIn", checkIn);
   }
 
   return { form, original, resumed, errors, change, startOver, dropDraft, save };

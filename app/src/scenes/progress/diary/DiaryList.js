@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { diaryDays, searchCheckIns } from "@wellness/core";
+import { diaryDays, prepareSearch, searchCheckIns } from "@wellness/core";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo, useEffect, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Chip } from "../../../components/Choices";
@@ -16,10 +16,22 @@ import { Filters } from "./Filters";
 
 const NO_FILTERS = { text: "", moods: [], feelings: [], tags: [], from: null, to: null };
 // Only this many check-ins are sorted into days at first; more follow as the list nears its end.
-const PAGE = 400;
+const PAGE = 100;
+const PREPARED_AT_A_TIME = 1000;
 
 const Day = memo(DayCard);
 const drawDay = ({ item }) => <Day day={item.day} checkIns={item.checkIns} />;
+
+function useSearchPreparation(checkIns) {
+  useEffect(() => {
+    let timer = setTimeout(prepareFrom, 0, 0);
+    function prepareFrom(start) {
+      prepareSearch(checkIns.slice(start, start + PREPARED_AT_A_TIME));
+      if (start < checkIns.length) timer = setTimeout(prepareFrom, 0, start + PREPARED_AT_A_TIME);
+    }
+    return () => clearTimeout(timer);
+  }, [checkIns]);
+}
 
 function NothingToShow({ searching }) {
   const navigation = useNavigation();
@@ -46,8 +58,8 @@ export function DiaryList({ checkIns, today }) {
   const [filtersOpen, setFiltersOpen] = useState(false);
   const [reach, setReach] = useState(PAGE);
   const bottomRoom = useBottomRoom();
-  const applied = useDeferredValue(filters);
-  const found = useMemo(() => searchCheckIns(checkIns, applied), [checkIns, applied]);
+  useSearchPreparation(checkIns);
+  const found = useMemo(() => searchCheckIns(checkIns, filters), [checkIns, filters]);
   const days = useMemo(() => diaryDays(found.slice(0, reach)), [found, reach]);
   const searching = found !== checkIns;
   const chosen = [filters.moods, filters.feelings, filters.tags, filters.from ?? [], filters.to ?? []].flat().length;
