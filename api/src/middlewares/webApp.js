@@ -1,6 +1,7 @@
 import { fileURLToPath } from "node:url";
 import express from "express";
 import serveCompressed from "express-static-gzip";
+import { HttpError } from "../errors.js";
 
 const WEB_BUILD = fileURLToPath(new URL("../../../app/dist", import.meta.url));
 
@@ -16,5 +17,8 @@ export function webApp() {
       if (request.path === "/" || (request.headers.accept?.startsWith("text/html") && !request.path.includes("."))) request.url = "/index.html";
       next();
     })
-    .use(serveCompressed(WEB_BUILD, { enableBrotli: true, orderPreference: ["br"], index: false, serveStatic: { setHeaders, dotfiles: "allow" } }));
+    .use(serveCompressed(WEB_BUILD, { enableBrotli: true, orderPreference: ["br"], index: false, serveStatic: { setHeaders, dotfiles: "allow" } }))
+    .get("/index.html", () => {
+      throw new HttpError(404, "not_found", 'The web app has not been built. Run "npm run build", and start the server again.');
+    });
 }
