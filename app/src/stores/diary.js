@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { create } from "zustand";
 import { afterPaint } from "../services/afterPaint";
 import { api, sessionToken } from "../services/api";
@@ -10,6 +11,7 @@ import { followAccount } from "./accountLife";
 const NONE = [];
 // Lets the screen show a save before any more work starts, and gathers quick saves into one call.
 const SYNC_DELAY_MS = 300;
+const LONGEST_PAUSE_MS = 2000;
 const CLOSED = { revision: 0, complete: false, readError: null, syncError: null, waiting: 0, refused: 0, pulled: false };
 
 /** `complete`: every stored record has been read. `pulled`: this device has heard from the server at least once. */
@@ -18,6 +20,18 @@ export const useDiaryStatus = create(() => CLOSED);
 let diary = null;
 let sync = null;
 let syncTimer;
+let readOn;
+
+// Older check-ins are read once the newest are on a screen, so that they don't hold it up.
+const untilRecordsAreShown = () =>
+  new Promise((resolve) => {
+    const timer = setTimeout(() => readOn?.(), LONGEST_PAUSE_MS);
+    readOn = () => {
+      readOn = null;
+      clearTimeout(timer);
+      afterPaint().then(resolve);
+    };
+  });
 
 function publish({ complete }) {
   const unsent = diary.unsent();
@@ -55,7 +69,7 @@ async function open(userId) {
         if (diary !== opened) return;
         publish(state);
         resolve();
-        return state.complete || new Promise((drawn) => setTimeout(drawn, SYNC_DELAY_MS));
+        return state.complete || untilRecordsAreShown();
       },
     });
     diary = opened;
@@ -73,6 +87,7 @@ async function open(userId) {
 async function close() {
   const closing = diary;
   clearTimeout(syncTimer);
+  readOn?.();
   sync?.stop();
   [diary, sync] = [null, null];
   useDiaryStatus.setState(CLOSED);
@@ -112,7 +127,10 @@ export const findRecord = (type, id) => diary?.entry(type, id)?.record;
 /** Resolves once older check-ins have been read too. */
 export const wholeDiaryRead = () => diary.open();
 
-export const useRecords = (type) => useDiaryStatus(() => listRecords(type));
+export function useRecords(type) {
+  useEffect(() => readOn?.(), []);
+  return useDiaryStatus(() => listRecords(type));
+}
 
 export function useRecord(type, id) {
   const record = useDiaryStatus(() => findRecord(type, id));

@@ -24,15 +24,27 @@ export function currentResults(assessmentResults, now) {
   return [...new Map(oldestFirst.map((result) => [result.kind, result])).values()];
 }
 
+// Screening is slow on a phone, and a record is never changed in place, so each is screened once.
+const screened = new WeakMap();
+
+function soundsLikeCrisis(record, textsOf) {
+  if (!screened.has(record))
+    screened.set(
+      record,
+      textsOf(record).some((text) => text && screenText(text).crisis),
+    );
+  return screened.get(record);
+}
+
 function hasCrisisWords({ checkIns, thoughtRecords, now }) {
   const since = daysBefore(now, SAFETY_RULES.crisisWordsDays);
   // Words count from when they were written, which is later than `createdAt` for a backdated or edited record. An import writes nothing new.
   const isRecent = (record) => (record.createdAt >= since || (record.updatedAt >= since && !record.imported)) && !record.deletedAt;
-  const texts = [
-    ...checkIns.filter(isRecent).map(noteOf),
-    ...thoughtRecords.filter(isRecent).flatMap(({ situation, thought, balancedThought }) => [situation, thought, balancedThought]),
-  ];
-  return texts.some((text) => text && screenText(text).crisis);
+  const anyIn = (records, textsOf) => records.some((record) => isRecent(record) && soundsLikeCrisis(record, textsOf));
+  return (
+    anyIn(checkIns, (checkIn) => [noteOf(checkIn)]) ||
+    anyIn(thoughtRecords, ({ situation, thought, balancedThought }) => [situation, thought, balancedThought])
+  );
 }
 
 function hasSelfHarmAnswer({ assessmentResults, unsubmittedSelfHarmAt, now }) {

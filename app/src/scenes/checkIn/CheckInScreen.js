@@ -18,9 +18,12 @@ import { TagsField, withTypedTag } from "./TagsField";
 import { useCheckInForm } from "./useCheckInForm";
 import { WhenField } from "./WhenField";
 
+// A whole note of the usual size, and the end of a long imported one.
+const SCREENED_AS_TYPED = 2000;
+
 function NoteField({ note, limit, error, onChange }) {
   const length = countCharacters(note);
-  const settled = useDeferredValue(note);
+  const settled = useDeferredValue(note.slice(-SCREENED_AS_TYPED));
   const soundsLikeCrisis = useMemo(() => screenText(settled).crisis, [settled]);
   const hint =
     length > 0.8 * limit ? `${length.toLocaleString("en-US")} of ${limit.toLocaleString("en-US")} characters` : "Never shown to other members.";
