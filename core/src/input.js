@@ -33,7 +33,11 @@ export const firstCharacters = (text, count) => (text.length <= count ? text : [
 
 const fits = (max) => (text) => text.length <= max || (text.length <= 2 * max && countCharacters(text) <= max);
 
-export const textUpTo = (max, base = z.string()) => base.refine(fits(max), `Use at most ${max.toLocaleString("en-US")} characters`);
+export function textUpTo(max, base = z.string()) {
+  const rule = `Use at most ${max.toLocaleString("en-US")} characters`;
+  // A pattern costs zod far less than a refinement, and with the u flag it too counts an emoji once. A long one would strain the matcher.
+  return max <= 1000 ? base.regex(new RegExp(`^[^]{0,${max}}$`, "u"), rule) : base.refine(fits(max), rule);
+}
 
 export const uuidSchema = z.string().uuid("Must be a UUID").toLowerCase();
 export const slugSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/, "Use up to 64 small letters, digits and dashes");

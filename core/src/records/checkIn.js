@@ -12,7 +12,7 @@ const tagUpTo = (length) => textUpTo(length, z.string().trim().min(1, "A tag can
 const feelingSchema = z
   .string()
   .toLowerCase()
-  .refine((feeling) => FEELINGS.includes(feeling), `Must be one of ${FEELINGS.join(", ")}`);
+  .regex(new RegExp(`^(${FEELINGS.join("|")})$`), `Must be one of ${FEELINGS.join(", ")}`);
 
 // What an imported entry holds beyond the form's limits: the tags that didn't fit, and the whole of a long note.
 const importedSchema = z.object({
