@@ -1,7 +1,4 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleDot from "lucide-react-native/icons/circle-dot";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
+import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
@@ -36,7 +33,15 @@ export function Chips({ label, role = "group", children }) {
   );
 }
 
-const MARKS = { checkbox: [Square, SquareCheck], radio: [Circle, CircleDot] };
+function Mark({ round, selected }) {
+  return (
+    <View
+      className={`h-[22px] w-[22px] items-center justify-center border-2 ${round ? "rounded-full" : "rounded-md"} ${selected ? "border-brand bg-brand" : "border-control bg-card"}`}
+    >
+      {selected && (round ? <View className="h-2 w-2 rounded-full bg-on-brand" /> : <Icon as={Check} size={16} strokeWidth={3} tone="onBrand" />)}
+    </View>
+  );
+}
 
 /** A full-width checkbox or radio button. */
 export function Option({ label, detail, selected, role = "checkbox", ...props }) {
@@ -47,7 +52,7 @@ export function Option({ label, detail, selected, role = "checkbox", ...props })
       className={`min-h-14 flex-row items-center gap-3 rounded-chip border px-4 py-3 ${selected ? "border-brand bg-info" : "border-control bg-card"}`}
       {...props}
     >
-      <Icon as={MARKS[role][Number(Boolean(selected))]} size={22} tone={selected ? "brand" : "control"} />
+      <Mark round={role === "radio"} selected={Boolean(selected)} />
       <View className="flex-1">
         <Text weight={detail ? "semibold" : "regular"}>{label}</Text>
         {Boolean(detail) && (
@@ -62,12 +67,12 @@ export function Option({ label, detail, selected, role = "checkbox", ...props })
 
 const TRACKS = {
   page: { track: "border border-line bg-tint", pill: "bg-brand", chosenTone: "onBrand", tone: "soft" },
-  band: { track: "bg-pill", pill: "bg-info", chosenTone: "ink", tone: "onBand" },
+  band: { track: "bg-pill", pill: "bg-on-band", chosenTone: "pill", tone: "onBand", growthLimit: 1.2 },
 };
 
 /** A pill track, on the page or on the header's band. `options` are `{ value, label }`. */
 export function Segments({ label, options, value, onChange, on = "page" }) {
-  const { track, pill, chosenTone, tone } = TRACKS[on];
+  const { track, pill, chosenTone, tone, growthLimit } = TRACKS[on];
   return (
     <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap rounded-[24px] ${track}`}>
       {options.map((option) => {
@@ -80,7 +85,7 @@ export function Segments({ label, options, value, onChange, on = "page" }) {
             onPress={() => onChange(option.value)}
             className={`min-h-[44px] grow items-center justify-center rounded-[24px] px-3 ${selected ? pill : "bg-transparent"}`}
           >
-            <Text weight="semibold" tone={selected ? chosenTone : tone}>
+            <Text weight="semibold" tone={selected ? chosenTone : tone} maxFontSizeMultiplier={growthLimit}>
               {option.label}
             </Text>
           </Tap>

@@ -1,5 +1,6 @@
 import { Component } from "react";
 import { EmptyState } from "./EmptyState";
+import { HelpCard } from "./HelpCard";
 import { Screen } from "./Screen";
 
 /** Keeps a crash inside one screen, with a way back and a way to help. */
@@ -17,6 +18,7 @@ export class CrashGuard extends Component {
         <EmptyState title="This screen ran into a problem" action={{ label: "Try again", onPress: () => this.setState({ crashed: false }) }}>
           Everything that you have saved is safe.
         </EmptyState>
+        <HelpCard title="Need someone now?">Crisis lines don't depend on this screen.</HelpCard>
       </Screen>
     );
   }

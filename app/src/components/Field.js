@@ -1,7 +1,8 @@
 import { TextInput, View } from "react-native";
 import { Text } from "./Text";
 
-export const CONTROL_BOX = "min-h-12 rounded-chip border border-control bg-card px-3";
+const BOX = "min-h-12 rounded-chip border bg-card px-3";
+export const CONTROL_BOX = `${BOX} border-control`;
 
 /** A label above a control, and its hint or error below. */
 export function Labelled({ label, hint, error, className = "", children }) {
@@ -26,7 +27,7 @@ export function Field({ label, hideLabel, hint, error, className, inputClassName
         aria-label={label}
         aria-invalid={Boolean(error)}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`${CONTROL_BOX} py-2.5 font-regular text-body text-ink placeholder:text-hint ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
+        className={`${error ? `${BOX} border-on-error` : CONTROL_BOX} py-2.5 font-regular text-body text-ink placeholder:text-hint ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
         {...props}
       />
     </Labelled>

@@ -7,18 +7,22 @@ import { Button, IconButton } from "./Button";
 import { Card } from "./Card";
 import { Ring } from "./Ring";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 
 /** A goal's week, as `goalWeeks` gives it, with today's tick. Undo has a button of its own, so that a double tap can't take a tick back. */
 export function GoalCard({ week: { goal, count, met, tickedToday }, children }) {
   const today = useToday();
+  const large = useLargeText();
   const { id, title, timesPerWeek } = goal;
   const tick = () => (tickedToday ? showToast("Already ticked for today") : tickGoal(id).catch(showFailure));
+  const heading = <Text weight="semibold">{title}</Text>;
   return (
     <Card>
+      {large && heading}
       <View className="flex-row items-center gap-3">
         <Ring value={count / timesPerWeek} label={`${count}/${timesPerWeek}`} tone={met ? "onSuccess" : "brand"} />
         <View className="flex-1">
-          <Text weight="semibold">{title}</Text>
+          {!large && heading}
           <Text variant="caption" tone="hint" aria-live="polite">
             {count} of {timesPerWeek} this week
           </Text>

@@ -4,11 +4,13 @@ import { LIGHT, MOOD_COLOURS } from "../theme/tokens";
 import { Face } from "./Face";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 
-/** The five faces. `value` is the chosen mood, or null. */
+/** The five faces, in a row or, with large text, a list. `value` is the chosen mood, or null. */
 export function MoodPicker({ label, value, onChange }) {
+  const large = useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
+    <View role="radiogroup" aria-label={label} className={large ? "gap-1" : "flex-row gap-1"}>
       {MOODS.map(({ value: mood, word }) => {
         const { fill, line } = MOOD_COLOURS[mood];
         const chosen = mood === value;
@@ -19,11 +21,11 @@ export function MoodPicker({ label, value, onChange }) {
             aria-label={`${word}, ${mood} of 5`}
             aria-checked={chosen}
             onPress={() => onChange(mood)}
-            className="min-h-[70px] grow basis-11 items-center gap-1 rounded-tile border-2 pb-1.5 pt-2"
+            className={`items-center rounded-tile border-2 ${large ? "flex-row gap-3 px-3 py-1.5" : "min-h-[70px] flex-1 gap-1 pb-1.5 pt-2"}`}
             style={{ backgroundColor: fill, borderColor: chosen ? line : fill, transform: [{ scale: value && !chosen ? 0.92 : 1 }] }}
           >
             <Face mood={mood} size={38} />
-            <Text variant="label" weight={chosen ? "bold" : "semibold"} className="text-center" style={{ color: LIGHT.ink }}>
+            <Text variant={large ? "body" : "label"} weight={chosen ? "bold" : "semibold"} className="text-center" style={{ color: LIGHT.ink }}>
               {word}
             </Text>
           </Tap>

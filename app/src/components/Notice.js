@@ -6,16 +6,19 @@ import { Button } from "./Button";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 
 const TEXT_TONES = { error: "onError", success: "onSuccess" };
+const ON_FIRST_LINE = { flexShrink: 0, marginTop: 2 };
 
 /** A short message on a Card surface: info, success, error or amber. `action` is a Button's props. */
 export function Notice({ surface = "info", icon, title, action, children }) {
   const tone = TEXT_TONES[surface] ?? "ink";
+  const large = useLargeText();
   return (
     <Card surface={surface} role={surface === "error" ? "alert" : "status"}>
-      <View className="flex-row items-center gap-3">
-        {icon && <Icon as={icon} tone={tone} />}
+      <View className="flex-row gap-3">
+        {icon && !large && <Icon as={icon} tone={tone} style={ON_FIRST_LINE} />}
         <View className="flex-1">
           {Boolean(title) && (
             <Text weight="semibold" tone={tone}>

@@ -5,10 +5,12 @@ import { View } from "react-native";
 import { Icon } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 
 /** One result, which opens when tapped. */
 export function ScoreRow({ title, result }) {
   const navigation = useNavigation();
+  const large = useLargeText();
   const { id, score, band, answers } = result;
   const highest = answers.length * TOP_ANSWER;
   const detail = `${band[0].toUpperCase()}${band.slice(1)} range · ${changeWords(result)}`;
@@ -32,7 +34,7 @@ export function ScoreRow({ title, result }) {
           {detail}
         </Text>
       </View>
-      <Icon as={ChevronRight} tone="hint" />
+      {!large && <Icon as={ChevronRight} tone="hint" />}
     </Tap>
   );
 }

@@ -1,14 +1,16 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+import { announceStep } from "./announceStep";
 import { ProgressBar } from "./ProgressBar";
 import { Text } from "./Text";
 
 /** "Step 2 of 6" over a bar; `index` counts from 0. A screen reader is told of each new step and its `title`. */
 export function StepProgress({ noun = "Step", index, count, title }) {
   const place = `${noun} ${index + 1} of ${count}`;
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(`${place}. ${title}`), [place, title]);
+  const view = useRef(null);
+  useEffect(() => void announceStep(view.current, `${place}. ${title}`), [place, title]);
   return (
-    <View className="gap-2">
+    <View ref={view} tabIndex={-1} className="gap-2 web:outline-none">
       <Text variant="caption" weight="semibold" tone="soft">
         {place}
       </Text>

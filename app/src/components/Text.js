@@ -1,4 +1,5 @@
 import { Text as NativeText } from "react-native";
+import { typeStyle } from "./textScale";
 
 const SIZES = {
   display: "text-display",
@@ -22,10 +23,19 @@ const TONES = {
   onSuccess: "text-on-success",
   onError: "text-on-error",
   page: "text-page",
+  pill: "text-pill",
 };
 
 /** All text. `tone` is a colour token. The title, section and heading variants are headings to a screen reader, unless `plain`. */
-export function Text({ variant = "body", tone = "ink", weight = USUAL_WEIGHT[variant] ?? "regular", plain, className = "", ...props }) {
+export function Text({ variant = "body", tone = "ink", weight = USUAL_WEIGHT[variant] ?? "regular", plain, className = "", style, ...props }) {
+  const limit = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
   const heading = !plain && HEADING_LEVEL[variant] && { role: "heading", "aria-level": HEADING_LEVEL[variant] };
-  return <NativeText {...heading} className={`${SIZES[variant]} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`} {...props} />;
+  return (
+    <NativeText
+      {...heading}
+      className={`${SIZES[variant]} ${WEIGHTS[weight]} ${TONES[tone]} ${className}`}
+      style={limit ? [typeStyle(variant, limit), style] : style}
+      {...props}
+    />
+  );
 }

@@ -11,7 +11,13 @@ export function BandScale({ bands, score }) {
         return (
           <View key={min} className="flex-1 gap-1">
             <View className={`h-2 rounded-full ${holdsScore ? "bg-brand" : "bg-line"}`} />
-            <Text variant="label" tone={holdsScore ? "ink" : "hint"} weight={holdsScore ? "bold" : "regular"} className="text-center">
+            <Text
+              variant="label"
+              tone={holdsScore ? "ink" : "hint"}
+              weight={holdsScore ? "bold" : "regular"}
+              maxFontSizeMultiplier={1.5}
+              className="text-center"
+            >
               {min}–{max}
             </Text>
           </View>

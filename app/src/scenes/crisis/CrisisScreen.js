@@ -12,6 +12,7 @@ import { Icon } from "../../components/Icon";
 import { Screen } from "../../components/Screen";
 import { Select } from "../../components/Select";
 import { Text } from "../../components/Text";
+import { useLargeText } from "../../components/useLargeText";
 import { useLeave } from "../../components/useLeave";
 import { countryName, deviceCountry } from "../../services/countries";
 import { call, openPage, sendText } from "../../services/dialler";
@@ -61,6 +62,9 @@ export function CrisisScreen() {
   const leave = useLeave();
   const locked = secondsLeft > 0;
   const help = CRISIS_LINES[country];
+  // With large text this would push every number off the screen.
+  const large = useLargeText();
+  const welcome = <Text>You don't have to get through this alone. Whatever is going on, a person is ready to listen.</Text>;
 
   useEffect(() => {
     const timer = locked && setInterval(() => setSecondsLeft((seconds) => seconds - 1), 1000);
@@ -75,7 +79,7 @@ export function CrisisScreen() {
       help={false}
       footer={<Button variant="outlined" label={locked ? `Close in ${secondsLeft}` : "Close"} disabled={locked} onPress={leave} />}
     >
-      <Text>You don't have to get through this alone. Whatever is going on, a person is ready to listen.</Text>
+      {!large && welcome}
       {help?.lines.map((line) => (
         <LineTile key={line.action + line.number} {...line} />
       ))}
@@ -97,6 +101,7 @@ export function CrisisScreen() {
           <Text weight="semibold">If you or someone else is in danger, call your local emergency number.</Text>
         </>
       )}
+      {large && welcome}
       <Select label="Numbers for" options={COUNTRIES} value={country} onChange={setCountry} />
       <Text variant="caption" tone="hint">
         Nobody is watching this app live, and it can't call anyone for you. If you can, be with someone you trust.

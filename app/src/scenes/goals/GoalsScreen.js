@@ -17,7 +17,7 @@ function WeekDays({ days }) {
     <View accessible role="img" aria-label={`Ticked this week: ${tickedNames.join(", ") || "no days yet"}`} className="flex-row gap-1">
       {days.map(({ date, ticked }) => (
         <View key={date} className={`flex-1 items-center rounded-chip py-1.5 ${ticked ? "bg-brand" : "bg-tint"}`}>
-          <Text variant="label" weight="semibold" tone={ticked ? "onBrand" : "hint"}>
+          <Text variant="label" weight="semibold" tone={ticked ? "onBrand" : "hint"} maxFontSizeMultiplier={1.5}>
             {formatDay(date, "dd")}
           </Text>
         </View>

@@ -1,7 +1,8 @@
 import Check from "lucide-react-native/icons/check";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
+import { useLargeText } from "../../components/useLargeText";
 
 // A row without `free` is the same on both sides.
 const ROWS = [
@@ -25,9 +26,9 @@ function Cell({ word, isPremium }) {
   );
 }
 
-// With large text the name takes a line of its own. A browser's zoom gets there by wrapping.
+// With large text the name takes a line of its own.
 function Line({ name, free, premium, className = "", ...props }) {
-  const isTextLarge = useWindowDimensions().fontScale > 1.2;
+  const isTextLarge = useLargeText();
   return (
     <View className={`flex-row flex-wrap ${className}`} {...props}>
       <View className={`shrink grow-[4] justify-center ${isTextLarge ? "basis-full" : "basis-28"}`}>

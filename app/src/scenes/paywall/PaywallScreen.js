@@ -10,8 +10,10 @@ import { PremiumStatus } from "../../components/PremiumStatus";
 import { Screen } from "../../components/Screen";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
+import { useLargeText } from "../../components/useLargeText";
 import { useLeave } from "../../components/useLeave";
 import { useEntitlement } from "../../stores/entitlement";
+import { useLibrary } from "../../stores/library";
 import { useUser } from "../../stores/session";
 import { useOnline } from "../../stores/surroundings";
 import { Comparison } from "./Comparison";
@@ -26,15 +28,16 @@ const INTRODUCTIONS = {
 };
 
 function Introduction({ title, text }) {
+  const large = useLargeText();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3">
-      <View className="shrink grow basis-40">
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
         <Text variant="title" aria-level={2}>
           {title}
         </Text>
         <Text tone="hint">{text}</Text>
       </View>
-      <Drawing name="sunrise" width={96} />
+      {!large && <Drawing name="sunrise" width={96} />}
     </View>
   );
 }
@@ -57,6 +60,7 @@ export function PaywallScreen({ navigation, route }) {
   const [chosenId, setChosenId] = useState(null);
   useMoveOnWhenUnlocked(navigation, route);
 
+  const wanted = useLibrary(({ content, journeys }) => [...content, ...journeys].find(({ id }) => id === next?.params?.id));
   const isFree = entitlement.tier === "free";
   const isSubscriber = Boolean(entitlement.store?.active);
   const plans = plansToOffer(offer.plans, entitlement);
@@ -77,7 +81,7 @@ export function PaywallScreen({ navigation, route }) {
   return (
     <Screen title="Premium" footer={footer}>
       <OfflineBanner>{isFree ? "Connect to subscribe, restore or check your plan." : "Premium keeps working."}</OfflineBanner>
-      <Introduction {...INTRODUCTIONS[entitlement.tier]} />
+      <Introduction {...INTRODUCTIONS[entitlement.tier]} {...(isFree && wanted && { text: `${wanted.title} is part of Premium.` })} />
       <PremiumStatus />
       {isFree && <Comparison />}
       {(isFree || chosen) && <PlanChoice offer={{ ...offer, plans: offer.plans && plans }} chosen={chosen} onChoose={setChosenId} />}

@@ -1,6 +1,6 @@
 import { PLAN_DAYS, planFormSchema, planNotice, typedFromDay, withDateSlashes } from "@wellness/core";
 import Lock from "lucide-react-native/icons/lock";
-import { useState } from "react";
+import { Children, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { Button } from "../../components/Button";
 import { Field } from "../../components/Field";
@@ -10,6 +10,7 @@ import { Screen } from "../../components/Screen";
 import { Select } from "../../components/Select";
 import { Text } from "../../components/Text";
 import { useForm } from "../../components/useForm";
+import { useLargeText } from "../../components/useLargeText";
 import { useEntitlement } from "../../stores/entitlement";
 import { checkPlan, usePlanDraft } from "../../stores/healthPlan";
 import { useRoughTime } from "../../stores/safety";
@@ -18,7 +19,19 @@ import { NotCoveredSheet } from "./NotCoveredSheet";
 import { RemovePlan } from "./RemovePlan";
 
 const BLANK = { carrier: "", memberId: "", dob: "", zip: "", firstName: "", lastName: "" };
-const NAME = { autoCapitalize: "words", autoCorrect: false, className: "grow basis-32" };
+const NAME = { autoCapitalize: "words", autoCorrect: false };
+
+/** Two fields share a row, unless text is large. */
+function SideBySide({ children }) {
+  if (useLargeText()) return children;
+  return (
+    <View className="flex-row gap-4">
+      {Children.map(children, (child) => (
+        <View className="flex-1">{child}</View>
+      ))}
+    </View>
+  );
+}
 
 function startingValues(saved, carriers) {
   const given = usePlanDraft.getState().draft ?? (saved && { ...saved, dob: typedFromDay(saved.dob) });
@@ -106,22 +119,22 @@ export function PlanForm({ title, carriers, saved, onCovered }) {
         {...field("memberId")}
       />
       {carrier?.needsName && (
-        <View className="flex-row flex-wrap gap-4">
+        <SideBySide>
           <Field label="First name" autoComplete="given-name" {...NAME} {...field("firstName")} />
           <Field label="Last name" autoComplete="family-name" {...NAME} {...field("lastName")} />
-        </View>
+        </SideBySide>
       )}
-      <View className="flex-row flex-wrap gap-4">
-        <Field label="Date of birth" hint="MM/DD/YYYY" inputMode="numeric" className="grow basis-32" {...field("dob", withDateSlashes)} />
+      <SideBySide>
+        <Field label="Date of birth" hint="MM/DD/YYYY" inputMode="numeric" {...field("dob", withDateSlashes)} />
         <Field
           label="ZIP code"
           hint="As your plan has it"
           inputMode="numeric"
           autoComplete="postal-code"
-          className="grow basis-32"
+
           {...field("zip")}
         />
-      </View>
+      </SideBySide>
       <PrivacyNote />
       <RemovePlan />
       <NotCoveredSheet open={refused} onClose={() => setRefused(false)} />

@@ -10,10 +10,12 @@ import { plural } from "../../components/plural";
 import { Row } from "../../components/Row";
 import { Sheet } from "../../components/Sheet";
 import { Text } from "../../components/Text";
+import { useLargeText } from "../../components/useLargeText";
 
 /** Names with no suggestion come first, with the five faces open. The others show their mood, and open the faces when tapped. */
 export function MoodMapping({ names, moods, onChoose }) {
   const [changing, setChanging] = useState(null);
+  const large = useLargeText();
   const unknown = names.filter(({ mood }) => !mood);
   const suggested = names.filter(({ mood }) => mood).sort((a, b) => b.mood - a.mood);
 
@@ -42,8 +44,13 @@ export function MoodMapping({ names, moods, onChoose }) {
         </Card>
       ))}
       {suggested.map(({ name, count }) => (
-        <Row key={name} title={name} detail={plural(count, "check-in")} onPress={() => setChanging(name)}>
-          <Text>{moodWord(moods.get(name))}</Text>
+        <Row
+          key={name}
+          title={name}
+          detail={[large && moodWord(moods.get(name)), plural(count, "check-in")].filter(Boolean).join(", ")}
+          onPress={() => setChanging(name)}
+        >
+          {!large && <Text>{moodWord(moods.get(name))}</Text>}
           <Face mood={moods.get(name)} />
           <Icon as={Pencil} size={16} tone="hint" />
         </Row>

@@ -77,7 +77,7 @@ export function SummaryScreen() {
   );
 
   return (
-    <Screen title="PDF summary" footer={footer}>
+    <Screen title="Summary" footer={footer}>
       <Text tone="hint">A page or two to take to a doctor or therapist. It is made on this device, and goes only where you send it.</Text>
       <StillArriving />
       <Labelled label="Period">

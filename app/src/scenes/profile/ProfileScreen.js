@@ -28,7 +28,7 @@ export function ProfileScreen({ navigation }) {
     <Screen title="Profile">
       <Card>
         <View>
-          <Text variant="heading" plain>
+          <Text variant="heading" plain maxFontSizeMultiplier={1.5}>
             {user.email}
           </Text>
           <Text variant="caption" tone="hint">

@@ -12,7 +12,7 @@ import { PatternCard } from "./patterns/PatternCard";
 import { usePatternsWithTools } from "./patterns/usePatternsWithTools";
 import { Waiting, solidWait } from "./patterns/Waiting";
 
-const AT_A_TIME = 5;
+const AT_A_TIME = 3;
 
 export function Patterns() {
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { REFRAMING_STEPS, gapInStep, stepToResume } from "@wellness/core";
 import { useState } from "react";
+import { View } from "react-native";
 import { Labelled } from "../../components/Field";
 import { MoodPicker } from "../../components/MoodPicker";
 import { Screen } from "../../components/Screen";
@@ -7,6 +8,7 @@ import { ConfirmSheet } from "../../components/Sheet";
 import { StepFooter } from "../../components/StepFooter";
 import { StepHeading, StepProgress } from "../../components/StepProgress";
 import { useAction } from "../../components/useAction";
+import { useLargeText } from "../../components/useLargeText";
 import { useStepBack } from "../../components/useStepBack";
 import { momentNow } from "../../services/clock";
 import { saveRecord } from "../../stores/diary";
@@ -42,6 +44,8 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
   const beforeRatings = step === "feelings" && choosing;
   const Body = beforeRatings ? FeelingChoice : STEP_BODIES[step];
   const gap = gapInStep(step, record);
+  // Large text leaves no room to pin the thought, so it scrolls with the step.
+  const large = useLargeText();
   const isLast = index === REFRAMING_STEPS.length - 1;
 
   function turnTo(next) {
@@ -73,7 +77,7 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
       // Each step starts at the top of its page.
       key={`${step} ${beforeRatings}`}
       title={item?.title ?? "Thought record"}
-      band={<Pinned step={step} record={record} />}
+      band={!large && <Pinned step={step} record={record} />}
       footer={
         <StepFooter
           error={error ?? finishing.error ?? (checked && gap && { message: gap })}
@@ -82,6 +86,11 @@ export function ReframingScreen({ navigation, route: { params: { id, contentId =
         />
       }
     >
+      {large && step !== "situation" && (
+        <View className="-mx-4 -mt-4 bg-band">
+          <Pinned step={step} record={record} />
+        </View>
+      )}
       <StepProgress index={index} count={REFRAMING_STEPS.length} title={title} />
       <HelpForWords record={record} />
       <StepHeading title={title} text={text} />

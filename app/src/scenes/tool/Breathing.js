@@ -35,7 +35,7 @@ export function Breathing({ pace }) {
     <View className="items-center gap-2">
       <View className="items-center justify-center rounded-full bg-info" style={{ width: SIZE, height: SIZE }}>
         <Animated.View testID="breath" style={[CIRCLE, { backgroundColor: line }, swelling]} />
-        <Text variant="section" plain role="status">
+        <Text variant="section" plain role="status" maxFontSizeMultiplier={1.6}>
           {running || done ? CUES[phase] : "Paused"}
         </Text>
         {running && <Text aria-hidden>{Math.ceil(secondsLeft)}</Text>}

@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { IconButton } from "../../components/Button";
+import { Icon } from "../../components/Icon";
 import { Notice } from "../../components/Notice";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Row } from "../../components/Row";
@@ -44,5 +45,9 @@ export function DownloadRow({ item }) {
   const detail = online
     ? `${(item.audioBytes / 1e6).toFixed(1)} MB, to play without a connection`
     : "You're offline. Connect to play or download this.";
-  return <Row icon={Download} title="Download" detail={detail} disabled={!online} onPress={start} />;
+  return (
+    <Row title="Download" detail={detail} disabled={!online} onPress={start}>
+      <Icon as={Download} tone="soft" />
+    </Row>
+  );
 }

@@ -1,17 +1,30 @@
 import { techniqueLabel } from "@wellness/core";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState } from "react";
 import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { Unreviewed } from "../../components/Unreviewed";
 
+/** Folded, so that someone in a hard moment has little to read before starting. */
 export function Evidence({ item }) {
+  const [open, setOpen] = useState(false);
   return (
-    <Card surface="tint">
-      <Text weight="semibold">{techniqueLabel(item.technique)}: what is known</Text>
-      <Text variant="caption">{item.evidence}</Text>
-      <Text variant="caption" tone="hint">
-        Trials test weeks of practice, and this exercise itself has not been in one. The effects of apps tend to be small.
-      </Text>
+    <>
+      <Row title="What is known about it" detail={techniqueLabel(item.technique)} aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Icon as={open ? ChevronUp : ChevronDown} tone="hint" />
+      </Row>
+      {open && (
+        <Card surface="tint">
+          <Text>{item.evidence}</Text>
+          <Text variant="caption" tone="hint">
+            Trials test weeks of practice, and this exercise itself has not been in one. The effects of apps tend to be small.
+          </Text>
+        </Card>
+      )}
       <Unreviewed />
-    </Card>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import Markdown from "react-native-markdown-display";
-import { FONTS, TYPE_SIZES } from "../../theme/tokens";
+import { typeStyle } from "../../components/textScale";
+import { FONTS } from "../../theme/tokens";
 import { useColours } from "../../theme/useColours";
 
 // Fetching a picture would tell another host what someone is reading.
@@ -7,10 +8,10 @@ const RULES = { image: () => null };
 
 export function Prose({ children }) {
   const { ink, link, tint, line } = useColours();
-  const [fontSize, lineHeight] = TYPE_SIZES.body;
+
   const inset = { backgroundColor: tint, borderColor: line };
   const style = {
-    body: { color: ink, fontFamily: FONTS.regular, fontSize, lineHeight },
+    body: { color: ink, fontFamily: FONTS.regular, ...typeStyle("body") },
     paragraph: { marginTop: 0, marginBottom: 12 },
     strong: { fontFamily: FONTS.bold, fontWeight: "normal" },
     link: { color: link },

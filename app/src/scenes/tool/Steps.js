@@ -4,8 +4,8 @@ import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Option } from "../../components/Choices";
 import { ErrorNotice } from "../../components/Notice";
-import { ProgressBar } from "../../components/ProgressBar";
 import { Screen } from "../../components/Screen";
+import { StepProgress } from "../../components/StepProgress";
 import { Text } from "../../components/Text";
 import { Breathing } from "./Breathing";
 import { Countdown } from "./Countdown";
@@ -25,7 +25,7 @@ export function Steps({ item, finish }) {
   const [index, setIndex] = useState(0);
   const [choices, setChoices] = useState({});
   const step = item.steps[index];
-  const place = `Step ${index + 1} of ${item.steps.length}`;
+
   const earlierChoice = choices[item.steps.findLastIndex((_, other) => other < index && choices[other])];
   const onward =
     index < item.steps.length - 1
@@ -45,12 +45,7 @@ export function Steps({ item, finish }) {
   // The key starts each step at the top of the page, with a fresh timer.
   return (
     <Screen key={index} title={item.title} footer={footer}>
-      <View className="gap-2">
-        <Text variant="caption" weight="semibold" tone="soft">
-          {place}
-        </Text>
-        <ProgressBar value={(index + 1) / item.steps.length} label={place} />
-      </View>
+      <StepProgress index={index} count={item.steps.length} title={step.title} />
       <Text variant="title" aria-level={2} className="pt-2">
         {step.title}
       </Text>

@@ -1,12 +1,41 @@
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import Lock from "lucide-react-native/icons/lock";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
 import { Option } from "../../components/Choices";
+import { Icon } from "../../components/Icon";
 import { ErrorNotice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useAction } from "../../components/useAction";
 import { giveConsent, signOut } from "../../stores/session";
+
+const PROMISES = [
+  {
+    icon: Lock,
+    title: "Your diary is yours",
+    text: "Check-ins, notes and answers are health data. We keep them on this device and in your account, so that you don't lose them.",
+  },
+  { icon: ShieldCheck, title: "No ads, no trackers", text: "You can export or delete everything whenever you like." },
+  { icon: LifeBuoy, title: "Self-help, not medical care", text: "The app can't respond to an emergency. Get help shows who can." },
+];
+
+function Point({ icon, title, text }) {
+  return (
+    <View className="flex-row gap-3">
+      <Icon as={icon} size={24} tone="soft" />
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        <Text variant="caption" tone="hint">
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 export function ConsentScreen({ navigation }) {
   const [adult, setAdult] = useState(false);
@@ -18,11 +47,11 @@ export function ConsentScreen({ navigation }) {
       onBack={signOut}
       footer={<Button label="Continue" disabled={!adult || !agreed} busy={consent.busy} onPress={consent.run} />}
     >
-      <Text>
-        Your check-ins, notes and answers are health data. They are kept on this device and in your account, so that you don't lose them. There are no
-        ads or trackers, and you can export or delete everything whenever you like.
-      </Text>
-      <Text>This is a self-help app. It isn't medical care, and it can't respond to an emergency.</Text>
+      <Card surface="tint" className="gap-4">
+        {PROMISES.map((promise) => (
+          <Point key={promise.title} {...promise} />
+        ))}
+      </Card>
       <View className="gap-2">
         <Option label="I am 18 or over" selected={adult} onPress={() => setAdult(!adult)} />
         <Option label="I agree to my health data being stored" selected={agreed} onPress={() => setAgreed(!agreed)} />

@@ -21,9 +21,10 @@ const WHY_SIGNED_OUT = {
   account_deleted: "This account was deleted, so its data has been erased from this device too.",
 };
 
+/** It looks like part of the header, but scrolls away to leave the form room above the keyboard. */
 function Greeting() {
   return (
-    <View className="gap-3 px-4 pb-6 pt-1">
+    <View className="-mx-4 -mt-4 gap-3 bg-band px-4 pb-6 pt-1">
       <View className="flex-row gap-2">
         {[1, 2, 3, 4, 5].map((mood) => (
           <Face key={mood} mood={mood} size={40} />
@@ -68,7 +69,8 @@ export function WelcomeScreen() {
   }
 
   return (
-    <Screen title="Wellness" onBack={null} band={<Greeting />}>
+    <Screen title="Wellness" onBack={null}>
+      <Greeting />
       <DeletionNotice />
       {ended && <Notice>{WHY_SIGNED_OUT[ended.reason]}</Notice>}
       <OfflineBanner>Signing in needs a connection. "Get help" works without one.</OfflineBanner>

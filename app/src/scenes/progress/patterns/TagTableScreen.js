@@ -6,16 +6,19 @@ import { Face } from "../../../components/Face";
 import { plural } from "../../../components/plural";
 import { Screen, useBottomRoom } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
+import { useLargeText } from "../../../components/useLargeText";
 import { useRecords } from "../../../stores/diary";
 import { useToday } from "../../../stores/surroundings";
 import { oneDecimal, printedGap, sideSummary, signed } from "./words";
 
-const SIDE_COLUMN = "w-[23%]";
-const GAP_COLUMN = "w-[14%] text-right";
+const NAME_COLUMN = "flex-1 pr-2";
+const COLUMNS = { side: "w-[23%]", gap: "w-[14%] text-right" };
+// With large text the tag takes a line of its own.
+const WIDE_COLUMNS = { side: "w-[37%]", gap: "w-[25%] text-right" };
 
-function Side({ mean, days }) {
+function Side({ mean, days, width }) {
   return (
-    <View className={SIDE_COLUMN}>
+    <View className={width}>
       <View className="flex-row flex-wrap items-center gap-x-1.5">
         {days > 0 && <Face mood={mean} size={20} />}
         <Text weight="semibold">{days > 0 ? oneDecimal(mean) : "–"}</Text>
@@ -28,20 +31,22 @@ function Side({ mean, days }) {
 }
 
 function TagRow({ tag, these, others }) {
+  const large = useLargeText();
+  const { side, gap } = large ? WIDE_COLUMNS : COLUMNS;
   const without = others.days > 0 ? sideSummary({ label: "Without", ...others }) : "No day is without it.";
   return (
     <View
       accessible
       role="group"
       aria-label={`${sideSummary({ label: `With ${tag}`, ...these })} ${without}`}
-      className="flex-row items-center border-b border-line py-3"
+      className={`flex-row items-center border-b border-line py-3 ${large ? "flex-wrap" : ""}`}
     >
-      <Text weight="semibold" className="flex-1 pr-2">
+      <Text weight="semibold" className={large ? "w-full" : NAME_COLUMN}>
         {tag}
       </Text>
-      <Side {...these} />
-      <Side {...others} />
-      <Text tone="soft" weight="semibold" className={GAP_COLUMN}>
+      <Side {...these} width={side} />
+      <Side {...others} width={side} />
+      <Text tone="soft" weight="semibold" className={gap}>
         {others.days > 0 ? signed(printedGap(these.mean, others.mean)) : "–"}
       </Text>
     </View>
@@ -49,7 +54,9 @@ function TagRow({ tag, these, others }) {
 }
 
 function TableHead() {
-  const columns = { Tag: "flex-1", With: SIDE_COLUMN, Without: SIDE_COLUMN, Gap: GAP_COLUMN };
+  const large = useLargeText();
+  const { side, gap } = large ? WIDE_COLUMNS : COLUMNS;
+  const columns = { ...(!large && { Tag: NAME_COLUMN }), With: side, Without: side, Gap: gap };
   return (
     <View className="gap-4">
       <Text tone="hint">Your average mood, from 1 to 5, on days with and without each tag. These are plain averages, so a gap may be chance.</Text>
@@ -77,7 +84,7 @@ export function TagTableScreen() {
         keyExtractor={({ tag }) => tag}
         renderItem={({ item }) => <TagRow {...item} />}
         contentContainerStyle={{ padding: 16, paddingBottom }}
-        ListHeaderComponent={rows.length > 0 ? TableHead : null}
+        ListHeaderComponent={rows.length > 0 ? <TableHead /> : null}
         ListEmptyComponent={
           <EmptyState drawing="notebook" title="No tags yet">
             Add a tag to a check-in, like Work or Sleep, and it will show here.
