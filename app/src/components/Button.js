@@ -23,7 +23,7 @@ export function Button({ label, variant = "filled", icon, busy = false, onPress,
       {...props}
     >
       {busy ? <ActivityIndicator aria-hidden color={colours[tone]} /> : icon && <Icon as={icon} tone={tone} />}
-      <Text weight="semibold" tone={tone} className="shrink text-center">
+      <Text weight="semibold" tone={tone} className="min-w-0 shrink text-center">
         {label}
       </Text>
     </Tap>

@@ -18,7 +18,7 @@ export function Chip({ label, selected = false, role = "checkbox", icon, ...prop
       {...props}
     >
       {icon && <Icon as={icon} size={16} tone={tone} />}
-      <Text tone={tone} className="shrink">
+      <Text tone={tone} className="min-w-0 shrink">
         {label}
       </Text>
     </Tap>

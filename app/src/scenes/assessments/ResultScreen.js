@@ -69,7 +69,7 @@ export function ResultScreen({ route: { params } }) {
       </Card>
       {result === history.latest && (
         <Section title="What may help">
-          <Suggestions />
+          <Suggestions afterScore />
         </Section>
       )}
       <DeleteButton noun="result" onDelete={() => removeRecord("assessmentResult", result.id).then(leave)}>

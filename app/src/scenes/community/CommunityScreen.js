@@ -69,12 +69,12 @@ export function CommunityScreen({ navigation }) {
   }, []);
   useFocusEffect(refresh);
 
+  if (loaded && !pseudonym) return <PseudonymForm title="Community" />;
   return (
-    // The key starts the boards at their top, however far the form was scrolled.
-    <Screen key={Boolean(pseudonym)} title="Community">
+    <Screen title="Community">
       <OfflineBanner>The community needs a connection. Your check-ins and tools still work.</OfflineBanner>
       {!loaded && online && (error ? <ErrorNotice error={error} onRetry={refresh} /> : <Spinner />)}
-      {loaded && (pseudonym ? <Places navigation={navigation} /> : <PseudonymForm />)}
+      {loaded && <Places navigation={navigation} />}
     </Screen>
   );
 }

@@ -1,20 +1,36 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { HANDLE_LENGTH, pseudonymSchema } from "@wellness/core";
+import { useContext } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button";
 import { Option } from "../../components/Choices";
 import { Drawing } from "../../components/Drawing";
-import { Field, Labelled } from "../../components/Field";
+import { Field } from "../../components/Field";
 import { ErrorNotice, OfflineBanner } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { useForm } from "../../components/useForm";
+import { useLargeText } from "../../components/useLargeText";
 import { useLeave } from "../../components/useLeave";
 import { choosePseudonym, usePseudonym } from "../../stores/community";
 import { useOnline } from "../../stores/surroundings";
 import { HouseRules } from "./HouseRules";
 import { SuspendedNotice } from "./parts/MemberNotices";
 
-export function PseudonymForm({ onSaved }) {
+function AboveTheDock({ children }) {
+  const dockHeight = useContext(BottomTabBarHeightContext);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View className="gap-2" style={{ marginBottom: dockHeight ? dockHeight - bottom : 0 }}>
+      {children}
+    </View>
+  );
+}
+
+/** A whole screen, which the Community tab also shows until there is a pseudonym. */
+export function PseudonymForm({ title, onSaved }) {
+  const large = useLargeText();
   const current = usePseudonym();
   const online = useOnline();
   const form = useForm(pseudonymSchema, { handle: current?.handle ?? "", acceptedTerms: Boolean(current) }, async (choice) => {
@@ -22,14 +38,23 @@ export function PseudonymForm({ onSaved }) {
     onSaved?.();
   });
   const { acceptedTerms } = form.values;
-  return (
+  // What is wrong may have scrolled out of sight. The button is pinned, unless large text leaves no room for that above the dock.
+  const missing = form.errors.acceptedTerms ?? (form.errors.handle && "Have another look at your pseudonym");
+  const action = (
     <>
+      <ErrorNotice error={form.error ?? (missing && { message: missing })} />
+      <Button label={current ? "Save" : "Join the community"} disabled={!online} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={!large && <AboveTheDock>{action}</AboveTheDock>}>
+      <OfflineBanner>You can choose a pseudonym once you're back online.</OfflineBanner>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="section">{current ? "Change your pseudonym" : "Pick a pseudonym"}</Text>
           <Text tone="hint">{current ? "What you've already written will show the new name." : "It's all that other members see of you."}</Text>
         </View>
-        <Drawing name="chat" width={88} />
+        {!large && <Drawing name="chat" width={88} />}
       </View>
       <Field
         label="Pseudonym"
@@ -42,23 +67,21 @@ export function PseudonymForm({ onSaved }) {
       {!current && (
         <>
           <HouseRules />
-          <Labelled error={form.errors.acceptedTerms}>
-            <Option label="I accept the house rules" selected={acceptedTerms} onPress={() => form.set("acceptedTerms", !acceptedTerms)} />
-          </Labelled>
+
+          <Option label="I accept the house rules" selected={acceptedTerms} onPress={() => form.set("acceptedTerms", !acceptedTerms)} />
         </>
       )}
-      <ErrorNotice error={form.error} />
-      <Button label={current ? "Save" : "Join the community"} disabled={!online} busy={form.busy} onPress={form.submit} />
-    </>
+      {large && action}
+    </Screen>
   );
 }
 
 export function PseudonymScreen() {
   const leave = useLeave();
+  if (!usePseudonym()?.suspended) return <PseudonymForm title="Pseudonym" onSaved={leave} />;
   return (
     <Screen title="Pseudonym">
-      <OfflineBanner>You can choose a pseudonym once you're back online.</OfflineBanner>
-      {usePseudonym()?.suspended ? <SuspendedNotice /> : <PseudonymForm onSaved={leave} />}
+      <SuspendedNotice />
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ function Line({ name, free, premium, className = "", ...props }) {
     <View className={`flex-row flex-wrap ${className}`} {...props}>
       <View className={`shrink grow-[4] justify-center ${isTextLarge ? "basis-full" : "basis-28"}`}>
         {Boolean(name) && (
-          <Text variant="caption" className="py-2 pl-4">
+          <Text variant="caption" className="py-2 pl-4 pr-1">
             {name}
           </Text>
         )}

@@ -20,7 +20,7 @@ const PROMISES = [
     text: "Check-ins, notes and answers are health data. We keep them on this device and in your account, so that you don't lose them.",
   },
   { icon: ShieldCheck, title: "No ads, no trackers", text: "You can export or delete everything whenever you like." },
-  { icon: LifeBuoy, title: "Self-help, not medical care", text: "The app can't respond to an emergency. Get help shows who can." },
+  { icon: LifeBuoy, title: "Self-help, not medical care", text: "The app can't respond to an emergency. Tap “Get help” to reach someone who can." },
 ];
 
 function Point({ icon, title, text }) {

@@ -30,7 +30,7 @@ function Greeting() {
           <Face key={mood} mood={mood} size={40} />
         ))}
       </View>
-      <Text variant="heading" plain tone="onBand">
+      <Text variant="heading" plain tone="onBand" maxFontSizeMultiplier={1.4}>
         Notice how you feel, learn what moves it, and find something that helps.
       </Text>
     </View>

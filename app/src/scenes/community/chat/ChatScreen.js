@@ -22,7 +22,7 @@ const Bubble = memo(function Bubble({ message, onSelect }) {
       <View className={`shrink rounded-tile border px-3 py-2 border-line ${mine ? "bg-info" : "bg-card"}`}>
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           {Boolean(message.authorHandle) && (
-            <Text variant="caption" weight="semibold" tone="soft">
+            <Text variant="caption" weight="semibold" tone="soft" className="max-w-full">
               {message.authorHandle}
             </Text>
           )}
@@ -56,7 +56,7 @@ export function ChatScreen({ route }) {
   const draft = useDraft("message", group.id, send, { connected: room.status === "live" });
 
   const band = (
-    <Text variant="caption" tone="onBand" className="-mt-2 px-4 pb-2">
+    <Text variant="caption" tone="onBand" maxFontSizeMultiplier={1.2} className="-mt-2 px-4 pb-2">
       {describe(room)} · No moderator is watching live
     </Text>
   );

@@ -4,11 +4,13 @@ import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { IconButton } from "../../../components/Button";
 import { Text } from "../../../components/Text";
+import { useLargeText } from "../../../components/useLargeText";
 import { formatTime, relativeDay } from "../../../services/dayWords";
 import { usePseudonym } from "../../../stores/community";
 import { useToday } from "../../../stores/surroundings";
 
 export function Avatar({ handle, large }) {
+  if (useLargeText()) return null;
   return (
     <View aria-hidden className={`items-center justify-center rounded-full border border-line bg-info ${large ? "h-11 w-11" : "h-9 w-9"}`}>
       <Text weight="bold" tone="soft" allowFontScaling={false}>

@@ -6,19 +6,22 @@ import { Field } from "../../../components/Field";
 import { HelpCard } from "../../../components/HelpCard";
 import { ErrorNotice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
+import { useTextScale } from "../../../components/textScale";
+import { useLargeText } from "../../../components/useLargeText";
 import { MemberNotices } from "./MemberNotices";
 
 const NOTICES = { flexGrow: 0, maxHeight: "60%" };
-const FIELD_HEIGHT = { least: 48, most: 120 };
+const FIELD_HEIGHT = { padding: 24, line: 24, most: 120 };
 
 function Composer({ label, draft }) {
   const [textHeight, setTextHeight] = useState(0);
-  const height = draft.field.value ? Math.max(FIELD_HEIGHT.least, Math.min(FIELD_HEIGHT.most, textHeight)) : FIELD_HEIGHT.least;
+  const least = FIELD_HEIGHT.padding + FIELD_HEIGHT.line * Math.max(1, useTextScale());
+  const height = draft.field.value ? Math.max(least, Math.min(FIELD_HEIGHT.most, textHeight)) : least;
   return (
     <View className="flex-row items-start gap-2">
       <Field
         label={label}
-        placeholder={label}
+        placeholder={useLargeText() ? "Write" : label}
         hideLabel
         multiline
         rows={1}
