@@ -4,6 +4,8 @@ import { DARK, FONTS, LIGHT, RADII, TYPE_SIZES } from "./src/theme/tokens.js";
 const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 const variables = (palette) => Object.fromEntries(Object.entries(palette).map(([name, colour]) => [`--${kebab(name)}`, colour]));
 
+const HALF_STEPS = Array.from({ length: 193 }, (_, index) => index / 2);
+
 export default {
   content: ["./src/**/*.js"],
   presets: [nativewind],
@@ -11,6 +13,8 @@ export default {
     colors: { transparent: "transparent", ...Object.fromEntries(Object.keys(LIGHT).map((name) => [kebab(name), `var(--${kebab(name)})`])) },
     fontFamily: Object.fromEntries(Object.entries(FONTS).map(([name, family]) => [name, [family]])),
     fontWeight: {},
+    // In pixels, so that a browser with large text enlarges only the text, as a phone does.
+    spacing: { px: "1px", ...Object.fromEntries(HALF_STEPS.map((step) => [step, `${step * 4}px`])) },
     fontSize: Object.fromEntries(Object.entries(TYPE_SIZES).map(([name, sizes]) => [name, sizes.map((size) => `${size / 16}rem`)])),
     extend: {
       // Tailwind's reset takes the colour of an empty field from here.

@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { ASSESSMENT_TITLES, dayOf } from "@wellness/core";
+import Stethoscope from "lucide-react-native/icons/stethoscope";
 import { useState } from "react";
 import { Button } from "../../components/Button";
 import { Card, Section } from "../../components/Card";
+import { Row } from "../../components/Row";
 import { ScoreRow } from "../../components/ScoreRow";
 import { Text } from "../../components/Text";
 import { formatDay } from "../../services/dayWords";
@@ -42,6 +44,12 @@ export function ScoreHistory() {
       {histories.map(({ kind, results }) => (
         <HistoryCard key={kind} kind={kind} results={results} />
       ))}
+      <Row
+        icon={Stethoscope}
+        title="Summary for a clinician"
+        detail="Your moods and scores, as a PDF"
+        onPress={() => navigation.navigate("Summary")}
+      />
     </Section>
   );
 }
