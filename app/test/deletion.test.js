@@ -7,7 +7,7 @@ import { followAccount } from "../src/stores/accountLife";
 import { addRequest } from "../src/stores/deletionRequests";
 import { listRecords, saveRecord, syncNow } from "../src/stores/diary";
 import { beginSession } from "../src/stores/session";
-import { goTo, killApp, launchApp, launchSignedIn, press, setOnline } from "./support/app";
+import { goTo, killApp, launchApp, launchSignedIn, onDevice, press, setOnline } from "./support/app";
 import { installFakeApi, refusal } from "./support/fakeApi";
 import { makePremium } from "./support/premium";
 
@@ -33,7 +33,6 @@ beforeEach(() => {
 afterEach(killApp);
 
 const NOTE = "only for me";
-const onDevice = async () => JSON.stringify([await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()), [...keychain]]);
 
 async function launchWithDiary() {
   await launchSignedIn(fake);

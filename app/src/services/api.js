@@ -18,10 +18,12 @@ const NO_REPLY = {
   offline: "We can't reach the server. Check your connection and try again.",
 };
 
+const SIGNED_OUT = { code: "signed_out", message: "You have been signed out." };
+
 let session = null;
 let reportContact = () => {};
 
-/** `{ token, onEnded(code) }`, or null when signed out. */
+/** `{ token, userId, onEnded(code) }`, or null when signed out. */
 export const setApiSession = (next) => void (session = next);
 export const sessionToken = () => session?.token ?? null;
 
@@ -30,10 +32,12 @@ export const watchContact = (listener) => void (reportContact = listener);
 
 async function fetchReply(url, options, timeoutMs) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  let timer;
+  // On Android, Expo's fetch never settles the text of a reply that broke off, even once it is aborted.
+  const timeUp = new Promise((_, reject) => (timer = setTimeout(() => (controller.abort(), reject()), timeoutMs)));
   try {
-    const response = await fetch(url, { ...options, signal: controller.signal });
-    return { response, text: await response.text() };
+    const response = await Promise.race([fetch(url, { ...options, signal: controller.signal }), timeUp]);
+    return { response, text: await Promise.race([response.text(), timeUp]) };
   } catch {
     const code = controller.signal.aborted ? "timeout" : "offline";
     reportContact(false);
@@ -54,9 +58,12 @@ function parseReply(text) {
 
 async function request(method, path, body, { timeoutMs = TIMEOUT_MS, token = sessionToken() } = {}) {
   const headers = { accept: "application/json", "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) };
+  const askedFor = token && token === session?.token ? session.userId : null;
   const { response, text } = await fetchReply(SERVER_URL + path, { method, headers, body: JSON.stringify(body) }, timeoutMs);
   const reply = parseReply(text);
   reportContact(reply !== null);
+  // A reply for one account must never be stored as the next one's.
+  if (askedFor && session && session.userId !== askedFor) throw new ApiError(0, SIGNED_OUT);
   if (response.ok && reply) return reply;
   const error = new ApiError(response.status, reply?.error ?? { code: "bad_reply", message: NO_REPLY.offline });
   if (response.status === 401 && ENDS_THE_SESSION.includes(error.code) && token && token === session?.token) session.onEnded(error.code);

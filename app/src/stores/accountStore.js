@@ -28,11 +28,13 @@ export function createAccountStore(name, initial, fetchLatest) {
     async open(userId) {
       const value = accountValue(userId, name);
       const show = (state) => store.setState({ ...initial, ...state }, true);
-      show(await value.read());
+      // What can be fetched again must not keep anyone from their diary.
+      show(await (fetchLatest ? value.read().catch(() => null) : value.read()));
       stored = value;
       // Another browser tab's change is taken in, so that this tab's next save doesn't undo it.
       stopWatching?.();
-      stopWatching = value.watch(() => value.read().then((state) => stored === value && show(state)));
+      const takeIn = (state) => stored === value && show(state);
+      stopWatching = value.watch(() => value.read().then(takeIn, () => {}));
     },
     refresh: store.refresh,
     close() {

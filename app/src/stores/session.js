@@ -3,6 +3,7 @@ import { api, sessionToken, setApiSession } from "../services/api";
 import { deviceCountry } from "../services/countries";
 import { storedSecret } from "../services/storage/secrets";
 import { deviceValue } from "../services/storage/values";
+import { hideToast } from "../services/toast";
 import { closeAccount, followAccount, openAccount, refreshAccount } from "./accountLife";
 import * as deletion from "./deletionRequests";
 import { eraseAccount, findDeletedAccounts, keepAccount, succeedEarlierAccounts } from "./keptAccounts";
@@ -18,39 +19,61 @@ export const useSession = create(() => ({ ...SIGNED_OUT, phase: "starting" }));
 
 export const useUser = () => useSession((state) => state.user);
 
-function holdToken(token) {
-  setApiSession({ token, onEnded: (reason) => leaveAccount({ erase: reason === "account_deleted", reason }) });
+// Opening and closing accounts take turns, so that a store never opens after it was told to close.
+let turn = Promise.resolve();
+const inTurn = (work) => (turn = turn.then(work, work));
+
+function holdToken(token, userId) {
+  setApiSession({ token, userId, onEnded: (reason) => leaveAccount({ erase: reason === "account_deleted", reason }) });
+}
+
+/** No screen may draw while the stores empty, and nobody may sign in until they have. */
+function letGo() {
+  setApiSession(null);
+  hideToast();
+  useSession.setState({ ...SIGNED_OUT, phase: "starting" });
 }
 
 async function enter(token, account) {
-  holdToken(token);
+  holdToken(token, account.user.id);
   useSession.setState(account);
   await openAccount(account.user.id);
+  // The session ended meanwhile, and the account closes next.
+  if (!sessionToken()) return;
   useSession.setState({ phase: "signedIn", error: null, ended: null });
   refreshAccount();
 }
 
+// A full store must not keep anyone from signing in again.
+const keepIfPossible = (user) => keepAccount(user).catch(() => {});
+
 const isBeingDeleted = (user) => deletion.requestFor(user.id)?.needsSignIn === false;
 
-/** Opens the account that this device was signed in to, if any. */
-export async function restoreSession() {
+async function openStoredAccount({ atLaunch = false } = {}) {
   try {
-    const [token, account] = await Promise.all([storedToken.read(), storedAccount.read(), deletion.loadDeletionRequests()]);
+    // A token that can't be decrypted costs a sign-in, not the diary.
+    const [token, account] = await Promise.all([storedToken.read().catch(() => null), storedAccount.read(), deletion.loadDeletionRequests()]);
     // The app was closed in the middle of Delete my data.
-    if (account && isBeingDeleted(account.user)) await leaveAccount({ erase: true, user: account.user });
+    if (account && isBeingDeleted(account.user)) await closeStoredAccount({ erase: true, user: account.user });
     else if (token && account) await enter(token, account);
-    else useSession.setState({ ...SIGNED_OUT, ended: account && { reason: "unauthorized", email: account.user.email } });
+    else {
+      // iOS keeps the keychain of an app that was removed. Later on, a lone token is another tab's sign-in, half stored.
+      if (token && atLaunch) await storedToken.write(null);
+      if (account) await keepIfPossible(account.user);
+      useSession.setState({ ...SIGNED_OUT, ended: account && { reason: "unauthorized", email: account.user.email } });
+    }
     deletion.sendDeletionRequests();
   } catch (error) {
     useSession.setState({ phase: "failed", error });
   }
 }
 
-// Signing in and the check for deleted accounts both erase, so they take turns.
-let turn = Promise.resolve();
-const inTurn = (work) => (turn = turn.then(work, work));
+/** Opens the account that this device was signed in to, if any. */
+export const restoreSession = () => inTurn(() => openStoredAccount({ atLaunch: true }));
 
 async function admit({ token, user }) {
+  // Of two sign-ins under way at once, the first stands.
+  if (useSession.getState().phase === "signedIn") return;
   if (isBeingDeleted(user)) {
     // Anything written now would be lost to the waiting request, so that goes first.
     if (await deletion.deleteOnServer(user.id, token)) await deletion.confirmDeletion(user.id);
@@ -59,9 +82,11 @@ async function admit({ token, user }) {
   if (deletion.requestFor(user.id)) await deletion.dropRequest(user.id);
   await succeedEarlierAccounts(user);
   const country = user.country ?? deviceCountry();
+  // If the next two writes are cut short, the new token must not open the last person's diary.
+  if ((await storedAccount.read())?.user.id !== user.id) await storedAccount.write(null);
   await storedToken.write(token);
   await storedAccount.write({ user: { ...user, country }, unsentProfile: country === user.country ? null : { country } });
-  await restoreSession();
+  await openStoredAccount();
 }
 
 /** Takes the `{ token, user }` of any sign-in call. */
@@ -79,31 +104,41 @@ export async function eraseDeletedAccounts() {
   });
 }
 
-/** Swaps in a new token for the same account. */
-export async function renewSession({ token }) {
-  const previous = sessionToken();
-  await storedToken.write(token);
-  holdToken(token);
-  await api.post("/auth/signout", undefined, { token: previous });
+/** Swaps in a new token for the same account, unless that has closed meanwhile. */
+export async function renewSession({ token, user }) {
+  const spare = await inTurn(async () => {
+    const previous = sessionToken();
+    const isOpen = () => useSession.getState().user?.id === user.id;
+    if (isOpen()) await storedToken.write(token);
+    if (!isOpen()) return token;
+    holdToken(token, user.id);
+    return previous;
+  });
+  await api.post("/auth/signout", undefined, { token: spare });
 }
 
-/** Closes the account on this device without telling the server. Unless `erase` is set, its records and queue stay. */
-export async function leaveAccount({ erase, reason, user = useSession.getState().user }) {
-  setApiSession(null);
-  deletion.useDeletionRequests.setState({ confirmed: false });
-  // No screen may draw while the stores empty, and nobody may sign in until they have.
-  useSession.setState({ ...SIGNED_OUT, phase: "starting" });
+async function closeStoredAccount({ erase, reason, user: known }) {
+  // The turn before this one may have opened it.
+  letGo();
   try {
+    // After a failed start, or an expiry a moment ago, only the device knows who was here.
+    const user = known ?? (await storedAccount.read().catch(() => null))?.user;
     if (erase && user) await eraseAccount(user.id);
     else await closeAccount({ userId: user?.id, erase });
     await storedToken.write(null);
-    // A full store must not keep anyone from signing in again.
-    if (!erase && user) await keepAccount(user).catch(() => {});
+    if (!erase && user) await keepIfPossible(user);
     if (erase) await storedAccount.write(null);
     useSession.setState({ ...SIGNED_OUT, ended: reason ? { reason, email: erase ? "" : user?.email } : null });
   } catch (error) {
     useSession.setState({ phase: "failed", error });
   }
+}
+
+/** Closes the account on this device without telling the server. Unless `erase` is set, its records and queue stay. */
+export function leaveAccount({ erase, reason, user = useSession.getState().user }) {
+  letGo();
+  deletion.useDeletionRequests.setState({ confirmed: false });
+  return inTurn(() => closeStoredAccount({ erase, reason, user }));
 }
 
 export async function signOut() {
@@ -123,6 +158,7 @@ export async function deleteMyData() {
 }
 
 async function saveAccount(user, unsentProfile) {
+  if (useSession.getState().user?.id !== user.id) return;
   useSession.setState({ user, unsentProfile });
   await storedAccount.write({ user, unsentProfile });
 }
@@ -131,8 +167,7 @@ async function saveAccount(user, unsentProfile) {
 export async function refreshProfile() {
   const { unsentProfile: sent } = useSession.getState();
   const { user } = await (sent ? api.patch("/me", sent) : api.get("/me"));
-  const current = useSession.getState();
-  if (current.user?.id === user.id && current.unsentProfile === sent) await saveAccount(user, null);
+  if (useSession.getState().unsentProfile === sent) await saveAccount(user, null);
 }
 
 /** Changes `country`, `concerns` or `onboardingDone` at once, offline too. */
@@ -149,15 +184,15 @@ export async function giveConsent() {
   refreshAccount();
 }
 
-/** Follows a sign-in or sign-out in another browser tab. */
-export const watchOtherTabs = () =>
-  storedAccount.watch(async () => {
-    const { user } = useSession.getState();
-    if ((await storedAccount.read())?.user.id === user?.id) return;
-    setApiSession(null);
-    useSession.setState({ ...SIGNED_OUT, phase: "starting" });
-    await closeAccount({ userId: user?.id, erase: false });
-    await restoreSession();
-  });
+async function followOtherTab() {
+  const { user } = useSession.getState();
+  if ((await storedAccount.read())?.user.id === user?.id) return;
+  letGo();
+  await closeAccount({ userId: user?.id, erase: false });
+  await openStoredAccount();
+}
+
+/** Follows a sign-in or sign-out in another browser tab. If the store can't be read, the server still ends this tab's session. */
+export const watchOtherTabs = () => storedAccount.watch(() => inTurn(followOtherTab).catch(() => {}));
 
 followAccount({ refresh: refreshProfile });

@@ -1,5 +1,7 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { act, cleanupAsync, render, screen, userEvent } from "@testing-library/react-native";
+import { keychain } from "expo-secure-store";
 import Toast from "react-native-toast-message";
 import { App } from "../../src/App";
 import { setApiSession } from "../../src/services/api";
@@ -34,10 +36,16 @@ export async function killApp() {
   useSurroundings.setState({ online: true });
 }
 
+/** Tells the app of a change of network, as NetInfo does. */
+export const reportNetwork = (state) => act(async () => NetInfo.addEventListener.mock.lastCall[0](state));
+
 export async function setOnline(fake, online) {
   fake.offline = !online;
-  await act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isInternetReachable: online }));
+  await reportNetwork({ isConnected: online, isInternetReachable: online });
 }
+
+/** All that the storage and the keychain hold, as text. */
+export const onDevice = async () => JSON.stringify([await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()), [...keychain]]);
 
 export const goTo = (name, params) => act(async () => openScreen(name, params));
 

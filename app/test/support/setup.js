@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { Platform, ReactNativeVersion } from "react-native";
 
 jest.mock("@react-native-async-storage/async-storage", () => require("@react-native-async-storage/async-storage/jest/async-storage-mock"));
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
@@ -20,12 +21,19 @@ jest.mock("expo-secure-store", () => {
   const keychain = new Map();
   return {
     keychain,
-    getItemAsync: async (name) => keychain.get(name) ?? null,
+    getItemAsync: jest.fn(async (name) => keychain.get(name) ?? null),
     setItemAsync: async (name, value) => void keychain.set(name, value),
     deleteItemAsync: async (name) => void keychain.delete(name),
   };
 });
 jest.mock("../../src/services/serverAddress", () => ({ SERVER_URL: "http://127.0.0.1" }));
+
+// The preset claims to be version 1000, which sends libraries down paths that no phone takes.
+const constants = { ...Platform.constants, reactNativeVersion: ReactNativeVersion };
+jest.spyOn(Platform, "constants", "get").mockReturnValue(constants);
+
+// The whole app runs here on its own timers, as on a phone, so updates outside act() are expected. act() still turns this on for itself.
+beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 configure({ asyncUtilTimeout: 15_000 });
 

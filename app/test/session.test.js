@@ -1,0 +1,159 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen } from "@testing-library/react-native";
+import * as SecureStore from "expo-secure-store";
+import { api } from "../src/services/api";
+import { newId } from "../src/services/ids";
+import { showToast } from "../src/services/toast";
+import { followAccount } from "../src/stores/accountLife";
+import { setBlocked, useCommunity } from "../src/stores/community";
+import { listRecords, saveRecord, syncNow } from "../src/stores/diary";
+import { beginSession, giveConsent, leaveAccount, renewSession, signOut, useSession } from "../src/stores/session";
+import { killApp, launchApp, launchSignedIn, onDevice, press } from "./support/app";
+import { installFakeApi } from "./support/fakeApi";
+
+const NOTE = "only for me";
+const NOTHING = "[[],[]]";
+
+let fake, sam, alex, whileOpening;
+followAccount({ open: () => whileOpening?.() });
+
+beforeEach(() => {
+  fake = installFakeApi();
+  [sam, alex, whileOpening] = [fake.account(), fake.account("alex@example.com"), null];
+  fake.on("GET /deletions/:id", () => ({ deleted: false }));
+});
+afterEach(killApp);
+
+/** Sam's phone, with a check-in that the server hasn't got. */
+async function launchWithUnsentWords() {
+  await launchSignedIn(fake);
+  fake.offline = true;
+  await act(() => saveRecord("checkIn", { id: newId(), mood: 2, note: NOTE, createdAt: "2026-05-04T09:00:00Z" }));
+}
+
+async function relaunch() {
+  await killApp();
+  fake.offline = false;
+  await launchApp();
+}
+
+/** Holds a route's reply back, and gives the function that lets it go. */
+function holdReply(route, reply) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  fake.on(route, () => released.then(() => reply));
+  return release;
+}
+
+function failOnce(method, keyPart) {
+  const usual = method.getMockImplementation();
+  method.mockImplementation((keys, ...rest) => {
+    if (![keys].flat().some((key) => key.includes(keyPart))) return usual(keys, ...rest);
+    method.mockImplementation(usual);
+    return Promise.reject(new Error("disk I/O error"));
+  });
+}
+
+describe("one account's data never reaches another", () => {
+  test("when a sign-in is cut short after its token is stored", async () => {
+    await launchWithUnsentWords();
+    await act(() => leaveAccount({ erase: false, reason: "unauthorized" }));
+    fake.offline = false;
+    failOnce(AsyncStorage.setItem, "device/account");
+    await act(() => expect(beginSession(fake.startSession(alex))).rejects.toThrow(/couldn't save/));
+    await relaunch();
+    await act(syncNow);
+    expect(alex.changes).toEqual([]);
+    expect(listRecords("checkIn")).toEqual([]);
+    expect(await onDevice()).toContain(NOTE);
+  });
+
+  test("when a slow reply arrives after someone else has signed in", async () => {
+    await launchSignedIn(fake);
+    const release = holdReply("PUT /me/blocks/:handle", { blocked: ["SamsBully"] });
+    const blocking = setBlocked("SamsBully", true).catch(() => {});
+    await act(signOut);
+    await act(() => beginSession(fake.startSession(alex)));
+    release();
+    await act(() => blocking);
+    expect(useCommunity.getState().blocked).toEqual([]);
+    expect(await onDevice()).not.toContain("SamsBully");
+  });
+
+  test("when a toast still offers to undo something", async () => {
+    await launchSignedIn(fake);
+    act(() => showToast("Check-in deleted.", { action: { label: "Undo", onPress() {} } }));
+    await screen.findByText("Undo");
+    await act(signOut);
+    expect(screen.queryByText("Undo")).toBeNull();
+  });
+});
+
+describe("nothing stays on the device after a sign-out", () => {
+  test("though a profile reply or a new token arrives late", async () => {
+    await launchSignedIn(fake);
+    const release = holdReply("PATCH /me", { user: sam.user });
+    const consenting = giveConsent();
+    await act(signOut);
+    release();
+    await act(() => Promise.all([consenting, renewSession(fake.startSession(sam))]));
+    expect(await onDevice()).toBe(NOTHING);
+  });
+
+  test("though the server ends the session at the same moment", async () => {
+    await launchWithUnsentWords();
+    await act(() => Promise.all([leaveAccount({ erase: false, reason: "unauthorized" }), leaveAccount({ erase: true })]));
+    expect(await onDevice()).toBe(NOTHING);
+  });
+
+  test("when the start failed before the account was known", async () => {
+    await launchWithUnsentWords();
+    failOnce(AsyncStorage.multiGet, "deletionRequests");
+    await relaunch();
+    await press("Still stuck? Clear this device");
+    await press("Clear and sign out");
+    await screen.findByLabelText("Password");
+    expect(await onDevice()).toBe(NOTHING);
+  });
+
+  test("nor after a reinstall, which leaves the keychain on iOS", async () => {
+    await launchSignedIn(fake);
+    await killApp();
+    await AsyncStorage.clear();
+    await launchApp();
+    expect(await onDevice()).toBe(NOTHING);
+  });
+});
+
+describe("the start keeps unsent words", () => {
+  test("when the session turns out to have ended while the stores are opening", async () => {
+    await launchWithUnsentWords();
+    fake.sessions.clear();
+    whileOpening = () => api.get("/me").catch(() => new Promise((slowDisk) => setTimeout(slowDisk, 200)));
+    await relaunch();
+    await screen.findByText(/Please sign in again/);
+    await act(() => new Promise((opened) => setTimeout(opened, 300)));
+    expect(useSession.getState()).toMatchObject({ phase: "signedOut", user: null });
+    whileOpening = null;
+    await act(() => beginSession(fake.startSession(sam)));
+    await act(syncNow);
+    expect(fake.records("checkIn")).toMatchObject([{ note: NOTE }]);
+  });
+
+  test("when the keychain can no longer decrypt the token", async () => {
+    await launchWithUnsentWords();
+    SecureStore.getItemAsync.mockRejectedValueOnce(new Error("Could not decrypt the value"));
+    await relaunch();
+    await screen.findByText(/Please sign in again/);
+    await act(() => beginSession(fake.startSession(sam)));
+    expect(listRecords("checkIn")).toMatchObject([{ note: NOTE }]);
+  });
+
+  test("when the copy of the library is unreadable", async () => {
+    await launchWithUnsentWords();
+    await AsyncStorage.setItem(`account/${sam.user.id}/values/library`, "{ half a val");
+    await relaunch();
+    expect(useSession.getState().phase).toBe("signedIn");
+    expect(listRecords("checkIn")).toMatchObject([{ note: NOTE }]);
+  });
+});
