@@ -1,5 +1,7 @@
+const { cpSync } = require("node:fs");
 const { dirname, join } = require("node:path");
-const { withGradleProperties } = require("expo/config-plugins");
+const { pathToFileURL } = require("node:url");
+const { withDangerousMod, withGradleProperties } = require("expo/config-plugins");
 const { version } = require("./package.json");
 
 const BRAND = "#3D6874";
@@ -15,10 +17,21 @@ const withRoomForTheDiary = (config) =>
     return { ...gradle, modResults: [...others, { type: "property", key: STORAGE_PROPERTY, value: String(ANDROID_STORAGE_MB) }] };
   });
 
+const withReminderIcon = (config) =>
+  withDangerousMod(config, [
+    "android",
+    (android) => {
+      const { projectRoot, platformProjectRoot } = android.modRequest;
+      cpSync(join(projectRoot, "assets/ic_reminder.xml"), join(platformProjectRoot, "app/src/main/res/drawable/ic_reminder.xml"));
+      return android;
+    },
+  ]);
+
 // Libraries and the template ask for these, and the app uses none.
 const NEEDLESS_PERMISSIONS = [
   "ACCESS_NOTIFICATION_POLICY",
   "ACCESS_WIFI_STATE",
+  "BROADCAST_CLOSE_SYSTEM_DIALOGS",
   "READ_EXTERNAL_STORAGE",
   "RECORD_AUDIO",
   "SCHEDULE_EXACT_ALARM",
@@ -29,9 +42,9 @@ const NEEDLESS_PERMISSIONS = [
 ];
 
 // notifee ships its Android library in this folder only.
-const notifeeLibraries = join(dirname(require.resolve("@notifee/react-native/package.json")), "android", "libs");
+const notifeeLibraries = pathToFileURL(join(dirname(require.resolve("@notifee/react-native/package.json")), "android", "libs")).href;
 
-module.exports = withRoomForTheDiary({
+module.exports = {
   name: "Wellness",
   slug: "wellness",
   version,
@@ -53,5 +66,7 @@ module.exports = withRoomForTheDiary({
     ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-build-properties", { android: { extraMavenRepos: [notifeeLibraries] } }],
+    withRoomForTheDiary,
+    withReminderIcon,
   ],
-});
+};

@@ -134,6 +134,7 @@ test("a check-in reminder needs no exact-alarm permission, and opens the check-i
   await withEveningReminder();
   const { AlarmType } = require("@notifee/react-native");
   expect(phone.pending.get("checkIn.2026-03-06").trigger.alarmManager).toEqual({ type: AlarmType.SET_AND_ALLOW_WHILE_IDLE });
+  expect(phone.pending.get("checkIn.2026-03-06").notification.android?.smallIcon).toBe(Platform.OS === "android" ? "ic_reminder" : undefined);
   await act(async () => phone.tap("checkIn.2026-03-06"));
   expect(navigationRef.getCurrentRoute().name).toBe("CheckIn");
 });

@@ -1,7 +1,7 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
-import { useState } from "react";
-import { Platform } from "react-native";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { Keyboard, Platform } from "react-native";
 import { formatDay, formatTime } from "../services/dayWords";
 import { CONTROL_BOX, Labelled } from "./Field";
 import { Tap } from "./Tap";
@@ -18,25 +18,40 @@ export function DateTimeField({ label, hint, error, className, mode, value, max,
   const { pattern, show, toDate } = MODES[mode];
   const shown = value ? show(value) : "Choose";
 
-  function choose(_event, date) {
-    // Android's picker is a dialog that has closed by now; the wheel on iOS stays until the field is tapped again.
-    if (Platform.OS === "android") setOpen(false);
-    onChange(dayjs(date).format(pattern));
+  // Android's picker is a dialog that has closed by the time it reports; the wheel on iOS stays until the field is tapped again.
+  const wheel = Platform.OS === "ios";
+
+  // A new handler would set an open dialog back to `value`, so these two never change.
+  const report = useRef(onChange);
+  useEffect(() => void (report.current = onChange));
+  const close = useCallback(() => setOpen(false), []);
+  const choose = useCallback(
+    (_event, date) => {
+      if (!wheel) close();
+      report.current(dayjs(date).format(pattern));
+    },
+    [wheel, close, pattern],
+  );
+
+  function toggle() {
+    Keyboard.dismiss();
+    setOpen(!open);
   }
 
   return (
-    <Labelled label={label} hint={hint} error={error} className={className}>
-      <Tap aria-label={`${label}: ${shown}`} aria-expanded={open} onPress={() => setOpen(!open)} className={`${CONTROL_BOX} justify-center`}>
+    // The wheel is as wide as a phone, so it can't share a row.
+    <Labelled label={label} hint={hint} error={error} className={open && wheel ? "w-full" : className}>
+      <Tap aria-label={`${label}: ${shown}`} aria-expanded={open} onPress={toggle} className={`${CONTROL_BOX} justify-center`}>
         <Text>{shown}</Text>
       </Tap>
       {open && (
         <DateTimePicker
           mode={mode}
-          display={Platform.OS === "ios" ? "spinner" : "default"}
+          display={wheel ? "spinner" : "default"}
           value={value ? toDate(value) : new Date()}
           maximumDate={max ? dayjs(max).endOf("day").toDate() : undefined}
           onValueChange={choose}
-          onDismiss={() => setOpen(false)}
+          onDismiss={close}
         />
       )}
     </Labelled>

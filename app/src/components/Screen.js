@@ -59,7 +59,7 @@ export function Screen({ title, onBack, help = true, headerFill, band, footer, s
           {pinned && <KeyboardStickyView offset={{ opened: bottom }}>{pinned}</KeyboardStickyView>}
         </>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
           <View className="flex-1">{children}</View>
           {pinned}
         </KeyboardAvoidingView>

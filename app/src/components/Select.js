@@ -28,7 +28,8 @@ export function Select({ label, hint, error, options, value, onChange, placehold
         )}
         {(wheelOpen || !folds) && (
           <Picker
-            aria-label={label}
+            // The picker passes no aria-* prop on.
+            accessibilityLabel={label}
             selectedValue={chosen?.value ?? ""}
             onValueChange={(next) => next && onChange(next)}
             style={{ color: ink }}

@@ -1,13 +1,16 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import { Modal, Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, Modal, Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { carryToastOver } from "../services/toast";
 import { COLUMN_WIDTH } from "../theme/tokens";
 import { Button, IconButton } from "./Button";
 import { ErrorNotice } from "./Notice";
 import { Text } from "./Text";
+import { ToastHost } from "./ToastHost";
 import { useAction } from "./useAction";
 
 const BACKDROP = [StyleSheet.absoluteFill, { backgroundColor: "rgba(5, 25, 28, 0.55)" }];
@@ -20,7 +23,15 @@ export function Sheet({ open, title, onClose, children }) {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const focused = useIsFocused();
-  if (!open || !focused) return null;
+  const shown = open && focused;
+
+  useEffect(() => {
+    if (!shown) return;
+    Keyboard.dismiss();
+    return carryToastOver;
+  }, [shown]);
+
+  if (!shown) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView>
@@ -49,6 +60,8 @@ export function Sheet({ open, title, onClose, children }) {
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
+          {/* A modal covers the app's own toasts. */}
+          <ToastHost />
         </View>
       </GestureHandlerRootView>
     </Modal>

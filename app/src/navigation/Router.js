@@ -5,7 +5,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { navigationRef, openWantedScreen } from "../services/navigator";
 import { useSession } from "../stores/session";
 import { useColours } from "../theme/useColours";
-import { linkingFor } from "./links";
+import { forgetLaunchLink, linkingFor } from "./links";
 import { routesFor, stageOf } from "./routes";
 import { ScreenLayout } from "./ScreenLayout";
 
@@ -13,6 +13,11 @@ const { Navigator, Screen } = createStackNavigator();
 
 // The same title on every screen, so that the browser's history says nothing of what was opened.
 const DOCUMENT_TITLE = { formatter: () => "Wellness" };
+
+function onReady() {
+  forgetLaunchLink();
+  openWantedScreen();
+}
 
 export function Router() {
   const stage = useSession(stageOf);
@@ -27,7 +32,7 @@ export function Router() {
       theme={theme}
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
-      onReady={openWantedScreen}
+      onReady={onReady}
       onStateChange={openWantedScreen}
     >
       <Navigator screenOptions={screenOptions} screenLayout={(props) => <ScreenLayout {...props} />}>

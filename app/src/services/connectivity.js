@@ -1,19 +1,32 @@
 import NetInfo from "@react-native-community/netinfo";
-import { watchContact } from "./api";
-import { SERVER_URL } from "./serverAddress";
+import { api, watchContact } from "./api";
+
+const RECHECK_MS = { online: 60_000, offline: 3000 };
 
 /** Reports whether our own server can be reached. Returns a function that stops watching. */
 export function watchConnectivity(onChange) {
   let online = true;
-  // Left to itself, NetInfo would probe a Google address.
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-    reachabilityShortTimeout: 3000,
-    useNativeReachability: false,
-  });
-  watchContact((answered) => answered !== online && NetInfo.refresh());
-  return NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (typeof isInternetReachable === "boolean" && isInternetReachable !== online) onChange((online = isInternetReachable));
-  });
+  let timer, latestProbe;
+
+  async function probe() {
+    clearTimeout(timer);
+    const asking = (latestProbe = api.get("/health", { token: null }).then(Boolean, () => false));
+    const reached = await asking;
+    if (asking !== latestProbe) return;
+    latestProbe = null;
+    timer = setTimeout(probe, RECHECK_MS[reached ? "online" : "offline"]);
+    if (reached !== online) onChange((online = reached));
+  }
+
+  // NetInfo only says when to look. Its own probe would call Google, and on Android it reports the system's verdict whatever that finds.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const stopListening = NetInfo.addEventListener(probe);
+  watchContact((answered) => answered !== online && !latestProbe && probe());
+
+  return () => {
+    stopListening();
+    watchContact(() => {});
+    clearTimeout(timer);
+    latestProbe = null;
+  };
 }

@@ -3,10 +3,12 @@ import english from "i18n-iso-countries/langs/en.json";
 
 export const countryName = (code) => [english.countries[code] ?? code].flat()[0];
 
-export const countryOptions = () =>
-  Object.keys(english.countries)
+export function countryOptions() {
+  const { compare } = new Intl.Collator("en");
+  return Object.keys(english.countries)
     .map((code) => ({ value: code, label: countryName(code) }))
-    .sort((a, b) => a.label.localeCompare(b.label, "en"));
+    .sort((a, b) => compare(a.label, b.label));
+}
 
 export function deviceCountry() {
   const region = getLocales()[0]?.regionCode;

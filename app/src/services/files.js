@@ -18,10 +18,20 @@ const APPLE_TYPES = { "text/csv": "public.comma-separated-values-text", "applica
 const PAPER_SIZES = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } };
 const MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
-const remove = (item) => item.exists && item.delete();
+function remove(item) {
+  try {
+    if (item.exists) item.delete();
+  } catch {
+    // The next start tries again. Thrown from a timer, this would close the app.
+  }
+}
 
-/** Removes what a killed app may have left behind. */
+const removals = new Set();
+
+/** Removes every file now, and what a killed app may have left behind. */
 export function clearCachedFiles() {
+  for (const timer of removals) clearTimeout(timer);
+  removals.clear();
   for (const name of CACHE_FOLDERS) remove(new Directory(Paths.cache, name));
 }
 
@@ -48,7 +58,7 @@ async function share(name, mimeType, fill) {
     await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
     if (Platform.OS === "android") readingMs = ANDROID_READING_MS;
   } finally {
-    if (readingMs > 0) setTimeout(() => remove(folder), readingMs);
+    if (readingMs > 0) removals.add(setTimeout(() => remove(folder), readingMs));
     else remove(folder);
   }
 }

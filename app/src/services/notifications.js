@@ -3,6 +3,8 @@ import { Linking, NativeModules, Platform } from "react-native";
 import { deviceValue } from "./storage/values";
 
 const CHANNEL = { id: "reminders", name: "Reminders" };
+// A drawable that app.config.cjs adds. Android draws only an icon's outline, so the launcher's would be a blank disc.
+const ICON = "ic_reminder";
 
 // Android reports "denied" even before anybody was asked.
 const hasAsked = deviceValue("notificationsAsked");
@@ -33,7 +35,7 @@ const onDevice = {
     const { AlarmType, TriggerType } = library();
     await notifee().createChannel(CHANNEL);
     await notifee().createTriggerNotification(
-      { id, body: text, android: { channelId: CHANNEL.id, pressAction: { id: "default" } } },
+      { id, body: text, android: { channelId: CHANNEL.id, smallIcon: ICON, pressAction: { id: "default" } } },
       // Without a special permission, notifee silently drops an exact alarm. This kind needs none, and still wakes a dozing phone.
       { type: TriggerType.TIMESTAMP, timestamp: time, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
     );
@@ -53,7 +55,11 @@ const onDevice = {
     notifee().onForegroundEvent(hear);
     notifee().onBackgroundEvent(hear);
     // On iOS the tap that launched the app arrives as an event too.
-    const launchedBy = Platform.OS === "android" && (await notifee().getInitialNotification());
+    const launchedBy =
+      Platform.OS === "android" &&
+      (await notifee()
+        .getInitialNotification()
+        .catch(() => null));
     if (launchedBy) listener(launchedBy.notification.id);
   },
 };

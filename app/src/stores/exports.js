@@ -9,12 +9,7 @@ import { useSession } from "./session";
 
 const LARGE_REPLY = { timeoutMs: 60_000 };
 
-// A cache that can't be cleared must not keep the diary from opening.
-const clearCache = () =>
-  Promise.resolve()
-    .then(clearCachedFiles)
-    .catch(() => {});
-followAccount({ open: clearCache, close: clearCache });
+followAccount({ open: clearCachedFiles, close: clearCachedFiles });
 
 export async function exportCheckIns() {
   await wholeDiaryRead();

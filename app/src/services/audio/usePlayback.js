@@ -51,6 +51,6 @@ export function usePlayback(source, { startAt, active, onEnd, onError }) {
     position: currentTime,
     duration,
     toggle: () => (playing ? player.pause() : player.play()),
-    skip: (seconds) => player.seekTo(Math.min(duration, Math.max(0, player.currentTime + seconds))),
+    skip: (seconds) => player.seekTo(Math.min(duration, Math.max(0, player.currentTime + seconds))).catch(() => onError(currentTime)),
   };
 }
