@@ -32,6 +32,41 @@ const RAW_PARTS = {
   message: "Use the shared kit, or a .web.js twin.",
 };
 
+// No test runs on a phone's engine, and Node and Chromium both forgive these.
+const NOT_ON_PHONES = "A phone's engine can't be counted on to have this.";
+const WEB_GLOBALS = [
+  "window",
+  "document",
+  "location",
+  "navigator",
+  "localStorage",
+  "sessionStorage",
+  "indexedDB",
+  "BroadcastChannel",
+  "crypto",
+  "Buffer",
+];
+const NEWER_MEMBERS = {
+  Array: ["fromAsync"],
+  Intl: ["DisplayNames", "DurationFormat", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"],
+  Map: ["groupBy"],
+  Object: ["groupBy"],
+};
+const phoneEngine = {
+  "no-restricted-globals": ["error", ...WEB_GLOBALS.map((name) => ({ name, message: `${NOT_ON_PHONES} Use a .web.js twin.` }))],
+  "no-restricted-properties": [
+    "error",
+    ...["toSorted", "formatToParts", "formatRange"].map((property) => ({ property, message: NOT_ON_PHONES })),
+    ...Object.entries(NEWER_MEMBERS).flatMap(([object, names]) => names.map((property) => ({ object, property, message: NOT_ON_PHONES }))),
+  ],
+};
+
+const UNSTYLED = "^(Svg|Circle|Path|Rect|Icon|Modal|Picker|SectionList|LinearGradient|GestureHandlerRootView|Keyboard.*|BottomSheet.*)$";
+const IGNORED_CLASS_NAME = {
+  selector: `JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/${UNSTYLED}/]) > JSXAttribute[name.name='className']`,
+  message: "NativeWind isn't wired to this component on a phone. Use style.",
+};
+
 export default [
   { ignores: ["**/dist/", "**/.expo/", "app/ios/", "app/android/", "test-results/", ".data/"] },
   js.configs.recommended,
@@ -55,6 +90,8 @@ export default [
   // Playwright's fixtures call a function named `use`.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
   { files: ["app/src/**"], ignores: ["app/src/services/storage/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL) },
+  { files: ["app/src/**", "core/src/**"], ignores: ["**/*.web.js"], rules: phoneEngine },
+  { files: ["app/src/**"], rules: { "no-restricted-syntax": ["error", IGNORED_CLASS_NAME] } },
   { files: ["app/src/scenes/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL, RAW_PARTS) },
   {
     files: ["core/src/**"],
