@@ -11,12 +11,15 @@ import { Icon } from "./Icon";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
 
+// The header never scrolls away, so with large text it must leave the screen to the content.
+const GROWTH_LIMIT = 1.2;
+
 function HelpPill() {
   const navigation = useNavigation();
   return (
     <Tap onPress={() => navigation.navigate("Crisis")} className="ml-auto min-h-[44px] flex-row items-center gap-1.5 rounded-full bg-pill px-3.5">
       <Icon as={LifeBuoy} size={18} tone="onBand" />
-      <Text variant="caption" weight="semibold" tone="onBand">
+      <Text variant="caption" weight="semibold" tone="onBand" maxFontSizeMultiplier={GROWTH_LIMIT}>
         Get help
       </Text>
     </Tap>
@@ -40,7 +43,13 @@ export function Header({ title, large, onBack, help, fill, children }) {
             <ArrowLeft size={24} color={ink} aria-hidden />
           </Tap>
         )}
-        <Text variant={large ? "title" : "section"} aria-level={1} className="grow basis-28" style={{ color: ink }}>
+        <Text
+          variant={large ? "title" : "section"}
+          aria-level={1}
+          maxFontSizeMultiplier={GROWTH_LIMIT}
+          className="grow basis-28"
+          style={{ color: ink }}
+        >
           {title}
         </Text>
         {help && <HelpPill />}
