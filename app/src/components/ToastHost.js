@@ -20,7 +20,7 @@ function PlainToast({ text1, isVisible, hide, props: { action, failed } }) {
       className={`mx-4 min-h-12 flex-row items-center self-stretch rounded-tile pl-4 ${failed ? "bg-error" : "bg-ink"}`}
       style={FLOATING_SHADOW}
     >
-      <Text tone={tone} className="flex-1 py-3 pr-4">
+      <Text tone={tone} className="min-w-0 flex-1 py-3 pr-4">
         {text1}
       </Text>
       {action && (
