@@ -8,7 +8,7 @@ async function askForMail(page, email, how) {
   await page.goto("/");
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
   await button(page, how).click();
-  await expect(heading(page, "Check your e-mail")).toBeVisible();
+  await expect(heading(page, "Check your inbox")).toBeVisible();
 }
 
 test("a new member signs in with the mailed link, which a scanner's visit doesn't spend", async ({ page, liveServer, newDevice }) => {

@@ -42,7 +42,7 @@ async function signInByLink(page, server, email) {
   await page.goto(server.url);
   await page.getByRole("textbox", { name: "E-mail" }).fill(email);
   await button(page, "New here? E-mail me a link").click();
-  await expect(shown(page, "Check your e-mail")).toBeVisible();
+  await expect(shown(page, "Check your inbox")).toBeVisible();
   await page.goto(`${server.url}/signin#${server.mail.signInFor(email).token}`);
   await button(page, "Sign in here").click();
 }

@@ -6,6 +6,7 @@ import { Icon } from "./Icon";
 import { kindOf } from "./itemKinds";
 import { Tap } from "./Tap";
 import { Text } from "./Text";
+import { useLargeText } from "./useLargeText";
 import { useOpenItem } from "./useOpenItem";
 
 /** A tool, meditation, article or journey. A `reason` takes the place of its blurb, and `note` follows its length. */
@@ -13,6 +14,7 @@ export function ToolCard({ item, reason, note, moodBefore, journeyId }) {
   const open = useOpenItem();
   const locked = useIsLocked()(item);
   const kind = kindOf(item);
+  const large = useLargeText();
   const facts = [lengthWords(item), item.hostName && `with ${item.hostName}`, note].filter(Boolean);
   return (
     <Tap
@@ -20,22 +22,24 @@ export function ToolCard({ item, reason, note, moodBefore, journeyId }) {
       onPress={() => open(item, { moodBefore, journeyId })}
       className="flex-row overflow-hidden rounded-card border border-line bg-card"
     >
-      <View className="w-[76px] items-center justify-center gap-1 bg-info px-1 py-3">
-        <Icon as={kind.icon} size={24} tone="soft" />
-        <Text variant="label" weight="semibold" tone="soft" maxFontSizeMultiplier={1.15} className="text-center">
-          {kind.label}
-        </Text>
-      </View>
+      {!large && (
+        <View className="w-[76px] items-center justify-center gap-1 bg-info px-1 py-3">
+          <Icon as={kind.icon} size={24} tone="soft" />
+          <Text variant="label" weight="semibold" tone="soft" maxFontSizeMultiplier={1.15} className="text-center">
+            {kind.label}
+          </Text>
+        </View>
+      )}
       <View className="flex-1 gap-1 px-4 py-3">
         <Text variant="heading" plain>
           {item.title}
         </Text>
-        <Text variant="caption" tone="hint" numberOfLines={reason ? undefined : 3}>
+        <Text variant="caption" tone="hint" numberOfLines={reason || large ? undefined : 3}>
           {reason ?? item.blurb}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption" weight="semibold" tone="soft" className="shrink">
-            {facts.join(" · ")}
+            {(large ? [kind.label, ...facts] : facts).join(" · ")}
           </Text>
           {locked && (
             <View className="flex-row items-center gap-1 rounded-full bg-tint px-2 py-0.5">

@@ -40,7 +40,7 @@ export function PasswordScreen({ route }) {
 
   if (awaitingCode) {
     return (
-      <Screen title="Check your e-mail" onBack={() => setAwaitingCode(false)}>
+      <Screen title="Check your inbox" onBack={() => setAwaitingCode(false)}>
         <CodeForm email={email} onProven={acceptProof} />
       </Screen>
     );

@@ -62,7 +62,7 @@ export function WelcomeScreen() {
 
   if (mailed) {
     return (
-      <Screen title="Check your e-mail" onBack={() => setMailed(null)}>
+      <Screen title="Check your inbox" onBack={() => setMailed(null)}>
         <CodeForm email={mailed} onProven={enterWithCode} />
       </Screen>
     );

@@ -26,7 +26,7 @@ function MonthRow({ month, means, onPress }) {
   const summary = logged.length > 0 ? `${plural(logged.length, "day")} logged, ${moodWord(mean).toLowerCase()} on average` : "nothing logged";
   return (
     <Tap aria-label={`${formatDay(`${month}-01`, "MMMM")}: ${summary}`} onPress={onPress} className="min-h-[44px] flex-row items-end gap-1 pb-1">
-      <Text variant="label" tone="hint" weight="semibold" className="w-7">
+      <Text variant="label" tone="hint" weight="semibold" maxFontSizeMultiplier={1.3} className="w-8">
         {formatDay(`${month}-01`, "MMM")}
       </Text>
       <View className="flex-1">
