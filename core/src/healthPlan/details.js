@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { isDay } from "../days.js";
-import { slugSchema } from "../input.js";
 
 export const PLAN_UNREACHABLE = "Couldn't reach your plan. Try again.";
 
@@ -35,10 +34,13 @@ const names = {
   lastName: nameSchema(60, "Enter your last name as it is on your card"),
 };
 
+/** Payers' own IDs are often in capitals. */
+export const carrierIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,63}$/, "Use up to 64 letters, digits, dashes and underscores");
+
 const isBirthDay = (day) => isDay(day) && day >= "1900";
 
 const namelessSchema = z.object({
-  carrier: z.string({ message: "Choose your plan" }).min(1, "Choose your plan").pipe(slugSchema),
+  carrier: z.string({ message: "Choose your plan" }).min(1, "Choose your plan").pipe(carrierIdSchema),
   memberId: z.string().transform(tidyMemberId).pipe(z.string().regex(MEMBER_ID_RULE, "Enter the 5 to 20 letters or digits on your card")),
   dob: z.string().refine(isBirthDay, "Must be a real day, written YYYY-MM-DD"),
   zip: z

@@ -11,7 +11,9 @@ const NOT_COVERED = { covered: false, therapyInNetwork: false, expiresAt: null }
 
 /** Only a yes changes anything, so a slip while correcting details can't end the cover that someone has. */
 export async function checkPlan(context, { user, source }, input) {
-  if (!offersPlanCheck(user.country)) throw new HttpError(403, "us_only", "Health plan coverage is only offered in the United States.");
+  // Under --demo a check works straight after signing in, before the account has a country.
+  const country = user.country ?? (context.demo ? "US" : null);
+  if (!offersPlanCheck(country)) throw new HttpError(403, "us_only", "Health plan coverage is only offered in the United States.");
   const carrier = await requireCarrier(context, input.carrier);
   const details = parseInput(planDetailsSchema(carrier), input);
   const guesser = { userId: user.id, source, member: `${carrier.id} ${details.memberId}` };

@@ -1,5 +1,4 @@
 import { callAsOperator } from "../../operatorClient.js";
-import { loadRoster } from "./roster/load.js";
 
 const pathOf = (id) => `/operator/carriers/${encodeURIComponent(id)}`;
 
@@ -59,5 +58,5 @@ export function addHealthPlanCommands(program) {
     .command("load <id> <file>")
     .description("replace a carrier's roster with a full file, whole or not at all")
     .option("-y, --yes", "don't ask before dropping over a fifth of the members", false)
-    .action(loadRoster);
+    .action(async (...words) => (await import("./roster/load.js")).loadRoster(...words));
 }

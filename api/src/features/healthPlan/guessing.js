@@ -25,7 +25,7 @@ export async function looksLikeGuessing({ limits }, guesser) {
 }
 
 /** Runs `attempt` within the limits. It resolves to null for a no; a yes, an error or a refused try costs nothing. */
-export async function limitPlanGuess({ limits }, guesser, attempt) {
+export async function limitPlanGuess({ limits, planWork }, guesser, attempt) {
   const charges = [
     [PER_ACCOUNT, guesser.userId],
     [PER_SOURCE, guesser.source],
@@ -40,6 +40,7 @@ export async function limitPlanGuess({ limits }, guesser, attempt) {
     result = await attempt();
     return result;
   } finally {
-    await (result === null ? countDoubts(limits, guesser) : refund(limits, charges));
+    if (result === null) await countDoubts(limits, guesser);
+    else planWork.inBackground(refund(limits, charges));
   }
 }

@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, createHmac, randomBytes } from "node:crypto";
+import { createCipheriv, createDecipheriv, hash, randomBytes } from "node:crypto";
 
 const CIPHER = "aes-256-gcm";
 const PURPOSE = "health-plan-secrets";
@@ -17,10 +17,20 @@ export function unseal(keyring, owner, sealed) {
   return JSON.parse(Buffer.concat([decipher.update(text), decipher.final()]));
 }
 
-/** A keyed hash of 128 bits, written as a UUID, which the database holds in 16 bytes. */
-export function keyOf(keyring, ...parts) {
-  const hex = createHmac("sha256", keyring.keyFor("health-plan-members")).update(parts.join("|")).digest("hex");
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20, 32)}`;
+/**
+ * Gives `personKey(details)`, and `detailKey(personKey, value)` for a ZIP code or a twin's name. Each is SHA-256 of a secret and the
+ * text, cut to 128 bits, which rules out length extension, and written as a UUID. An HMAC object takes four times as long.
+ */
+export function memberKeys(keyring, carrierId) {
+  const secret = keyring.keyFor("health-plan-members").toString("base64url");
+  function keyOf(text) {
+    const hex = hash("sha256", secret + text);
+    return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20, 32)}`;
+  }
+  return {
+    personKey: ({ memberId, dob = "" }) => keyOf(`${carrierId}|${memberId}|${dob}`),
+    detailKey: (personKey, value) => keyOf(`|${personKey}|${value}`),
+  };
 }
 
-export const personKeyOf = (keyring, carrierId, { memberId, dob }) => keyOf(keyring, carrierId, memberId, dob);
+export const personKeyOf = (keyring, carrierId, details) => memberKeys(keyring, carrierId).personKey(details);

@@ -1,4 +1,4 @@
-import { planCheckSchema, slugSchema } from "@wellness/core";
+import { carrierIdSchema, planCheckSchema } from "@wellness/core";
 import { z } from "zod";
 import { sourceOf } from "../accounts/sources.js";
 import { carrierChangeSchema } from "./carrierSettings.js";
@@ -38,7 +38,7 @@ const memberRoutes = [
   },
 ];
 
-const carrierParams = z.object({ id: slugSchema });
+const carrierParams = z.object({ id: carrierIdSchema });
 const rosterParams = z.object({
   id: z.coerce
     .number()

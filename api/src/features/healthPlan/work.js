@@ -6,7 +6,7 @@ export function createPlanWork(log) {
 
   return {
     inBackground(promise) {
-      const task = promise.catch((err) => log.error({ err }, "a plan inquiry failed")).finally(() => tasks.delete(task));
+      const task = promise.catch((err) => log.error({ err }, "work on a plan check failed")).finally(() => tasks.delete(task));
       tasks.add(task);
     },
     /** Runs `call(signal)`, and aborts it after that time or when the server stops. */

@@ -1,3 +1,4 @@
+// How members travel from the command to the server: one line of text each, which costs far less to check than an object.
 import { MEMBER_ID_RULE } from "@wellness/core";
 import { z } from "zod";
 
@@ -5,16 +6,18 @@ import { z } from "zod";
 export const BATCH_ROWS = 1000;
 export const MAX_ROSTER_ROWS = 10_000_000;
 
-const day = z.string().regex(/^\d{4}-\d\d-\d\d$/);
+const DAY = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
+const LINE = new RegExp(`^${MEMBER_ID_RULE.source.slice(1, -1)},${DAY},(\\d{5})?,(${DAY})?,(${DAY})?,(true|false)?,[^,]{0,40}$`);
 
-const memberSchema = z.object({
-  memberId: z.string().regex(MEMBER_ID_RULE),
-  dob: day,
-  zip: z.string().length(5).nullish(),
-  twin: z.string().max(40).nullish(),
-  startsOn: day.nullish(),
-  endsOn: day.nullish(),
-  therapyInNetwork: z.boolean().nullish(),
+export const batchSchema = z.object({
+  members: z.array(z.string().regex(LINE, "Must be ID,birth date,ZIP,start,end,therapy,person")).max(BATCH_ROWS),
 });
 
-export const batchSchema = z.object({ members: z.array(memberSchema).max(BATCH_ROWS) });
+export const toLine = ({ memberId, dob, zip, startsOn, endsOn, therapyInNetwork, twin }) =>
+  [memberId, dob, zip, startsOn, endsOn, therapyInNetwork, twin?.replaceAll(",", " ")].join(",");
+
+/** Each value is text, and empty where the roster has none. */
+export function fromLine(line) {
+  const [memberId, dob, zip, startsOn, endsOn, therapyInNetwork, twin] = line.split(",");
+  return { memberId, dob, zip, startsOn, endsOn, therapyInNetwork, twin };
+}

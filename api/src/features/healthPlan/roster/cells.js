@@ -20,8 +20,9 @@ const refuse = (message) => {
 
 /** Drops the marks that keep a spreadsheet from reading text as a number, and a database's word for nothing. */
 export function plainCell(cell = "") {
-  const text = cell.trim().replace(/^'|^="(.*)"$/, "$1");
-  return /^(null|n\/a|\\N)$/i.test(text) ? "" : text;
+  const trimmed = cell.trim();
+  const text = trimmed[0] === "'" || trimmed[0] === "=" ? trimmed.replace(/^'|^="(.*)"$/, "$1") : trimmed;
+  return text.length <= 4 && /^(null|n\/a|\\N)$/i.test(text) ? "" : text;
 }
 
 export function readMemberId(text, { idLength }) {

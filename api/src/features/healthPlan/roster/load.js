@@ -3,7 +3,7 @@ import { stat } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { OperatorError } from "../../../errors.js";
 import { callAsOperator } from "../../../operatorClient.js";
-import { BATCH_ROWS } from "./batch.js";
+import { BATCH_ROWS, toLine } from "./batch.js";
 import { openRoster } from "./file.js";
 
 const PROGRESS_ROWS = 50_000;
@@ -16,7 +16,7 @@ const count = (number) => number.toLocaleString("en-US");
 async function* inBatches(pieces) {
   const waiting = [];
   for await (const members of pieces) {
-    waiting.push(...members);
+    waiting.push(...members.map(toLine));
     while (waiting.length >= BATCH_ROWS) yield waiting.splice(0, BATCH_ROWS);
   }
   if (waiting.length > 0) yield waiting;

@@ -1,25 +1,34 @@
 import { DAY_MS, numberToDay, spanAround } from "@wellness/core";
-import { and, eq } from "drizzle-orm";
-import { keyOf, personKeyOf } from "../privacy.js";
+import { and, eq, sql } from "drizzle-orm";
+import { perDatabase } from "../../../db/prepared.js";
+import { memberKeys } from "../privacy.js";
 import { planCarriers, rosterMembers } from "../tables.js";
 
 export const rosterDay = (now) => numberToDay(Math.floor(now / DAY_MS));
 
+// One statement, so that a roster replaced meanwhile can't read as an empty one.
+const findSpans = perDatabase((db) => {
+  const inForce = db
+    .select({ id: planCarriers.rosterId })
+    .from(planCarriers)
+    .where(eq(planCarriers.id, sql.placeholder("carrierId")));
+  return db
+    .select({ span: rosterMembers })
+    .from(rosterMembers)
+    .where(and(eq(rosterMembers.rosterId, inForce), eq(rosterMembers.personKey, sql.placeholder("personKey"))))
+    .prepare("");
+});
+
 export async function askRoster({ db, keyring, now }, carrier, details) {
   if (carrier.rosterId === null) return { outcome: "unreachable" };
-  const personKey = personKeyOf(keyring, carrier.id, details);
-  // One statement, so that a roster replaced meanwhile can't read as an empty one.
-  const found = await db
-    .select({ span: rosterMembers })
-    .from(planCarriers)
-    .innerJoin(rosterMembers, and(eq(rosterMembers.rosterId, planCarriers.rosterId), eq(rosterMembers.personKey, personKey)))
-    .where(eq(planCarriers.id, carrier.id));
-  const spans = found.map(({ span }) => span);
+  const keys = memberKeys(keyring, carrier.id);
+  const personKey = keys.personKey(details);
+  const spans = (await findSpans(db).execute({ carrierId: carrier.id, personKey })).map(({ span }) => span);
   const today = rosterDay(now());
   const current = spans.filter((span) => spanAround([span], today));
   if (current.length === 0) return { outcome: "notCovered" };
 
-  const zipKey = keyOf(keyring, personKey, "zip", details.zip);
+  const zipKey = keys.detailKey(personKey, details.zip);
   return {
     outcome: "covered",
     ...spanAround(spans, today),

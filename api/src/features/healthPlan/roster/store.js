@@ -2,15 +2,18 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { DAY_MS, InputError } from "@wellness/core";
 import { and, between, eq, gte, inArray, isNull, lt, lte, notExists, or, sql } from "drizzle-orm";
+import { preparedSql } from "../../../db/prepared.js";
 import { HttpError } from "../../../errors.js";
 import { requireCarrier } from "../carriers.js";
-import { keyOf, personKeyOf } from "../privacy.js";
+import { memberKeys } from "../privacy.js";
 import { recheckSoon } from "../recheck.js";
 import { planCarriers, rosterMembers, rosters } from "../tables.js";
-import { BATCH_ROWS, MAX_ROSTER_ROWS } from "./batch.js";
+import { BATCH_ROWS, MAX_ROSTER_ROWS, fromLine } from "./batch.js";
 import { rosterDay } from "./lookUp.js";
 
 const LARGEST_UNASKED_DROP = 1 / 5;
+// Keys are hashes, so the first people by key are a random sample. In one this large, 15% is 17 standard errors short of a fifth.
+const SAMPLE = { people: 20_000, clearlySmallDrop: 0.15 };
 
 const superseded = () => new HttpError(409, "load_superseded", "This load is no longer open: a newer one for the carrier may have started.");
 
@@ -48,24 +51,37 @@ export async function openDraft(context, carrierId) {
   });
 }
 
-export async function addToDraft({ db, keyring }, rosterId, members) {
+// Each column crosses as one text: building a statement with thousands of parameters takes longer than running it.
+const COLUMN_TYPES = { person_key: "uuid", zip_key: "uuid", twin_key: "uuid", starts_on: "text", ends_on: "text", therapy_in_network: "boolean" };
+const COLUMNS = Object.keys(COLUMN_TYPES);
+const columnLists = COLUMNS.map((name) => sql`string_to_array(${sql.placeholder(name)}, ',', '')::${sql.raw(COLUMN_TYPES[name])}[]`);
+
+// The count locks the roster's row, so it comes last and batches are stored side by side.
+const insertMembers = preparedSql(
+  "insert_roster_members",
+  sql`
+    WITH stored AS (
+      INSERT INTO roster_members (roster_id, ${sql.raw(COLUMNS.join(", "))})
+      SELECT ${sql.placeholder("rosterId")}::int, * FROM unnest(${sql.join(columnLists, sql`, `)}) RETURNING 1
+    )
+    UPDATE rosters SET row_count = row_count + (SELECT count(*) FROM stored) WHERE id = ${sql.placeholder("rosterId")}`,
+);
+
+export async function addToDraft({ db, keyring }, rosterId, lines) {
   const { carrierId, rowCount } = await findDraft(db, rosterId);
-  if (rowCount + members.length > MAX_ROSTER_ROWS) throw new InputError(`A roster may have ${MAX_ROSTER_ROWS.toLocaleString("en-US")} rows at most.`);
-  const rows = members.map(({ memberId, dob, zip, twin, startsOn, endsOn, therapyInNetwork }) => {
-    const personKey = personKeyOf(keyring, carrierId, { memberId, dob });
-    const hidden = (kind, value) => (value ? keyOf(keyring, personKey, kind, value) : null);
-    return [personKey, hidden("zip", zip), hidden("twin", twin), startsOn, endsOn, therapyInNetwork];
+  if (rowCount + lines.length > MAX_ROSTER_ROWS) throw new InputError(`A roster may have ${MAX_ROSTER_ROWS.toLocaleString("en-US")} rows at most.`);
+  const keys = memberKeys(keyring, carrierId);
+  const rows = lines.map(fromLine).map((member) => {
+    const personKey = keys.personKey(member);
+    const hidden = (value) => value && keys.detailKey(personKey, value);
+    return [personKey, hidden(member.zip), hidden(member.twin), member.startsOn, member.endsOn, member.therapyInNetwork];
   });
-  // One JSON parameter: building a statement with thousands of them takes longer than running it.
-  await db.execute(sql`
-    WITH counted AS (UPDATE rosters SET row_count = row_count + ${rows.length} WHERE id = ${rosterId} RETURNING id)
-    INSERT INTO roster_members (roster_id, person_key, zip_key, twin_key, starts_on, ends_on, therapy_in_network)
-    SELECT counted.id, (member->>0)::uuid, (member->>1)::uuid, (member->>2)::uuid, member->>3, member->>4, (member->>5)::boolean
-    FROM counted, jsonb_array_elements(${JSON.stringify(rows)}::text::jsonb) AS member`);
+  await insertMembers(db, { rosterId, ...Object.fromEntries(COLUMNS.map((name, column) => [name, rows.map((row) => row[column]).join(",")])) });
 }
 
-/** How many people the roster in force covers today, and how many of them the draft doesn't. */
-async function compare({ db, now }, inForceId, draft, draftId) {
+/** Null, unless the draft drops too many of the people covered today: then `{ covered, dropped }`. */
+async function findLargeDrop({ db, now }, draft, draftId) {
+  const { inForceId } = draft;
   const today = rosterDay(now());
   const { personKey, startsOn, endsOn } = rosterMembers;
   const holdsToday = and(or(isNull(startsOn), lte(startsOn, today)), or(isNull(endsOn), gte(endsOn, today)));
@@ -78,16 +94,17 @@ async function compare({ db, now }, inForceId, draft, draftId) {
       SELECT (SELECT count(*)::int FROM old) AS covered, (SELECT count(*)::int FROM (TABLE old EXCEPT ${peopleOf(draftId)}) AS gone) AS dropped`);
     totals.covered += rows[0].covered;
     totals.dropped += rows[0].dropped;
+    if (totals.covered >= SAMPLE.people && totals.dropped < totals.covered * SAMPLE.clearlySmallDrop) return null;
   }
-  return totals;
+  return totals.dropped > totals.covered * LARGEST_UNASKED_DROP ? totals : null;
 }
 
 /** Puts the draft in force, unless it drops too many people and `allowLargeDrop` is off. `rows` is how many the sender sent. */
 export async function applyDraft(context, rosterId, { rows, allowLargeDrop }) {
   const draft = await findDraft(context.db, rosterId);
   if (draft.rowCount !== rows) throw new InputError(`${rows} rows were sent, but ${draft.rowCount} arrived.`);
-  const change = draft.inForceId === null || allowLargeDrop ? {} : await compare(context, draft.inForceId, draft, rosterId);
-  if (change.dropped > change.covered * LARGEST_UNASKED_DROP) return { applied: false, ...change };
+  const largeDrop = draft.inForceId !== null && !allowLargeDrop && (await findLargeDrop(context, draft, rosterId));
+  if (largeDrop) return { applied: false, ...largeDrop };
 
   const swapped = await context.db
     .update(planCarriers)
@@ -96,7 +113,7 @@ export async function applyDraft(context, rosterId, { rows, allowLargeDrop }) {
     .returning();
   if (swapped.length === 0) throw superseded();
   await recheckSoon(context, draft.carrierId);
-  return { applied: true, ...change };
+  return { applied: true };
 }
 
 export async function discardDraft({ db }, rosterId) {
