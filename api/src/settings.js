@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
-import { parseInput } from "@wellness/core";
+// Every command loads this file, and the whole of core would double its start-up time.
+import { parseInput } from "@wellness/core/src/input.js";
 import { z } from "zod";
 import { OperatorError } from "./errors.js";
 

@@ -197,3 +197,12 @@ test("an export holds the member's own community records, and erasing leaves onl
 test("the operator's contact details are public", async () => {
   expect((await server.stranger.get("/contact").expect(200)).body).toEqual({ contact: "help@wellness.example" });
 });
+
+test("members who gave each other hearts can all leave at the same moment", async () => {
+  const friends = await Promise.all(Array.from({ length: 8 }, () => joinCommunity(server)));
+  const posts = await Promise.all(friends.map(async (friend) => (await friend.post("/boards/anxiety/posts", { body: "Goodbye" }).expect(200)).body));
+  await Promise.all(friends.map((friend, place) => friend.put(`/posts/${posts[place ^ 1].id}/heart`).expect(200)));
+  await Promise.all(friends.map((friend) => friend.post("/me/delete", { confirm: "DELETE" }).expect(200)));
+  const { post } = (await (await server.signUp()).get(`/posts/${posts[0].id}`).expect(200)).body;
+  expect(post).toMatchObject({ body: "[deleted]", hearts: 0 });
+});

@@ -56,6 +56,11 @@ test("only signed-in members in the U.S. may check, and only the operator may ad
   await member.post("/operator/rosters/1/members", { members: [] }).expect(401);
 });
 
+test("under --demo a check works before the account has a country", async () => {
+  const member = await server.signUp({ country: undefined });
+  expect((await member.post("/plan-check", DEMO).expect(200)).body.covered).toBe(true);
+});
+
 test.each([
   ["memberId", "AB12"],
   ["memberId", "A".repeat(21)],

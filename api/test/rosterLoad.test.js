@@ -1,4 +1,5 @@
 import { DAY_MS } from "@wellness/core";
+import { toLine } from "../src/features/healthPlan/roster/batch.js";
 import { sweepRosters } from "../src/features/healthPlan/roster/store.js";
 import { rosterMembers } from "../src/features/healthPlan/tables.js";
 import { runCommand } from "./support/command.js";
@@ -50,6 +51,20 @@ test("dropping over a fifth needs a yes, and silence is not one", async () => {
   expect(await isCovered(carrier, people[0])).toBe(false);
 });
 
+test("a large roster is judged as exactly as a small one", async () => {
+  const people = crowd(25_000);
+  const carrier = await addRosterCarrier(server, people);
+  expect((await loadRoster(server, carrier, rosterOf(people.slice(5001)))).stderr).toContain("drops 5,001 of the 25,000 members");
+  expect((await loadRoster(server, carrier, rosterOf(people.slice(2500)))).code).toBe(0);
+});
+
+test("a carrier's ID may be in capitals, and a name may hold a comma", async () => {
+  const person = aPerson({ firstName: '"Ines, Jr"' });
+  expect((await runCommand(["carrier", "add", "BCBS_MA", "--name", "Bay", "--id-length", "9"], server.environment)).code).toBe(0);
+  expect((await loadRoster(server, "BCBS_MA", rosterOf([person]))).code).toBe(0);
+  expect(await isCovered("BCBS_MA", person)).toBe(true);
+});
+
 test("next year's file, loaded too early, counts as dropping everyone", async () => {
   const people = crowd(3);
   const carrier = await addRosterCarrier(server, people);
@@ -80,8 +95,8 @@ test("a newer load closes an older one, and a draft that lacks rows is never app
   const carrier = await addRosterCarrier(server);
   const open = async () => `/operator/rosters/${(await server.operator.post(`/operator/carriers/${carrier}/rosters`)).body.rosterId}`;
   const [older, newer] = [await open(), await open()];
-  await server.operator.post(`${older}/members`, { members: [aPerson()] }).expect(409);
-  await server.operator.post(`${newer}/members`, { members: [aPerson()] }).expect(200);
+  await server.operator.post(`${older}/members`, { members: [toLine(aPerson())] }).expect(409);
+  await server.operator.post(`${newer}/members`, { members: [toLine(aPerson())] }).expect(200);
   await server.operator.post(`${newer}/apply`, { rows: 2 }).expect(400);
 });
 
@@ -93,7 +108,7 @@ test("replaced and abandoned rosters are swept away, and the one in force is kep
   const carrier = await addRosterCarrier(server, people);
   await loadRoster(server, carrier, rosterOf(people.slice(100)));
   const { rosterId } = (await server.operator.post(`/operator/carriers/${carrier}/rosters`)).body;
-  await server.operator.post(`/operator/rosters/${rosterId}/members`, { members: crowd(7) }).expect(200);
+  await server.operator.post(`/operator/rosters/${rosterId}/members`, { members: crowd(7).map(toLine) }).expect(200);
   await sweepRosters(server.context);
   expect(await server.context.db.$count(rosterMembers)).toBe(before + 2007);
   server.advance(2 * DAY_MS);

@@ -3,11 +3,16 @@ import { OperatorError } from "../errors.js";
 import { SECRET_KEY_FILE, createKeyring, randomToken, secretFromFile } from "../secrets.js";
 import { databaseFacts } from "./tables.js";
 
+export const readFact = async (db, name) => (await db.select().from(databaseFacts).where(eq(databaseFacts.name, name)))[0]?.value;
+
+export async function setFact(db, name, value) {
+  await db.insert(databaseFacts).values({ name, value }).onConflictDoUpdate({ target: databaseFacts.name, set: { value } });
+}
+
 /** The fact's value; the first server to ask sets it. */
 export async function settleFact(db, name, firstValue) {
   await db.insert(databaseFacts).values({ name, value: firstValue }).onConflictDoNothing();
-  const [{ value }] = await db.select().from(databaseFacts).where(eq(databaseFacts.name, name));
-  return value;
+  return readFact(db, name);
 }
 
 /** Demo accounts were never proven and demo purchases never paid, so the two kinds of database must not mix. */

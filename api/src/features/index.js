@@ -18,7 +18,7 @@ import { sync } from "./sync/index.js";
  * - `start(context)`: runs before the server listens, and may return a function that stops it
  * - `attach(context, httpServer)`: for sockets; returns a function that closes them
  * - `jobs`: `{ name, schedule, run(context) }`, run on one server at each due time
- * - `refineRecord`: by record type, `(context, record)` giving the record with the fields that the server decides
+ * - `refiners`: by record type, `(context)` giving a function that sets the fields that the server decides; made once for a batch
  * - `afterStore`: by record type, `(context, userId)`, run after a sync batch that holds that type is stored
  * - `exportData(context, userId)`: its part of a member's export, as an object
  * - `eraseData(context, transaction, userId)`: what deleting an account needs beyond cascading foreign keys

@@ -11,6 +11,8 @@ export function asHttpError(error) {
   return null;
 }
 
+export const serverError = () => new HttpError(500, "server_error", "Something went wrong on our side. Please try again.");
+
 export function notFound() {
   throw new HttpError(404, "not_found", "There is nothing at this address.");
 }
@@ -20,6 +22,6 @@ export const replyWithError = (log) => (err, request, response, _next) => {
   const known = asHttpError(err);
   if (!known) log.error({ err, method: request.method, route: request.route?.path }, "request failed");
   if (response.headersSent) return response.destroy();
-  const { status, code, message, headers } = known ?? new HttpError(500, "server_error", "Something went wrong on our side. Please try again.");
+  const { status, code, message, headers } = known ?? serverError();
   response.status(status).set(headers).json({ error: { code, message } });
 };

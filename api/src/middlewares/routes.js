@@ -1,3 +1,4 @@
+import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
 import { parseInput } from "@wellness/core";
 import express from "express";
@@ -9,6 +10,12 @@ const USUAL_BODY_BYTES = 100_000;
 
 // A request under way when its account is deleted trips over the missing rows. If this check fails too, the first error is the one to report.
 const wasDeletedMeanwhile = ({ db }, { tokenHash }) => isDeletedSession(db, tokenHash).catch(() => false);
+
+/** Answers with a stream. A caller who hangs up is no error: players do so whenever they seek. */
+export const sendStream = (source, response) =>
+  pipeline(source, response).catch((error) => {
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  });
 
 /**
  * Mounts a route from its declaration:

@@ -4,7 +4,7 @@ import { FEELINGS, STARTER_TAGS, tagKey } from "../checkIns/vocabulary.js";
 import { slugSchema, textUpTo } from "../input.js";
 import { TECHNIQUES } from "./techniques.js";
 
-export const CONTENT_TAGS = [...CONCERNS.map(({ id }) => id), ...FEELINGS, ...STARTER_TAGS.map(tagKey), "easy", "bedtime", "good-mood"];
+const CONTENT_TAGS = [...CONCERNS.map(({ id }) => id), ...FEELINGS, ...STARTER_TAGS.map(tagKey), "easy", "bedtime", "good-mood"];
 
 const printable = z
   .string()

@@ -1,4 +1,4 @@
-export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
+const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
 const lastWeeks = (days) => (days === 7 ? "the last week" : `the last ${days / 7} weeks`);
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 import { MINUTE_MS } from "@wellness/core";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { lockName } from "../../db/locks.js";
 import { HttpError } from "../../errors.js";
 import { hashToken, randomToken } from "../../secrets.js";
 import { limitGuess } from "./guessing.js";
@@ -29,7 +30,7 @@ export async function sendLink(context, email, source) {
   const expiresAt = new Date(context.now() + LINK_MINUTES * MINUTE_MS);
 
   const stored = await context.db.transaction(async (transaction) => {
-    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${email}))`);
+    await lockName(transaction, email);
     // Past this the inbox already holds links that work, so a stranger can neither flood it nor shut the owner out.
     if ((await transaction.$count(signInLinks, and(eq(signInLinks.email, email), isOpen(context)))) >= OPEN_LINKS_PER_ADDRESS) return false;
     return transaction.insert(signInLinks).values({ tokenHash: hashToken(token), email, codeHash: hashCode(context, email, code), expiresAt });

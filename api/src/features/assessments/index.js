@@ -1,7 +1,7 @@
 import { assessmentAnswersSchema } from "@wellness/core";
 import { putRecord } from "../sync/records.js";
 import { markBaselines } from "./baselines.js";
-import { rescore } from "./rescore.js";
+import { createRescorer } from "./rescore.js";
 
 async function postAssessment({ context, user, body }) {
   // Stamping it with its own time makes a repeated call change nothing, and keeps a deleted result deleted.
@@ -10,7 +10,7 @@ async function postAssessment({ context, user, body }) {
 }
 
 export const assessments = {
-  refineRecord: { assessmentResult: rescore },
+  refiners: { assessmentResult: createRescorer },
   afterStore: { assessmentResult: markBaselines },
   routes: [
     {

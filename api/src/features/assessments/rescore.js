@@ -3,9 +3,7 @@ import { publishedAssessments } from "../content/library.js";
 
 const wasScoredOnThePhone = ({ definitionId, score, band }) => [definitionId, score, band].every((field) => field !== undefined);
 
-/** The result with the server's own score. `isBaseline` is settled once it is stored. */
-export async function rescore(context, result) {
-  const definitions = await publishedAssessments(context);
+function rescore(definitions, result) {
   const answered = definitionOf(result, definitions);
   // An editor may replace a questionnaire while a phone is offline. Those answers fit no other, and must not be lost.
   if (!answered && wasScoredOnThePhone(result)) return { ...result, selfHarm: result.selfHarm ?? false, isBaseline: false };
@@ -13,4 +11,10 @@ export async function rescore(context, result) {
   const definition = answered ?? definitions.find(({ kind }) => kind === result.kind);
   if (!definition) throw new InputError(`kind: No ${result.kind} assessment is published`, "kind");
   return { ...result, definitionId: definition.id, ...scoreAssessment(definition, result.answers), isBaseline: false };
+}
+
+/** Gives a function that puts the server's own score on a result. `isBaseline` is settled once it is stored. */
+export async function createRescorer(context) {
+  const definitions = await publishedAssessments(context);
+  return (result) => rescore(definitions, result);
 }

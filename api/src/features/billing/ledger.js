@@ -1,5 +1,6 @@
 import { uuidSchema } from "@wellness/core";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
+import { lockName } from "../../db/locks.js";
 import { users } from "../accounts/tables.js";
 import { removeGrant, setGrant } from "../entitlement/grants.js";
 import { subscriptions } from "./tables.js";
@@ -14,7 +15,7 @@ export async function findSubscription(db, store, id) {
 // One write can touch two subscriptions and two accounts. Writes are brief and never wait for a store, so they simply take turns.
 const inTurn = (db, work) =>
   db.transaction(async (transaction) => {
-    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('wellness subscriptions'))`);
+    await lockName(transaction, "wellness subscriptions");
     return work(transaction);
   });
 

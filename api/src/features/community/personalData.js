@@ -31,6 +31,9 @@ export async function exportData({ db }, userId) {
 
 /** The pseudonym, hearts and blocks go with the account's row, and its reports lose their reporter. */
 export async function eraseData(_context, transaction, userId) {
+  // Locked in one order, or two members who gave each other hearts would deadlock when they leave together.
+  const touched = transaction.select({ id: items.id }).from(items).where(eq(items.authorId, userId)).unionAll(heartedBy(transaction, userId));
+  await transaction.select({ id: items.id }).from(items).where(inArray(items.id, touched)).orderBy(items.id).for("no key update");
   await transaction
     .update(items)
     .set({ hearts: sql`${items.hearts} - 1` })

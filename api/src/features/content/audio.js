@@ -1,6 +1,6 @@
-import { pipeline } from "node:stream/promises";
 import { and, eq, notInArray, sql } from "drizzle-orm";
 import { HttpError } from "../../errors.js";
+import { sendStream } from "../../middlewares/routes.js";
 import { audioPieces } from "./tables.js";
 
 const PIECE_BYTES = 256 * 1024;
@@ -47,8 +47,5 @@ export async function sendAudio(db, { hash, bytes, mimeType }, request, response
   response.set({ "Accept-Ranges": "bytes", ETag: etag, "Content-Type": mimeType, "Content-Length": end - start + 1 });
   if (range) response.status(206).set("Content-Range", `bytes ${start}-${end}/${bytes}`);
   if (request.method === "HEAD") return void response.end();
-  await pipeline(readAudio(db, hash, { start, end }), response).catch((error) => {
-    // Players hang up whenever they seek.
-    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-  });
+  await sendStream(readAudio(db, hash, { start, end }), response);
 }

@@ -1,4 +1,6 @@
-import { hashToken } from "../../secrets.js";
+import { readFact, setFact } from "../../db/facts.js";
+import { perDatabase } from "../../db/prepared.js";
+import { hashToken, randomToken } from "../../secrets.js";
 import { libraryRows } from "./library.js";
 
 function presentContent({ audio, ...item }, premium) {
@@ -18,9 +20,8 @@ function presentJourney(journey, premium) {
   return { ...journey, locked, stepCount: journey.steps.length, steps: locked ? [] : journey.steps };
 }
 
-/** The library as one member may see it. What is locked keeps its card, and loses its steps and audio. */
-export async function catalogueFor({ db }, premium) {
-  const rows = await libraryRows(db);
+/** The library as one tier may see it, as `{ version, json }`. What is locked keeps its card, and loses its steps and audio. */
+export function buildCatalogue(rows, premium) {
   const itemsOf = (kind, withdrawn = false) => rows.filter((row) => row.kind === kind && row.withdrawn === withdrawn).map(({ item }) => item);
   const catalogue = {
     content: itemsOf("content").map((item) => presentContent(item, premium)),
@@ -32,5 +33,22 @@ export async function catalogueFor({ db }, premium) {
       journeys: itemsOf("journeys", true).map((journey) => presentJourney(journey, premium)),
     },
   };
-  return { ...catalogue, version: hashToken(JSON.stringify(catalogue)) };
+  const version = hashToken(JSON.stringify(catalogue));
+  return { version, json: JSON.stringify({ ...catalogue, version }) };
+}
+
+const EDITION = "libraryEdition";
+const builtByTier = perDatabase(() => new Map());
+
+/** Makes every server build its catalogues again. */
+export const startEdition = (transaction) => setFact(transaction, EDITION, randomToken());
+
+export async function catalogueFor({ db }, premium) {
+  // Read before the rows, so that what is kept is never older than its edition.
+  const edition = await readFact(db, EDITION);
+  const kept = builtByTier(db).get(premium);
+  if (kept && kept.edition === edition) return kept;
+  const built = { ...buildCatalogue(await libraryRows(db), premium), edition };
+  builtByTier(db).set(premium, built);
+  return built;
 }

@@ -1,8 +1,9 @@
 import { fileURLToPath } from "node:url";
 import { sql } from "drizzle-orm";
+import { lockName } from "../../db/locks.js";
 import { HttpError } from "../../errors.js";
 import { dropAudioExcept, storeAudio } from "./audio.js";
-import { catalogueFor } from "./catalogue.js";
+import { buildCatalogue, startEdition } from "./catalogue.js";
 import { checkConsistency, keyOf } from "./consistency.js";
 import { readDrafts } from "./drafts.js";
 import { readContentFolder } from "./folder.js";
@@ -12,6 +13,7 @@ import { libraryItems } from "./tables.js";
 export const STARTER_FOLDER = fileURLToPath(new URL("../../../content", import.meta.url));
 
 const FAULTS_SHOWN = 100;
+const ROWS_AT_ONCE = 100;
 // A phone keeps the library as one stored value, and Android can't read one of about 2 MB.
 const CATALOGUE_BYTES = 900_000;
 
@@ -28,6 +30,7 @@ function outcomeOf(row, before) {
 
 async function applyDrafts(transaction, drafts, library) {
   const counts = { added: 0, changed: 0, withdrawn: 0, unchanged: 0 };
+  const changed = [];
   for (const { kind, id, withdrawn, item, recording } of drafts) {
     const before = library.get(keyOf({ kind, id }));
     const row = { kind, id, withdrawn, item: withdrawn ? before.item : item, position: before?.position ?? library.size };
@@ -35,11 +38,14 @@ async function applyDrafts(transaction, drafts, library) {
     counts[outcome]++;
     if (outcome === "unchanged") continue;
     library.set(keyOf(row), row);
+    changed.push(row);
+    if (recording) await storeAudio(transaction, item.audio.hash, recording);
+  }
+  while (changed.length > 0) {
     await transaction
       .insert(libraryItems)
-      .values(row)
-      .onConflictDoUpdate({ target: [libraryItems.kind, libraryItems.id], set: row });
-    if (recording) await storeAudio(transaction, item.audio.hash, recording);
+      .values(changed.splice(0, ROWS_AT_ONCE))
+      .onConflictDoUpdate({ target: [libraryItems.kind, libraryItems.id], set: { item: sql`excluded.item`, withdrawn: sql`excluded.withdrawn` } });
   }
   const playable = [...library.values()].filter(({ item, withdrawn }) => item.audio && !withdrawn);
   await dropAudioExcept(
@@ -49,8 +55,8 @@ async function applyDrafts(transaction, drafts, library) {
   return counts;
 }
 
-async function requireRoomOnPhones(transaction) {
-  const bytes = Buffer.byteLength(JSON.stringify(await catalogueFor({ db: transaction }, true)));
+function requireRoomOnPhones(library) {
+  const bytes = Buffer.byteLength(buildCatalogue([...library.values()], true).json);
   if (bytes <= CATALOGUE_BYTES) return;
   throw refusal([
     `The library's text would be ${Math.ceil(bytes / 1000)} KB, and the limit is ${CATALOGUE_BYTES / 1000} KB. Withdraw or shorten some items`,
@@ -62,13 +68,14 @@ export async function publish({ db }, files, { onlyIfEmpty = false } = {}) {
   const { drafts, faults } = await readDrafts(files);
   if (drafts.length + faults.length === 0) throw refusal(["The folder holds no items. They go in JSON files, in folders such as tools/"]);
   return db.transaction(async (transaction) => {
-    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('wellness content'))`);
+    await lockName(transaction, "wellness content");
     const library = new Map((await libraryRows(transaction)).map((row) => [keyOf(row), row]));
     if (onlyIfEmpty && library.size > 0) return null;
     checkConsistency(drafts, library);
     if (faults.length > 0) throw refusal(faults);
     const counts = await applyDrafts(transaction, drafts, library);
-    await requireRoomOnPhones(transaction);
+    requireRoomOnPhones(library);
+    await startEdition(transaction);
     return counts;
   });
 }

@@ -17,9 +17,9 @@ export const routes = [
     summary: "The library, without what the member's tier locks. With `have` set to the current version, only that version",
     access: "account",
     query: z.object({ have: z.string().max(100).optional() }),
-    async handle({ context, user, query }) {
-      const catalogue = await catalogueFor(context, await isPremium(context, user.id));
-      return catalogue.version === query.have ? { version: catalogue.version } : catalogue;
+    async handle({ context, user, query, response }) {
+      const { version, json } = await catalogueFor(context, await isPremium(context, user.id));
+      response.type("json").send(version === query.have ? { version } : json);
     },
   },
   {

@@ -5,7 +5,7 @@ import { gt, sql } from "drizzle-orm";
 import { OperatorError } from "../../errors.js";
 import { deletions } from "./tables.js";
 
-export const LEDGER_FILE = "deletions.ledger";
+const LEDGER_FILE = "deletions.ledger";
 
 const LINE = /^([0-9a-f]{64})((?: [\w-]{43})*)$/;
 const INSERT_ROWS = 5000;

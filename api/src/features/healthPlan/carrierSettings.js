@@ -26,7 +26,7 @@ export const carrierChangeSchema = z
   .object({
     name: line(80),
     therapyInNetwork: z.boolean(),
-    idLength: z.coerce.number().int().min(5).max(20),
+    idLength: z.union([z.number(), z.string()]).pipe(z.coerce.number().int().min(5).max(20)),
     url: z.union([z.string().refine(isSafeEndpoint, "Must be an https:// address with no password in it"), z.literal(false)]),
     username: line(50),
     password: z.string().min(1).max(200),

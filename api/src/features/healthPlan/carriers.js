@@ -1,5 +1,6 @@
 import { InputError } from "@wellness/core";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { perDatabase } from "../../db/prepared.js";
 import { missingSettings } from "./carrierSettings.js";
 import { seal, unseal } from "./privacy.js";
 import { planCarriers } from "./tables.js";
@@ -11,9 +12,17 @@ function fromRow({ keyring }, { sealedSettings, ...row }) {
   return { ...row, settings, kind: settings.url ? "inquiry" : "roster", needsName: Boolean(settings.url) };
 }
 
+const carrierById = perDatabase((db) =>
+  db
+    .select()
+    .from(planCarriers)
+    .where(eq(planCarriers.id, sql.placeholder("id")))
+    .prepare("find_carrier"),
+);
+
 export async function findCarrier(context, id) {
   if (context.demo && id === DEMO_CARRIER.id) return DEMO_CARRIER;
-  const [row] = await context.db.select().from(planCarriers).where(eq(planCarriers.id, id));
+  const [row] = await carrierById(context.db).execute({ id });
   return row && fromRow(context, row);
 }
 

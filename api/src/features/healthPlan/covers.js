@@ -1,5 +1,6 @@
 import { nextCover, recheckDeadline } from "@wellness/core";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
+import { lockName } from "../../db/locks.js";
 import { removeGrant, setGrant } from "../entitlement/grants.js";
 import { seal, unseal } from "./privacy.js";
 import { planCovers, planInquiries } from "./tables.js";
@@ -32,7 +33,7 @@ export async function forgetPlan(transaction, userId) {
 /** One covered person unlocks one account. Says whether this one may be it; an account whose cover has ended gives way. */
 async function claimPerson(transaction, userId, { personKey, people }, now) {
   if (!personKey) return true;
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${personKey}))`);
+  await lockName(transaction, personKey);
   const others = await transaction
     .select()
     .from(planCovers)

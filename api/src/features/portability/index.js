@@ -1,4 +1,5 @@
 import { profileChangeSchema, utcOffsetSchema } from "@wellness/core";
+import { sendStream } from "../../middlewares/routes.js";
 import { exportAccount } from "./exportAccount.js";
 import { openSampleAccount } from "./sampleAccount.js";
 
@@ -9,7 +10,7 @@ export const portability = {
       path: "/me/export",
       summary: "Everything that is held on the member, as versioned JSON that the app imports again",
       access: "account",
-      handle: ({ context, user }) => exportAccount(context, user),
+      handle: async ({ context, user, response }) => sendStream(await exportAccount(context, user), response.type("json")),
     },
     {
       method: "post",

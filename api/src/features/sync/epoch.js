@@ -1,8 +1,7 @@
 import { sql } from "drizzle-orm";
-import { settleFact } from "../../db/facts.js";
+import { setFact, settleFact } from "../../db/facts.js";
 import { grouped } from "../../db/grouping.js";
 import { perDatabase, preparedSql } from "../../db/prepared.js";
-import { databaseFacts } from "../../db/tables.js";
 import { randomToken } from "../../secrets.js";
 
 // A restore brings the stored seed back with it, so the epoch also rests on what PostgreSQL's own tools change: loading a dump
@@ -32,5 +31,5 @@ export const seedEpoch = (db) => settleFact(db, "syncEpoch", randomToken());
 
 export async function renewEpoch(db) {
   const value = randomToken();
-  await db.insert(databaseFacts).values({ name: "syncEpoch", value }).onConflictDoUpdate({ target: databaseFacts.name, set: { value } });
+  await setFact(db, "syncEpoch", value);
 }

@@ -1,23 +1,27 @@
-import { InputError, parseRecord } from "@wellness/core";
+import { InputError, isRecordType, parseRecord } from "@wellness/core";
 import { and, desc, eq } from "drizzle-orm";
+import { rowsOf } from "../../db/catalog.js";
 import { accountDeleted } from "../accounts/sessions.js";
 import { storeChanges } from "./store.js";
 import { records } from "./tables.js";
 
-export { storeChanges };
-
 const hookFor = ({ features }, hook, type) => features.find((feature) => feature[hook]?.[type])?.[hook][type];
 
-/** Checks a record, and sets the fields that the server decides. Throws an InputError. */
-export async function acceptRecord(context, userId, type, input) {
-  const record = Object.assign(parseRecord(type, input, context.now()), { userId });
-  const refine = !record.deletedAt && hookFor(context, "refineRecord", type);
-  return { type, record: refine ? await refine(context, record) : record };
+/** Gives `accept(type, input)`, which checks a record of these types and sets the fields that the server decides, or throws an InputError. */
+async function acceptorFor(context, userId, types) {
+  const refiners = new Map();
+  for (const type of new Set(types.filter(isRecordType))) refiners.set(type, await hookFor(context, "refiners", type)?.(context));
+  return (type, input) => {
+    const record = Object.assign(parseRecord(type, input, context.now()), { userId });
+    const refine = !record.deletedAt && refiners.get(type);
+    return { type, record: refine ? refine(record) : record };
+  };
 }
 
 /** Checks and stores one record, and gives the version that is now stored. */
 export async function putRecord(context, userId, type, input) {
-  const change = await acceptRecord(context, userId, type, input);
+  const accept = await acceptorFor(context, userId, [type]);
+  const change = accept(type, input);
   if ((await storeChanges(context.db, userId, [change])) > 0) return change.record;
   const [kept] = await context.db
     .select({ body: records.body })
@@ -29,10 +33,12 @@ export async function putRecord(context, userId, type, input) {
 
 /** Stores the good changes of a batch, and names the others by their place in it. */
 export async function pushChanges(context, userId, changes) {
+  const types = changes.map(({ type }) => type);
+  const accept = await acceptorFor(context, userId, types);
   const [accepted, refused] = [[], []];
   for (const [index, { type, record }] of changes.entries()) {
     try {
-      accepted.push(await acceptRecord(context, userId, type, record));
+      accepted.push(accept(type, record));
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
       refused.push({ index, error: { code: "invalid_input", message: error.message } });
@@ -43,12 +49,14 @@ export async function pushChanges(context, userId, changes) {
   return { accepted: accepted.length, refused };
 }
 
-/** A member's undeleted records of one type, newest first. */
-export async function listRecords(db, userId, type) {
-  const rows = await db
+/** A member's undeleted records of one type, newest first, each as JSON text. */
+export async function listRecordTexts(db, userId, type) {
+  const query = db
     .select({ body: records.body })
     .from(records)
     .where(and(eq(records.userId, userId), eq(records.type, type), eq(records.deleted, false)))
     .orderBy(desc(records.moment), desc(records.change));
-  return rows.map(({ body }) => JSON.parse(body));
+  return (await rowsOf(db, query.getSQL())).map(({ body }) => body);
 }
+
+export const listRecords = async (db, userId, type) => (await listRecordTexts(db, userId, type)).map((text) => JSON.parse(text));

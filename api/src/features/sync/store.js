@@ -2,12 +2,20 @@ import { momentOf, versionOf } from "@wellness/core";
 import { sql } from "drizzle-orm";
 import { grouped } from "../../db/grouping.js";
 import { perDatabase, preparedSql } from "../../db/prepared.js";
+import { rowSource } from "../../db/rowSource.js";
 import { accountDeleted } from "../accounts/sessions.js";
 
-// JSON text holds no raw line break, so lines carry each column to the database with no second round of escaping.
-const COLUMNS = { user_id: "uuid", place: "int", type: "text", id: "text", moment: "bigint", deleted: "boolean", version: "text", body: "text" };
-const NAMES = Object.keys(COLUMNS);
-const columnLists = NAMES.map((name) => sql`string_to_array(${sql.placeholder(name)}, chr(10))::${sql.raw(COLUMNS[name])}[]`);
+// JSON text holds no raw line break.
+const SENT = rowSource({
+  user_id: "uuid",
+  place: "int",
+  type: "text",
+  id: "text",
+  moment: "bigint",
+  deleted: "boolean",
+  version: "text",
+  body: "text",
+});
 
 // The later version wins; equal versions are settled by their text. Numbering an account's changes locks its row until commit, so
 // they commit in order and none slips past a cursor. Rows are locked in the order of their ids, so two groups never deadlock.
@@ -15,7 +23,7 @@ const upsertRecords = preparedSql(
   "upsert_records",
   sql`
     WITH sent AS (
-      SELECT * FROM unnest(${sql.join(columnLists, sql`, `)}) AS sent (${sql.raw(NAMES.join(", "))})
+      SELECT * FROM ${SENT.source} AS sent (${SENT.columns})
     ), locked AS (
       SELECT id FROM users WHERE id = ANY (ARRAY(SELECT DISTINCT user_id FROM sent)) ORDER BY id FOR NO KEY UPDATE
     ), counted AS (
@@ -48,8 +56,7 @@ async function storeWrites(db, writes) {
     });
     return first;
   });
-  const lists = Object.fromEntries(NAMES.map((name, column) => [name, rows.map((row) => row[column]).join("\n")]));
-  const placesWon = new Map((await upsertRecords(db, lists)).map(({ user_id, won }) => [user_id, new Set(won)]));
+  const placesWon = new Map((await upsertRecords(db, SENT.valuesOf(rows))).map(({ user_id, won }) => [user_id, new Set(won)]));
   return writes.map(({ userId, changes }, write) => {
     const won = placesWon.get(userId);
     return won ? changes.filter((_, index) => won.has(firstPlaces[write] + index)).length : null;

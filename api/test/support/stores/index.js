@@ -3,6 +3,7 @@ import { FEATURES } from "../../../src/features/index.js";
 import { claimRun } from "../../../src/jobs.js";
 import { clientOf } from "../client.js";
 import { scratchFolder } from "../database.js";
+import { entitlementOf } from "../plans.js";
 import { startTestServer } from "../server.js";
 import { startAppStore } from "./appStore.js";
 import { startGooglePlay } from "./googlePlay.js";
@@ -47,5 +48,5 @@ export const report = async (member, purchase) => member.post("/billing/purchase
 /** Sends the store's notification about a purchase. Gives the response. */
 export const notify = async (purchase, type) => (await purchase.notification(type))();
 
-export const entitlementOf = async (member) => (await member.get("/me").expect(200)).body.entitlement;
+export { entitlementOf };
 export const tierOf = async (member) => (await entitlementOf(member)).tier;

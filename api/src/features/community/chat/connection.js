@@ -1,7 +1,8 @@
-import { chatMessageSchema, InputError, parseInput, slugSchema } from "@wellness/core";
+import { chatMessageSchema, parseInput, slugSchema } from "@wellness/core";
 import { z } from "zod";
 import { HttpError } from "../../../errors.js";
 import { checkAccess } from "../../../middlewares/access.js";
+import { asHttpError, serverError } from "../../../middlewares/errors.js";
 import { blockedBy } from "../blocks.js";
 import { requireChatGroup } from "../items.js";
 import { writeItem } from "../writing.js";
@@ -10,13 +11,14 @@ const joinSchema = z.object({ groupId: slugSchema });
 const MOST_WAITING_EVENTS = 200;
 
 function describeRefusal({ log }, err) {
-  if (err instanceof HttpError) return { code: err.code, message: err.message };
-  if (err instanceof InputError) return { code: "invalid_input", message: err.message };
-  log.error({ err }, "chat event failed");
-  return { code: "server_error", message: "Something went wrong on our side. Please try again." };
+  const known = asHttpError(err);
+  if (!known) log.error({ err }, "chat event failed");
+  const { code, message } = known ?? serverError();
+  return { code, message };
 }
 
-const callerOf = (context, socket) => checkAccess("member", context, String(socket.handshake.auth.token ?? ""));
+const tokenSchema = z.string().catch("");
+const callerOf = (context, socket) => checkAccess("member", context, tokenSchema.parse(socket.handshake.auth.token));
 
 /** Middleware that lets in only a signed-in member. A refusal reaches the client as `connect_error`, with `data.code`. */
 export const admitMembers = (context, rooms) => async (socket, next) => {

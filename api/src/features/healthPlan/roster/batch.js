@@ -1,5 +1,5 @@
 // How members travel from the command to the server: one line of text each, which costs far less to check than an object.
-import { MEMBER_ID_RULE } from "@wellness/core";
+import { MEMBER_ID_RULE } from "@wellness/core/src/healthPlan/details.js";
 import { z } from "zod";
 
 /** Small enough that the embedded database, which does one thing at a time, is soon free again. */

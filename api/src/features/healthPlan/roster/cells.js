@@ -1,5 +1,7 @@
 // Reads one cell of a roster. A value that might be misread is refused, with a message that doesn't quote it.
-import { InputError, MEMBER_ID_RULE, isDay, tidyMemberId } from "@wellness/core";
+import { isDay } from "@wellness/core/src/days.js";
+import { MEMBER_ID_RULE, tidyMemberId } from "@wellness/core/src/healthPlan/details.js";
+import { InputError } from "@wellness/core/src/input.js";
 
 const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
 const TIME_OF_DAY = /[T ]\d\d?:\d\d(:\d\d(\.\d+)?)?(\s?[AP]M)?(Z|[+-]\d\d:?\d\d)?$/i;

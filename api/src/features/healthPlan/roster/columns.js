@@ -1,4 +1,4 @@
-import { InputError } from "@wellness/core";
+import { InputError } from "@wellness/core/src/input.js";
 import { plainCell, readDay, readEndDay, readMemberId, readTwin, readYesOrNo, readZip } from "./cells.js";
 
 const words = (text) => text.split(" ");

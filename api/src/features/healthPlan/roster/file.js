@@ -1,6 +1,6 @@
 import { createReadStream } from "node:fs";
 import { Readable } from "node:stream";
-import { InputError } from "@wellness/core";
+import { InputError } from "@wellness/core/src/input.js";
 import Papa from "papaparse";
 import { OperatorError } from "../../../errors.js";
 import { readHeader, readMember } from "./columns.js";

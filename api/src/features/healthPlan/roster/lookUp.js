@@ -6,7 +6,8 @@ import { planCarriers, rosterMembers } from "../tables.js";
 
 export const rosterDay = (now) => numberToDay(Math.floor(now / DAY_MS));
 
-// One statement, so that a roster replaced meanwhile can't read as an empty one.
+// One statement, so that a roster replaced meanwhile can't read as an empty one. It has no name, so it is planned at
+// each call: a plan kept from when the table was small would scan all of it.
 const findSpans = perDatabase((db) => {
   const inForce = db
     .select({ id: planCarriers.rosterId })

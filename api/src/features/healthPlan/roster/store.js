@@ -3,6 +3,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { DAY_MS, InputError } from "@wellness/core";
 import { and, between, eq, gte, inArray, isNull, lt, lte, notExists, or, sql } from "drizzle-orm";
 import { preparedSql } from "../../../db/prepared.js";
+import { rowSource } from "../../../db/rowSource.js";
 import { HttpError } from "../../../errors.js";
 import { requireCarrier } from "../carriers.js";
 import { memberKeys } from "../privacy.js";
@@ -51,18 +52,15 @@ export async function openDraft(context, carrierId) {
   });
 }
 
-// Each column crosses as one text: building a statement with thousands of parameters takes longer than running it.
-const COLUMN_TYPES = { person_key: "uuid", zip_key: "uuid", twin_key: "uuid", starts_on: "text", ends_on: "text", therapy_in_network: "boolean" };
-const COLUMNS = Object.keys(COLUMN_TYPES);
-const columnLists = COLUMNS.map((name) => sql`string_to_array(${sql.placeholder(name)}, ',', '')::${sql.raw(COLUMN_TYPES[name])}[]`);
+const SENT = rowSource({ person_key: "uuid", zip_key: "uuid", twin_key: "uuid", starts_on: "text", ends_on: "text", therapy_in_network: "boolean" });
 
 // The count locks the roster's row, so it comes last and batches are stored side by side.
 const insertMembers = preparedSql(
   "insert_roster_members",
   sql`
     WITH stored AS (
-      INSERT INTO roster_members (roster_id, ${sql.raw(COLUMNS.join(", "))})
-      SELECT ${sql.placeholder("rosterId")}::int, * FROM unnest(${sql.join(columnLists, sql`, `)}) RETURNING 1
+      INSERT INTO roster_members (roster_id, ${SENT.columns})
+      SELECT ${sql.placeholder("rosterId")}::int, * FROM ${SENT.source} RETURNING 1
     )
     UPDATE rosters SET row_count = row_count + (SELECT count(*) FROM stored) WHERE id = ${sql.placeholder("rosterId")}`,
 );
@@ -76,7 +74,7 @@ export async function addToDraft({ db, keyring }, rosterId, lines) {
     const hidden = (value) => value && keys.detailKey(personKey, value);
     return [personKey, hidden(member.zip), hidden(member.twin), member.startsOn, member.endsOn, member.therapyInNetwork];
   });
-  await insertMembers(db, { rosterId, ...Object.fromEntries(COLUMNS.map((name, column) => [name, rows.map((row) => row[column]).join(",")])) });
+  await insertMembers(db, { rosterId, ...SENT.valuesOf(rows) });
 }
 
 /** Null, unless the draft drops too many of the people covered today: then `{ covered, dropped }`. */
