@@ -156,7 +156,7 @@ describe("wellness carrier add", () => {
 
   test.each([
     [["cove"], "needs --name"],
-    [["Cove Health", "--name", "Cove"], "small letters"],
+    [["Cove Health", "--name", "Cove"], "letters, digits"],
     [["cove", "--name", "Cove", "--url", "https://payer.example/core"], "--username, PAYER_PASSWORD, --sender-id"],
     [["cove", "--name", "Cove", "--url", "http://payer.example/core"], "https://"],
     [["cove", "--name", "Cove", "--npi", "1234567890"], "check digit"],
