@@ -161,7 +161,7 @@ test("a step's timer counts the time spent in the background, and buzzes at its 
   const { now } = Date;
   jest.spyOn(Date, "now").mockImplementation(() => now() + 300_000);
   await screen.findByText("That's the time");
-  expect(vibrate).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(vibrate).toHaveBeenCalledTimes(1));
 });
 
 test("an article is logged once it is read", async () => {

@@ -29,12 +29,12 @@ afterEach(killApp);
 
 const isPrefixed = ({ property }) => property?.startsWith("-");
 const worksOnPhone = (name) => name.startsWith("web:") || (name in compiled.rules && (compiled.rules[name].warnings ?? []).every(isPrefixed));
-const words = (text) => text.split(/\s+/).filter(Boolean);
+const words = (text) => text.split(/\s+/).filter((word) => /^-?[a-z]/.test(word));
 
 test("every class written in a className has a style on the phone", () => {
   const files = readdirSync(join(APP, "src"), { recursive: true }).filter((name) => /(?<!\.web)\.js$/.test(name));
   const source = files.map((name) => readFileSync(join(APP, "src", name), "utf8")).join("\n");
-  const written = [...source.matchAll(/[cC]lassName=(?:"([^"]*)"|\{`([^`]*)`)/g)].map(([, plain, template]) =>
+  const written = [...source.matchAll(/[cC]lassName=(?:"([^"]*)"|\{`((?:\$\{[^}]*\}|[^`])*)`)/g)].map(([, plain, template]) =>
     (plain ?? template).replace(/\$\{[^}]*\}/g, (code) => (code.match(/(?<=[?:] ")[^"]*/g) ?? []).join(" ")),
   );
   const names = new Set(written.flatMap(words));
