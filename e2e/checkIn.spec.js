@@ -156,3 +156,19 @@ test("left at 23:50 and opened at 07:00, Home asks about the new day", async ({ 
   await expect(heading(page, "How are you today?")).toBeVisible();
   await expect(button(page, /Tuesday, May 5: no check-in/)).toBeVisible();
 });
+
+test("a draft that is open in two tabs loses the words of neither", async ({ page, context, member }) => {
+  await signIn(page, member);
+  await face(page, "2 of 5").click();
+  await note(page).fill("begun here");
+  const other = await context.newPage();
+  await other.goto("/");
+  await button(other, /Finish your check-in/).click();
+  await note(other).fill("rewritten there");
+  for (const tab of [page, other]) {
+    await button(tab, "Save").click();
+    await expect(heading(tab, "Suggested for you")).toBeVisible();
+  }
+  const notes = async () => (await storedRecords(member, "checkIn")).map((checkIn) => checkIn.note).sort();
+  await expect.poll(notes).toEqual(["begun here", "rewritten there"]);
+});

@@ -1,5 +1,6 @@
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { ActivityIndicator, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, ActivityIndicator, View } from "react-native";
 import { useOnline } from "../stores/surroundings";
 import { useColours } from "../theme/useColours";
 import { Button } from "./Button";
@@ -35,10 +36,13 @@ export function Notice({ surface = "info", icon, title, action, children }) {
 
 /** Shows an error's message, if there is an error. */
 export function ErrorNotice({ error, onRetry }) {
+  const message = error?.message;
+  // Phones say nothing of an alert that appears.
+  useEffect(() => void (message && AccessibilityInfo.announceForAccessibility(message)), [message]);
   if (!error) return null;
   return (
     <Notice surface="error" action={onRetry && { label: "Try again", onPress: onRetry }}>
-      {error.message}
+      {message}
     </Notice>
   );
 }

@@ -18,10 +18,12 @@ function begin({ id, day = today(), mood = null }) {
   const start = { key, blank, original: editing ? original : null, startedAt: wallClockFields(momentNow()), form: blank, resumed: false };
 
   const draft = useCheckInDrafts.getState().drafts[key];
-  if (!draft) return start;
+  if (!draft || (!id && findRecord("checkIn", draft.form.id))) return start;
   // A draft of "now" that is picked up on a later day stays on the day that it was about.
   const draftWhen = draft.form.when ?? (draft.startedAt.day === today() ? null : draft.startedAt);
-  return { ...start, startedAt: draft.startedAt, form: { ...draft.form, mood: mood ?? draft.form.mood, when: draftWhen }, resumed: true };
+  // Another tab may still have this draft open. Under one id, the second save would overwrite the first.
+  const form = { ...draft.form, id: blank.id, mood: mood ?? draft.form.mood, when: draftWhen };
+  return { ...start, startedAt: draft.startedAt, form, resumed: true };
 }
 
 /** The form's state. Every change is kept as a draft until it is saved or dropped. */

@@ -6,6 +6,7 @@ import { Row } from "../../components/Row";
 import { ConfirmSheet } from "../../components/Sheet";
 import { api } from "../../services/api";
 import { useCheckInDrafts } from "../../stores/checkInDrafts";
+import { useCommunityDrafts } from "../../stores/community";
 import { syncNow, useDiaryStatus, wholeDiaryRead } from "../../stores/diary";
 import { leaveAccount, signOut } from "../../stores/session";
 
@@ -24,16 +25,21 @@ const WAYS = [
   },
 ];
 
+const holdsAny = ({ drafts }) => Object.keys(drafts).length > 0;
+
 export function SignOutRows() {
   const [asked, setAsked] = useState(null);
   const unsent = useDiaryStatus(({ waiting, refused }) => waiting + refused);
 
-  const hasDrafts = useCheckInDrafts(({ drafts }) => Object.keys(drafts).length > 0);
+  const hasCheckInDraft = useCheckInDrafts(holdsAny);
+  const hasCommunityDraft = useCommunityDrafts(holdsAny);
 
   function ask(way) {
     syncNow();
     // The count is whole only once every record has been read.
-    wholeDiaryRead().finally(() => setAsked(way));
+    wholeDiaryRead()
+      .catch(() => {})
+      .then(() => setAsked(way));
   }
 
   const consequence =
@@ -56,7 +62,8 @@ export function SignOutRows() {
           onClose={() => setAsked(null)}
         >
           {asked.effect} {consequence}
-          {hasDrafts && " A check-in that you haven't finished would be lost."}
+          {hasCheckInDraft && " A check-in that you haven't finished would be lost."}
+          {hasCommunityDraft && " What you wrote in the community but haven't sent would be lost."}
         </ConfirmSheet>
       )}
     </>
