@@ -27,7 +27,7 @@ export function Field({ label, hideLabel, hint, error, className, inputClassName
         aria-label={label}
         aria-invalid={Boolean(error)}
         textAlignVertical={props.multiline ? "top" : "center"}
-        className={`${error ? `${BOX} border-on-error` : CONTROL_BOX} py-2.5 font-regular text-body text-ink placeholder:text-hint ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
+        className={`${BOX} ${error ? "border-on-error" : "border-control"} py-2.5 font-regular text-body text-ink placeholder:text-hint ${props.multiline ? "min-h-28" : ""} ${inputClassName}`}
         {...props}
       />
     </Labelled>
