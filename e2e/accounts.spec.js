@@ -52,6 +52,26 @@ test("a forgotten password is replaced with the mailed code, and can be changed 
   await expect(shown(page, /don't match/)).toBeVisible();
 });
 
+test("confirming the address in one tab leaves the other tab signed in", async ({ page, context, liveServer }) => {
+  const member = await liveServer.signUp();
+  await member.put("/me/password", { password: PASSWORD }).expect(200);
+  await signIn(page, member);
+  const other = await context.newPage();
+  await other.goto("/profile");
+  await openTab(page, "Profile");
+  await button(page, "Change password").click();
+  await button(page, /Confirm with an e-mail code/).click();
+  await expect(heading(page, "Check your e-mail")).toBeVisible();
+  await page.getByRole("textbox", { name: "Code" }).fill(liveServer.mail.signInFor(member.email).code);
+  const oldSessionEnded = page.waitForResponse("**/auth/signout");
+  await button(page, "Continue").click();
+  await oldSessionEnded;
+
+  const pull = other.waitForResponse("**/sync?*");
+  await button(other, "Sync").click();
+  expect((await pull).status()).toBe(200);
+});
+
 test("a slow call shows a spinner, then a way to retry after 10 seconds", async ({ page }) => {
   await page.clock.install();
   await page.goto("/");

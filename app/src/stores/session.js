@@ -112,6 +112,8 @@ export async function renewSession({ token, user }) {
     if (isOpen()) await storedToken.write(token);
     if (!isOpen()) return token;
     holdToken(token, user.id);
+    // Other browser tabs watch this value, and pick up the new token.
+    await storedAccount.write(await storedAccount.read());
     return previous;
   });
   await api.post("/auth/signout", undefined, { token: spare });
@@ -186,7 +188,11 @@ export async function giveConsent() {
 
 async function followOtherTab() {
   const { user } = useSession.getState();
-  if ((await storedAccount.read())?.user.id === user?.id) return;
+  const [account, token] = await Promise.all([storedAccount.read(), storedToken.read()]);
+  if (account?.user.id === user?.id) {
+    if (user && token && token !== sessionToken()) holdToken(token, user.id);
+    return;
+  }
   letGo();
   await closeAccount({ userId: user?.id, erase: false });
   await openStoredAccount();
