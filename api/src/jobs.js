@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@wellness/core";
 import { lt } from "drizzle-orm";
 import cron from "node-cron";
 import { jobRuns } from "./db/tables.js";
@@ -28,7 +29,8 @@ export function scheduleJobs(context, jobs) {
 
   const tasks = jobs.map((job) => {
     const onDue = ({ date }) => running.has(job.name) || running.set(job.name, runOnce(job, new Date(Math.floor(date.getTime() / 1000) * 1000)));
-    return cron.schedule(job.schedule, onDue, { timezone: "UTC" });
+    // By default a run is skipped when a busy process is a second late for it.
+    return cron.schedule(job.schedule, onDue, { timezone: "UTC", missedExecutionTolerance: HOUR_MS, suppressMissedWarning: true });
   });
 
   return async () => {

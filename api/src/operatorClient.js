@@ -1,5 +1,7 @@
 import { readFile } from "node:fs/promises";
+import { request } from "node:http";
 import { join } from "node:path";
+import { json } from "node:stream/consumers";
 import { OperatorError } from "./errors.js";
 import { OPERATOR_TOKEN_FILE } from "./secrets.js";
 import { localAddress, readSettings } from "./settings.js";
@@ -12,18 +14,24 @@ async function findOperatorToken({ OPERATOR_TOKEN, DATA_DIR }) {
   }
 }
 
+// Not fetch, which is heavy to load, refuses some ports, and gives up on a backup that takes five minutes to start.
+const send = (url, options, body) => new Promise((resolve, reject) => request(url, options, resolve).on("error", reject).end(body));
+
 /**
- * Calls the running server as its operator, and gives the Response. Commands work this way because only one process
- * may open the embedded database. Send `json`, or any `body` that fetch takes.
+ * Calls the running server as its operator, and gives its reply as a stream. Commands work this way because only one process
+ * may open the embedded database.
  */
-export async function callAsOperator(method, path, { json, body = JSON.stringify(json) } = {}) {
+export async function streamAsOperator(method, path, input) {
   const settings = readSettings(process.env);
   const address = localAddress(settings);
   const headers = { authorization: `Bearer ${await findOperatorToken(settings)}` };
-  const response = await fetch(address + path, { method, headers, body, duplex: "half" }).catch(() => {
+  const response = await send(address + path, { method, headers }, JSON.stringify(input)).catch(() => {
     throw new OperatorError(`No server answers at ${address}. Start it with "wellness serve", or set its PORT.`);
   });
-  if (response.ok) return response;
-  const reply = await response.json().catch(() => null);
-  throw new OperatorError(reply?.error?.message ?? `The server at ${address} answered ${response.status}.`);
+  if (response.statusCode < 300) return response;
+  const reply = await json(response).catch(() => null);
+  throw new OperatorError(reply?.error?.message ?? `The server at ${address} answered ${response.statusCode}.`);
 }
+
+/** The same, giving the reply's JSON. */
+export const callAsOperator = async (method, path, input) => json(await streamAsOperator(method, path, input));

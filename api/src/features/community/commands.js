@@ -1,7 +1,7 @@
 import { callAsOperator } from "../../operatorClient.js";
 
 const changeRole = (granted) => async (email, role) => {
-  await callAsOperator("POST", "/operator/roles", { json: { email, role, granted } });
+  await callAsOperator("POST", "/operator/roles", { email, role, granted });
   console.log(`${email} is ${granted ? "now" : "no longer"} a ${role}.`);
 };
 

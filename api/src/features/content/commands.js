@@ -3,7 +3,7 @@ import { readContentFolder } from "./folder.js";
 
 async function publishFolder(folder) {
   const files = (await readContentFolder(folder)).map(({ path, bytes }) => ({ path, base64: bytes.toString("base64") }));
-  const counts = await (await callAsOperator("POST", "/operator/content", { json: { files } })).json();
+  const counts = await callAsOperator("POST", "/operator/content", { files });
   console.log(`Published: ${counts.added} added, ${counts.changed} changed, ${counts.withdrawn} withdrawn, ${counts.unchanged} unchanged.`);
 }
 

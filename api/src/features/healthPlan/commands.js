@@ -12,17 +12,16 @@ function describe({ id, name, kind, url, hasRoster }) {
 }
 
 async function addCarrier(id, options) {
-  const response = await callAsOperator("PUT", pathOf(id), { json: { ...options, password: process.env.PAYER_PASSWORD || undefined } });
-  console.log(describe(await response.json()));
+  console.log(describe(await callAsOperator("PUT", pathOf(id), { ...options, password: process.env.PAYER_PASSWORD || undefined })));
 }
 
 async function listCarriers() {
-  const { carriers } = await (await callAsOperator("GET", "/operator/carriers")).json();
+  const { carriers } = await callAsOperator("GET", "/operator/carriers");
   console.log(carriers.map(describe).join("\n") || 'There are no carriers. Add one with "wellness carrier add".');
 }
 
 async function releasePerson(id, memberId, dob) {
-  const { released } = await (await callAsOperator("POST", `${pathOf(id)}/release`, { json: { memberId, dob } })).json();
+  const { released } = await callAsOperator("POST", `${pathOf(id)}/release`, { memberId, dob });
   console.log(released > 0 ? "Released. That person can now unlock another account." : "No account holds that person's cover.");
 }
 

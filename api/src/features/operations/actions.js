@@ -6,7 +6,7 @@ import { FolderInUseError } from "../../db/folderLock.js";
 import { openDatabase } from "../../db/open.js";
 import { OperatorError } from "../../errors.js";
 import { createLog } from "../../log.js";
-import { callAsOperator } from "../../operatorClient.js";
+import { streamAsOperator } from "../../operatorClient.js";
 import { SECRET_KEY_FILE } from "../../secrets.js";
 import { readSettings } from "../../settings.js";
 import { writeBackup } from "./backup.js";
@@ -29,7 +29,7 @@ async function backUpTo(path) {
     await withDatabase({ mustExist: true }, async (opened) => writeBackup(opened, await toFile()));
   } catch (error) {
     if (!(error instanceof FolderInUseError)) throw error;
-    await pipeline((await callAsOperator("GET", "/operator/backup")).body, await toFile());
+    await pipeline(await streamAsOperator("GET", "/operator/backup"), await toFile());
   }
 }
 

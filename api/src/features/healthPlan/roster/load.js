@@ -10,7 +10,7 @@ const PROGRESS_ROWS = 50_000;
 // The server hashes one batch while the database stores another.
 const BATCHES_AT_ONCE = 2;
 
-const post = async (path, json) => (await callAsOperator("POST", path, { json })).json();
+const post = (path, input) => callAsOperator("POST", path, input);
 const count = (number) => number.toLocaleString("en-US");
 
 async function* inBatches(pieces) {

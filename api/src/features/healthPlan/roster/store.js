@@ -11,6 +11,7 @@ import { recheckSoon } from "../recheck.js";
 import { planCarriers, rosterMembers, rosters } from "../tables.js";
 import { BATCH_ROWS, MAX_ROSTER_ROWS, fromLine } from "./batch.js";
 import { rosterDay } from "./lookUp.js";
+import { keepHeapSmall } from "./memory.js";
 
 const LARGEST_UNASKED_DROP = 1 / 5;
 // Keys are hashes, so the first people by key are a random sample. In one this large, 15% is 17 standard errors short of a fifth.
@@ -65,16 +66,18 @@ const insertMembers = preparedSql(
     UPDATE rosters SET row_count = row_count + (SELECT count(*) FROM stored) WHERE id = ${sql.placeholder("rosterId")}`,
 );
 
+function hashedRow(keys, member) {
+  const personKey = keys.personKey(member);
+  const hidden = (value) => value && keys.detailKey(personKey, value);
+  return [personKey, hidden(member.zip), hidden(member.twin), member.startsOn, member.endsOn, member.therapyInNetwork];
+}
+
 export async function addToDraft({ db, keyring }, rosterId, lines) {
   const { carrierId, rowCount } = await findDraft(db, rosterId);
   if (rowCount + lines.length > MAX_ROSTER_ROWS) throw new InputError(`A roster may have ${MAX_ROSTER_ROWS.toLocaleString("en-US")} rows at most.`);
+  keepHeapSmall();
   const keys = memberKeys(keyring, carrierId);
-  const rows = lines.map(fromLine).map((member) => {
-    const personKey = keys.personKey(member);
-    const hidden = (value) => value && keys.detailKey(personKey, value);
-    return [personKey, hidden(member.zip), hidden(member.twin), member.startsOn, member.endsOn, member.therapyInNetwork];
-  });
-  await insertMembers(db, { rosterId, ...SENT.valuesOf(rows) });
+  await insertMembers(db, { rosterId, ...SENT.valuesOf(lines.map((line) => hashedRow(keys, fromLine(line)))) });
 }
 
 /** Null, unless the draft drops too many of the people covered today: then `{ covered, dropped }`. */
