@@ -1,5 +1,7 @@
-import { AND_NO_MORE, anyPhrase } from "./phrases.js";
+import { AND_NO_MORE, phrase } from "./phrases.js";
 import { SLURS, SOMETIMES_SLURS } from "./slurs.js";
+
+const anyPhrase = (phrases, flags) => phrase(phrases.join("|"), flags);
 
 const SLUR = anyPhrase([
   `(${SLURS.join("|")})s?`,
@@ -39,13 +41,13 @@ const REPORTED =
 const SUPPOSED = / (?:to|if|when|might|would|could|will|youll|youd|wont|or|than|cant|shouldnt|before|didnt|you)(?: [a-z]+){0,1} $/;
 
 function hasAny(words, phrases, ...excuses) {
-  for (const { index, 0: phrase } of words.matchAll(phrases)) {
+  for (const { index, 0: found } of words.matchAll(phrases())) {
     const before = words.slice(Math.max(0, index - 80), index + 1);
-    if (phrase.startsWith(" . ") || !excuses.some((excuse) => excuse.test(before))) return true;
+    if (found.startsWith(" . ") || !excuses.some((excuse) => excuse.test(before))) return true;
   }
   return false;
 }
 
 /** Takes the output of `plainWords`. */
 export const isAbusive = (words) =>
-  SLUR.test(words.replace(INNOCENT, "")) || hasAny(words, URGING, REPORTED) || hasAny(words, BARE_ORDER, REPORTED, SUPPOSED);
+  SLUR().test(words.replace(INNOCENT(), "")) || hasAny(words, URGING, REPORTED) || hasAny(words, BARE_ORDER, REPORTED, SUPPOSED);

@@ -1,14 +1,16 @@
 import { test as isLink } from "linkifyjs";
 import { HELPLINE_DIRECTORY } from "../crisis/lines.js";
-import { wordsIn } from "./phrases.js";
+import { lazily, wordsIn } from "./phrases.js";
 
 // Endings that no one types by leaving out the space after a full stop. Any other ("tired.so", "okay.love") needs a further sign.
 const PLAIN_ENDINGS = "com|net|org|edu|gov|info|biz|io|co|app|dev|xyz|online|site|website|blog|shop|store|gg|ly|tv|uk|de|fr|ca|au|nz|eu|nl|ru";
 const TWO_LETTER_WORDS = wordsIn("ah ai am as at be by do er id im in is it ma md me mg ml mm ms mr my no pa pm ps re sh so st to us ya");
 const PLAIN_ENDING = new RegExp(`^(?:${PLAIN_ENDINGS})$`);
 const MAIL_HOSTS = "g ?mail|googlemail|hotmail|yahoo|outlook|icloud|proton ?mail|proton|aol|gmx|yandex|fastmail|tutanota|zoho";
-const PLATFORMS =
-  "insta|instagram|ig|snap|snapchat|sc|telegram|tg|discord|kik|whatsapp|signal|tiktok|twitter|facebook|fb|skype|wechat|reddit|venmo|cashapp|steam|psn";
+const SERVICES =
+  "[i1]nst[a@](?:gram)?|snapchat|telegram|discord|kik|whatsapp|tik ?tok|twitter|facebook|fb|skype|wechat|reddit|tumblr|twitch|youtube|bluesky|linkedin|viber|venmo|cash ?app|paypal|psn|xbox|gamertag|user ?name";
+// These are also everyday words, so a name has to stand right beside them.
+const PLATFORMS = `${SERVICES}|ig|snap|sc|tg|tele|signal|steam|threads|line id`;
 
 const SCHEME = /\b(?:h[tx]{2}ps?|ftp) ?:? ?\/ ?\/|\bwww ?(?:\.|dot\b) ?[a-z0-9]|\bmailto:|\b(?:\d{1,3}\.){3}\d{1,3}[:/]\w/;
 const DOMAIN = /[a-z0-9-]+(?:\.[a-z0-9-]+)*(\/[a-z0-9@#?])?/g;
@@ -21,34 +23,42 @@ const BRACKETED_DOT = bracketed("d[o0]t|\\.");
 const SPOKEN_DOT = new RegExp(`(?: (?:d[o0]t|period|point) ?| \\. ?)(${PLAIN_ENDINGS}|c o m)\\b`, "g");
 const NOT_A_DOMAIN = /\b(?:the|a|polka) dot[ -]?com\b|\b(?:asp|vb)\.net\b/g;
 
-const MAILBOX = new RegExp(
+const MAILBOX = lazily(() =>
   [
     "[a-z0-9_]@[a-z0-9-]{1,63}(?:\\.| dot |,(?=com))[a-z]{2}",
     "[a-z0-9] ?@ ?[a-z][a-z0-9-]{1,62}(?: dot | \\. )[a-z]{2}",
     `[a-z0-9] ?@ ?(?:${MAIL_HOSTS})\\b`,
     `(?:[._\\d][a-z0-9]{0,30}|\\b(?:is|its|it's|me|me at|im|i'm|mail|to):? [a-z]{3,30}(?: [a-z]{2,20}){0,2}) at (?:${MAIL_HOSTS})\\b`,
     "[a-z0-9] at (?:g ?mail|hotmail|protonmail|icloud)(?:$|[.,!?\\n]| (?:if|and|so|anytime|com)\\b)",
-    `\\b(?:${MAIL_HOSTS})(?:[,.] ?| )(?:com|co uk)\\b`,
+    `\\b(?:${MAIL_HOSTS})[^a-z0-9]{1,3}(?:com|co uk)\\b`,
     `\\bat [a-z0-9-]{2,30} dot (?!dot)[a-z]{2,6}\\b`,
     "\\b[a-z0-9]{1,30} dot [a-z]{2,6} slash [a-z0-9]",
   ].join("|"),
 );
 
 // A name on another service. A bare "@name" is how members address each other.
-const USER_NAME = "(?:@[a-z0-9_]{2}|[a-z]{1,30}(?:[_\\d]|\\.[a-z]{3}|\\.[a-z]{1,2}\\d)[a-z0-9_]{0,30})";
-const ACCOUNT = new RegExp(
+const MADE_UP_NAME = "\\b(?!covid|ps\\d|mp\\d|gad7|phq9)[a-z]{2,30}(?:_[a-z0-9]|\\.?\\d)";
+const USER_NAME = `(?:[@$][a-z_][a-z0-9_.]|${MADE_UP_NAME}|\\b[a-z]{1,30}[._][a-z])`;
+const LAST_WORD = "(?![a-z]{0,20}(?:ing|ed|ive|ful|less|ble|ous|ly)\\b)[a-z][a-z-]{8,30}(?:$|[.!\\n])";
+const REACH_ME = "(?:(?:add|dm|follow|find|message|msg|text|hit|reach|look|contact) me(?: up)?|hmu)";
+const ACCOUNT = lazily(() =>
   [
-    `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|username|user|id|tag|me))?(?: is| at| as|'s|:| -|,|) (?:it'?s |i'?m )?${USER_NAME}`,
+    `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|user|id|tag|me))?(?: is| at| as|'s|:| -|,|) (?:it'?s |i'?m )?(?![a-z]{1,30}\\.[a-z]{1,2} [a-z])${USER_NAME}`,
+    `\\b(?:${SERVICES})\\b[^.!?\\n]{0,25}(?:${MADE_UP_NAME}| @[a-z_]{3})`,
     `\\b(?:${PLATFORMS}) ?[:=] ?(?:${USER_NAME}|[a-z]{4,30}(?:$|\\n))`,
-    `${USER_NAME}[a-z0-9_.]{0,30} on (?:${PLATFORMS}|x|${MAIL_HOSTS})\\b`,
-    `\\b(?:add|dm|follow|find|message|msg|text|hmu|reach)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,
-    `\\b(?:add|dm|follow|find|message|msg|text|hit|reach) me(?: up)? on (?:${PLATFORMS})(?: at| as|:|,? (?:it'?s|i'?m)) [a-z]{3}`,
-    `\\b(?:add|dm|follow|find|message|msg) me on (?:${PLATFORMS}) ?[,-] ?[a-z]{2,20}(?: [a-z]{2,20})?(?:$|[.!\\n])`,
-    `\\bmy (?:${PLATFORMS}) is (?![a-z]{0,20}(?:ing|ed|ive|ful|less)\\b)[a-z]{9,30}(?:$|[.!\\n])`,
-    `\\bmy (?:${PLATFORMS}) (?:handle|name|username|id|tag) is [a-z]`,
-    "[a-z]{2} ?#\\d{4}\\b.{0,30}discord|discord.{0,40}[a-z]#\\d{4}\\b|[a-z]{3}#\\d{4}\\b",
+    `${USER_NAME}[a-z0-9_.]{0,30} (?:on|is my) (?:${PLATFORMS}|x|${MAIL_HOSTS})\\b`,
+    `\\b(?:add|dm|follow|find|message|msg|text|hmu|reach|search|look)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,
+    `\\b${REACH_ME} on (?:${PLATFORMS})(?: at| as| under|:|,? (?:it'?s|i'?m)) [a-z]{3}`,
+    `(?:^|[.,!?] |\\n|you can )${REACH_ME} on (?:${PLATFORMS}) ?[,-] ?[a-z]{2}`,
+    `\\b(?:i'?m|i am|go by) (?!(?:not|never|always|still|also|mostly|rarely|back|only|just|so|too|very|pretty|quite|a|an|no|more|less) |[a-z ]{0,30}(?:ing|ed|ive|ly|er|s) on)[a-z]{3,20} [a-z]{3,20} on (?:facebook|fb|linkedin)\\b`,
+    `\\bmy (?:${PLATFORMS})(?: is|'s) ${LAST_WORD}`,
+    `\\b(?:(?:${PLATFORMS}) (?:handle|name|user ?name|id|tag)|(?:handle|name|id) on (?:${PLATFORMS}))(?: is|:) [a-z]`,
+    `\\b(?:${PLATFORMS})\\b[^.!?\\n]{0,12}\\b(?:user ?name|gamertag|handle:)(?: is|:)? [a-z]{4}`,
+    "[a-z]{3}#\\d{4}\\b|\\bu/[a-z0-9_]{3}",
   ].join("|"),
 );
+const HOME_ADDRESS =
+  /\b(?:live at|address is|come to|i'?m at) \d{1,5}[a-z]? (?:[a-z]{2,20} ){1,3}(?:street|st|road|rd|avenue|ave|lane|drive|close|court|way)\b/;
 
 function isDomain({ 0: found, 1: path, index }, text) {
   const labels = found.split("/")[0].split(".");
@@ -71,9 +81,9 @@ export function hasAddress(folded) {
     .replace(BRACKETED_AT, "@")
     .replace(BRACKETED_DOT, ".")
     .replace(SPOKEN_DOT, (_, ending) => `.${ending.replaceAll(" ", "")}`)
-    .replace(/([a-z0-9])\. (com|org)\b(?!-)/g, "$1.$2")
+    .replace(/([a-z0-9])(?:\. |,)(com|org)\b(?!-)/g, "$1.$2")
     .replace(/(?:\b[a-z0-9] |[@.] ){4,80}[a-z]\b/g, (spaced) => spaced.replaceAll(" ", ""));
-  if (SCHEME.test(text) || MAILBOX.test(text) || ACCOUNT.test(text)) return true;
+  if (SCHEME.test(text) || MAILBOX().test(text) || ACCOUNT().test(text) || HOME_ADDRESS.test(text)) return true;
   for (const match of text.matchAll(DOMAIN)) if (match[0].includes(".") && isDomain(match, text)) return true;
   return false;
 }

@@ -4,7 +4,7 @@ import { wordsIn } from "./phrases.js";
 // Words that people disguise to get past filters, as in "k1ll", "su*cide" and "diiie".
 const OFTEN_DISGUISED = [
   ...wordsIn(`kill killing killed myself yourself urself self suicide suicidal die dying dead death unalive unaliving kms kys cut cutting harm
-    harming selfharm hurt hurting hang hanging overdose overdosed overdosing end ending life live alive pills want wanna sewerslide`),
+    harming selfharm hurt hurting hang hanging overdose overdosed overdosing end ending life live alive pills sh want wanna sewerslide`),
   ...SLURS,
 ];
 const STANDS_FOR = { 0: "o", 1: "[il]", 3: "e", 4: "a", 5: "s", 7: "t", 8: "b", 9: "g", "!": "[il]", "|": "[il]", "@": "[au]", $: "s" };
@@ -12,16 +12,29 @@ const LONGEST_WORD = 24;
 
 const SPELLINGS = new Map(
   Object.entries({
-    "want to": "wanna wana wanta",
-    "going to": "gonna gunna finna",
+    i: "ah mi",
+    to: "tae",
+    do: "dae",
+    "want to": "wanna wana wanta wan waan tryna",
+    want: "wnat wnt",
+    "going to": "gonna gunna gona finna",
+    "have to": "gotta hafta",
     "im going to": "imma ima",
-    myself: "myslef mysef meself myselfe mysself mself",
+    myself: "meself masel mysel myslf",
     yourself: "urself yourselves yoself yerself urselves",
     you: "u ya",
     your: "ur",
     are: "r",
-    cant: "cannot",
-    dont: "dnt",
+    not: "aint",
+    cant: "cannot cannae cyaan cnt",
+    dont: "dnt dun dinnae",
+    would: "wud",
+    should: "shud",
+    kill: "kil kll",
+    dead: "ded",
+    hate: "h8",
+    anymore: "anymair nomore",
+    tomorrow: "tomorow tommorow tmrw tmr 2moro",
     nobody: "noone",
     everyone: "everybody every1",
     anyone: "anybody",
@@ -35,11 +48,10 @@ const SPELLINGS = new Map(
     "self harm": "selfharm",
     "self harming": "selfharming",
     "self harmed": "selfharmed",
-    "kill myself": "killmyself",
-    "kill yourself": "killyourself killurself",
     // Words that only add stress would otherwise have to be allowed for between any two others.
     "": `just really honestly actually literally genuinely seriously truly simply fucking fuckin fking fkn freaking damn bloody even still
-      kinda sorta lowkey totally completely finally already please pls plz rn tbh lol lmao maybe probably definitely very quietly`,
+      kinda sorta lowkey totally completely finally already please pls plz rn tbh lol lmao maybe probably definitely very quietly
+      jus jst fr ngl ever always often sometimes constantly secretly desperately basically also exactly`,
   }).flatMap(([plain, others]) => wordsIn(others).map((other) => [other, plain])),
 );
 
@@ -68,12 +80,23 @@ const JOINED = {
   "good bye": "goodbye",
   "sewer slide": "suicide",
   "sewer slidal": "suicidal",
+  "want 2 b": "want to be",
   "want 2": "want to",
+  "to b": "to be",
+  "better of": "better off",
 };
 const JOINABLE = new RegExp(` (${Object.keys(JOINED).join("|")})(?= )`, "g");
 const NEGATED = / (do|does|did|is|was|were|would|could|should|have|had)(?: not|n t)(?= )/g;
 
 const MISSPELT_SUICIDE = /^s(?:ui|iu|u|oo|ew|uu?ii?)[cs]{1,2}[iy]?e?d(?:e|(al|el|le))$/;
+const lessOneLetter = (word) => [word, ...Array.from(word, (_, place) => word.slice(0, place) + word.slice(place + 1))];
+// Long words that no other word is one slip of the finger away from.
+const OFTEN_MISTYPED = wordsIn("myself suicide suicidal burden anymore everyone without disappear").map((known) => ({
+  known,
+  slips: lessOneLetter(known),
+}));
+const PARTS = /wanna|gonna|want|die|kill|hurt|cut|end|all|(?:my|your|ur)self|my|life|it|to|i/g;
+const RUN_TOGETHER = new RegExp(`^(?:${PARTS.source}){2,8}$`);
 const SPACED_LETTERS = /\b[a-z](?:([ .\-_/*])[a-z]\b)(?:\1[a-z]\b){1,40}/g;
 const TOKEN = /[a-z0-9$@](?:[a-z0-9$@]|[*!|#_]{1,4}(?=[a-z0-9]))*|[.!?;\n]|[,:"()]/g;
 
@@ -86,12 +109,20 @@ function undisguise(word) {
   return OFTEN_DISGUISED.find((known) => shape.test(known)) ?? word.replace(/[^a-z0-9]+/g, " ").trim();
 }
 
+function respell(word) {
+  if (word.length < 5) return word;
+  if (RUN_TOGETHER.test(word)) return word.match(PARTS).map(plainWord).join(" ");
+  const misspelt = MISSPELT_SUICIDE.exec(word);
+  if (misspelt) return misspelt[1] ? "suicidal" : "suicide";
+  const alike = OFTEN_MISTYPED.filter(({ known }) => known[0] === word[0] && Math.abs(known.length - word.length) < 2);
+  return alike.find(({ slips }) => lessOneLetter(word).some((slip) => slips.includes(slip)))?.known ?? word;
+}
+
 function plainWord(token) {
   if (".!?;\n".includes(token)) return ".";
   if (',:"()'.includes(token)) return ",";
   const word = undisguise(token);
-  const misspelt = MISSPELT_SUICIDE.exec(word);
-  return misspelt ? (misspelt[1] ? "suicidal" : "suicide") : (SPELLINGS.get(word) ?? word);
+  return SPELLINGS.get(word) ?? respell(word);
 }
 
 // "k i l l m y s e l f" comes out as the words that it spells.

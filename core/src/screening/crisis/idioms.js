@@ -1,0 +1,31 @@
+const NUMBER =
+  "([0-9]{1,6}|few|couple|several|many|some|more|extra|those|the|in|of|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|hundred)";
+const WHILE_DOING =
+  "(while |when i was |when |by )?(?!(some|no|every|any)thing|during|morning|evening|using)([a-z]{2,12}ing|make|stay|try|walk|slice)";
+
+/** Everyday uses of grim words. They are taken out before the rest is scanned. */
+export const IDIOMS = [
+  `${NUMBER} KMS|KMS (away|from|per|an hour|a (day|week)|of|to go)`,
+  "(career|social|political|financial|commercial|professional|brand|virgin) SUICIDE",
+  "SUICIDE (squad|prevention|awareness|hotlines?|helplines?|lifeline|(and )?crisis (life)?line|drills?|sprints?|runs?|doors?|mission|bomb(er|ers|ing))",
+  "rather DIE than|(feel|look) like DEATH|hill (i|im|you|they) ~ DIE on",
+  "(so (embarrass(ed|ing)|awkward|cringe|cute)|laughed so hard) (that )?i (could|want to) DIE",
+  "(DIE|DIED|DEAD) (of|from|with) (the |this |pure |sheer )?(embarrassment|shame|boredom|laughter|laughing|cringe|cuteness|curiosity|thirst|hunger|old age|heat|cold|jealousy)",
+  "DIE (laughing|on (this|that) hill|my hair|happy|old|(for|without) (a|an|some|my|the|that)|to (know|see|try|hear|meet|go|get|read|tell|watch|find))",
+  "to DIE for",
+  "(DEAD|DEATH) (tired|serious|last|set|end|easy|on my feet|to the world|metal|stare|quiet|wrong|line)",
+  "(dont|never|didnt) want to DIE (young|alone|before|without|from|of)",
+  "(scared|afraid|terrified|fear|worried|convinced|think|feel like|sure) (that )?(im|i was) (going to |about to )?DIE",
+  "(stop|quit) KILL myself",
+  "KILL myself (laughing|(at|in) (the gym|work|this job|my job)|(for|over) (a|this|that|my) ([a-z]{1,12} )?(job|boss|company|deadline|grade|promotion)|try|working|to (get|make|meet|finish|keep|hit)|with (work|overtime))",
+  "CUT myself (some|a (bit|little|break|fringe)|a ([a-z]{1,8} )?(slice|piece)|off|short|out|slack|bang|loose|free)|BURN myself out",
+  `(CUT|BURN|HURT|INJURE) (myself|my (arm|leg|wrist|thigh)) ${WHILE_DOING}`,
+  "SHOOT myself (in the foot|(a|an) (text|email|reminder|note))|TOP myself up|(THROW|DROWN) myself (into|in (work|coffee|music|books))",
+  "(OVERDOSE|OD|ODED) on ([a-z]{1,12} )?(caffeine|coffee|sugar|chocolate|candy|netflix|tv|films|movies|news|cuteness|cake|carbs|cheese|tea|podcasts|pizza|cookies|cream|media)",
+  "(caffeine|sugar|cuteness|information|chocolate|news) OVERDOSE",
+  "CUT (back|down|out|off|ties|corners|carbs|class|caffeine|sugar|calories|costs|people|contact|my (own )?(hair|hours|nails|dose))",
+  "(financial|tax|admin|administrative|mental|emotional|heavy) BURDEN",
+  "take my LIFE (back|in|into|more|one|for granted|to|savings)",
+  "(remembered|remember|managed|forgot|forget) to take ALL",
+  "take ALL (of )?my (pills|meds|medication|tablets) (on time|as prescribed|today|for the|this (week|month|morning)|every|with (food|breakfast))",
+];
