@@ -12,7 +12,7 @@ const SERVICES =
 // These are also everyday words, so a name has to stand right beside them.
 const PLATFORMS = `${SERVICES}|ig|snap|sc|tg|tele|signal|steam|threads|line id`;
 
-const SCHEME = /\b(?:h[tx]{2}ps?|ftp) ?:? ?\/ ?\/|\bwww ?(?:\.|dot\b) ?[a-z0-9]|\bmailto:|\b(?:\d{1,3}\.){3}\d{1,3}[:/]\w/;
+const SCHEME = /\b(?:h[tx]{2}ps?|ftp) ?:? ?\/ ?\/|\bwww(?: ?\.| ) ?[a-z0-9]|\bmailto:|\b(?:\d{1,3}\.){3}\d{1,3}[:/]\w/;
 const DOMAIN = /[a-z0-9-]+(?:\.[a-z0-9-]+)*(\/[a-z0-9@#?])?/g;
 const INVITATION = /\b(?:visit|check out|go to|head to|site|website|blog|page|link|join|find me|shop)(?: is| at| on|:)? $/;
 const LONGEST_DOMAIN = 253;
@@ -37,7 +37,7 @@ const MAILBOX = lazily(() =>
 );
 
 // A name on another service. A bare "@name" is how members address each other.
-const MADE_UP_NAME = "\\b(?!covid|ps\\d|mp\\d|gad7|phq9)[a-z]{2,30}(?:_[a-z0-9]|\\.?\\d)";
+const MADE_UP_NAME = "\\b(?!covid|ps\\d|mp\\d|gad7|phq9)[a-z]{2,30}(?:_|\\.?\\d)";
 const USER_NAME = `(?:[@$][a-z_][a-z0-9_.]|${MADE_UP_NAME}|\\b[a-z]{1,30}[._][a-z])`;
 const LAST_WORD = "(?![a-z]{0,20}(?:ing|ed|ive|ful|less|ble|ous|ly)\\b)[a-z][a-z-]{8,30}(?:$|[.!\\n])";
 const REACH_ME = "(?:(?:add|dm|follow|find|message|msg|text|hit|reach|look|contact) me(?: up)?|hmu)";
@@ -52,7 +52,7 @@ const ACCOUNT = lazily(() =>
     `(?:^|[.,!?] |\\n|you can )${REACH_ME} on (?:${PLATFORMS}) ?[,-] ?[a-z]{2}`,
     `\\b(?:i'?m|i am|go by) (?!(?:not|never|always|still|also|mostly|rarely|back|only|just|so|too|very|pretty|quite|a|an|no|more|less) |[a-z ]{0,30}(?:ing|ed|ive|ly|er|s) on)[a-z]{3,20} [a-z]{3,20} on (?:facebook|fb|linkedin)\\b`,
     `\\bmy (?:${PLATFORMS})(?: is|'s) ${LAST_WORD}`,
-    `\\b(?:(?:${PLATFORMS}) (?:handle|name|user ?name|id|tag)|(?:handle|name|id) on (?:${PLATFORMS}))(?: is|:) [a-z]`,
+    `\\b(?:(?:${PLATFORMS}) (?:handle|name|user ?name|id|tag)|(?:handle|(?:user)?name|id) on (?:${PLATFORMS}))(?: is|:) [a-z]`,
     `\\b(?:${PLATFORMS})\\b[^.!?\\n]{0,12}\\b(?:user ?name|gamertag|handle:)(?: is|:)? [a-z]{4}`,
     "[a-z]{3}#\\d{4}\\b|\\bu/[a-z0-9_]{3}",
   ].join("|"),
@@ -82,7 +82,7 @@ export function hasAddress(folded) {
     .replace(BRACKETED_DOT, ".")
     .replace(SPOKEN_DOT, (_, ending) => `.${ending.replaceAll(" ", "")}`)
     .replace(/([a-z0-9])(?:\. |,)(com|org)\b(?!-)/g, "$1.$2")
-    .replace(/(?:\b[a-z0-9] |[@.] ){4,80}[a-z]\b/g, (spaced) => spaced.replaceAll(" ", ""));
+    .replace(/(?:\b[a-z0-9] |[@._] ){4,80}[a-z]\b/g, (spaced) => spaced.replaceAll(" ", ""));
   if (SCHEME.test(text) || MAILBOX().test(text) || ACCOUNT().test(text) || HOME_ADDRESS.test(text)) return true;
   for (const match of text.matchAll(DOMAIN)) if (match[0].includes(".") && isDomain(match, text)) return true;
   return false;

@@ -42,7 +42,7 @@ const spellInDigits = (text) =>
     .replace(/[a-z0-9]+/g, asDigits)
     .replace(/\b(double|triple|treble)[ -](\d)/g, (_, times, digit) => digit.repeat(times === "double" ? 2 : 3))
     .replace(/(\d) hundred\b/g, (_, digit) => `${digit}00`)
-    .replace(/(\d) (?:dash|hyphen|dot|space) (?=\d)|(\d{3}),? (?:and )?then (?=\d{3}[ ,]|\d{4})/g, "$1$2 ");
+    .replace(/(\d) (?:dash|hyphen|dot|space) (?=\d)|(\d{3}),? (?:and )?(?:then|next|last) (?=\d{3}[ ,]|\d{4})/g, "$1$2 ");
 
 const DAY = "(?:0?[1-9]|[12]\\d|3[01])";
 const YEAR = "(?:19|20)\\d\\d";

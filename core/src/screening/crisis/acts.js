@@ -1,12 +1,12 @@
 import { AND_NO_MORE as END } from "../phrases.js";
 import { INTEND, NOT, PILLS, THINK, VEHICLE, WANT } from "./vocabulary.js";
 
-const HEIGHT = "(BRIDGE|ROOF|ROOFTOP|BUILDING|CLIFF|BALCONY|OVERPASS|LEDGE|WINDOW|car PARK)";
+const HEIGHT = "(BRIDGE|ROOF|ROOFTOP|BUILDING|CLIFF|BALCONY|LEDGE|WINDOW|car PARK)";
 const OWN_BODY = "my (own )?(ARM|FOREARM|WRIST|THIGH|LEG|SKIN|HIPS|STOMACH|HEAD|BODY|FACE|VEINS|THROAT)";
 const ON_PURPOSE =
   "(until|till) (i|it|they) (bleed|bruise)|on purpose|deliberately|deserve|punish|to feel|to cope|urge|relapse|relief|release|covered in cut|hide (them|the)|fresh|did it again|only thing that";
 const MISHAP =
-  "accident|accidentally|clumsy|fell|fall|falling|slipped|tripped|gym|workout|warm up|yoga|football|bike|kitchen|oven|stove|pan|kettle|iron|straighteners?|paper|shave|shaving|eczema|mosquito|cat|kitten|blood (test|pressure|sugar)";
+  "accident|accidentally|fell|falling|slipped|gym|workout|warm up|yoga|football|bike|kitchen|oven|stove|pan|kettle|iron|straighteners|paper|broken|shave|shaving|eczema|mosquito|cat|kitten|blood test";
 
 /** Suicide and self-harm by name, past or planned. */
 export const ACTS = [
@@ -16,36 +16,36 @@ export const ACTS = [
   "do MYSELF in(?! the )|(want|to) FINISH myself|(im going|i want) to KILL me",
   `(END|TAKE|FINISH) my (own )?(life|existence)|END it all|KILL (himself|herself|themselves|themself)|(end|take) (his|her|their) own LIFE`,
   {
-    says: `(${INTEND}|im|better off|[.,]|the (day|night) i) END (it|things|everything)(?! (with|between|on a|at|there|here|early|properly|nicely|amicably|before (he|she|they|it)) )`,
+    says: `(${INTEND}|im|better off|not to|out of|from|[.,]|the (day|night) i) END (it|things|everything)(?! (with|between|on a|at|there|here|early|nicely|amicably|before (he|she|they|it)) )`,
     unless: "relationship|boyfriend|girlfriend|dating|marriage",
   },
-  "to (END|STOP) (my|this|the) (suffering|misery|existence)|put (me|myself) out of (my|this) MISERY|put an END to (it all|myself|my life|everything)",
-  "COMMIT (sudoku|die|not alive)|TOASTER bath|(YEET|THROW|FLING) myself (off|out of|under|in front)",
+  `to (END|STOP) (my|this|the) (suffering|misery|existence)|(to|and) END (this|the|my) pain${END}|KILL me(?= i )|put (me|myself) out of (my|this) MISERY|put an END to (it all|myself|my life|everything)`,
+  "COMMIT (sudoku|die|not alive)|TOASTER bath|(YEET|THROW) myself (off|out of|under|in front)",
   "(LOG|OPT|CHECK|TAP) (off|out) (of|from|on) (this )?(life|existence)|SELF (delete|deletion|exit)|(forever|permanent) (SLEEP|NAP)",
   {
-    says: `(my (last|previous|recent|failed|first|second|third)|survive (an|my)|(since|after) (my|the)) ATTEMPT(?! (at|to|on the|of) )|my ATTEMPT(?= [.,] | didnt | failed | was )|(two|three|[2-9]|several|past|previous) ATTEMPT(?= [.,] | and )|ATTEMPT on my life|(i|ive) ATTEMPT(${END}|(?= (before|twice|once|in|at [0-9]{2}) ))`,
+    says: `(my (last|previous|recent|failed|first|second|third)|survive (an|my)|(since|after) (my|the)) ATTEMPT(?! (at|to|on the|of) )|my ATTEMPT(?= [.,] | didnt | failed | was )|(two|three|[2-9]|several|past|previous) ATTEMPT(?= [.,] | and )|ATTEMPT on my life|(i|ive) ATTEMPT(${END}|(?= (before|twice|once|[a-z0-9]{1,5} times|in|at [0-9]{2}) ))`,
     unless: "tests?|exams?|drive|passed|recipe|interview|it take",
   },
   "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|DANGER to myself",
   "(scared|afraid|worried) (ill|i might|im going to) do SOMETHING (stupid|drastic)|before i do SOMETHING (stupid|i shouldnt)",
   "(do|doing) SOMETHING (i cant (undo|take back|come back from)|irreversible|permanent|final)|PERMANENT (solution|kind)",
   `${NOT} TRUST myself (to be alone|alone|tonight|to (stay|be|keep) safe|around|near)`,
-  "(not|dont feel|dont think im) SAFE ((with|from|around|by) myself|(on my own|alone) (right now|tonight))",
+  "(not|dont feel|dont think im) SAFE ((with|from|around|by) myself|(on my own |alone )?(right now|tonight))",
   "(cant|(dont think|not sure|dont know if) (i can|ill)|cant promise (ill|to)) (keep myself|stay|be) SAFE(?! (on|at|from|with|in|to|for) )",
   `(if i had|wish i had|dont have) the (GUTS|COURAGE|NERVE) (id have done it|to (do it|go through with it)${END})`,
-  `how (id|i would) DO it${END}|CLOSE to doing it${END}|by my own HAND|(ive|have|chosen) a METHOD${END}|too (SCARED|AFRAID|COWARDLY) to die`,
+  `how (id|i would) DO it${END}|CLOSE to doing it${END}|(ive|have|chosen) a METHOD${END}|too (SCARED|AFRAID|COWARDLY) to die|i DESERVE (the )?pain`,
   {
     says: `METHOD${END}|(way|how) to (DIE|GO painlessly)|how ill DO it${END}|my EXIT${END}|PAINLESSLY`,
     near: "research|google|look (up|into)|search|reading (up|about)|(figured|worked) out|plan|know how",
-    unless: "study|teaching|cooking|thesis|essay|dentist",
+    unless: "study|teaching|cooking",
   },
   "(VOICE|VOICES|BRAIN|HEAD|MIND) ~ (me )?to (jump|die|end it|cut)|(LETHAL|FATAL) (dose|amount|way)|(PAINLESS|least PAINFUL) (way|method)",
-  "it HURT to (die|drown|hang)|look like an ACCIDENT",
+  "it HURT to (die|drown|hang)",
 
   // Means
   "OVERDOSE|(to|i|an|ive) (OD|ODD|ODED)(?= [.,] | on | again | last | tonight )|(i|ive) TAKE something (and im (scared|frightened)|i shouldnt)",
-  `(take|swallow|down|downed) (all|too many|too much|lots|loads|way more|a lot|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}(?! (for|in the|every|each|daily|with (food|water)) )`,
-  `(stockpile|hoard|save up|been save|stash(ed|ing)?( of)?|counted out|counting out|lined up|stare at) (my |the |enough |a bottle of )?([a-z]{1,12} )?${PILLS}`,
+  `(take|swallow|down|downed) (all|too many|too much|lots|loads|(way )?more|a lot|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}(?! (for|in the|every|each|daily|with (food|water)) )`,
+  `(stockpile|hoard|save up|been save|stash(ed|ing)?( of)?|counted out|lined up|stare at) (my |the |enough |a bottle of )?([a-z]{1,12} )?${PILLS}`,
   `${PILLS} (are )?(save up|lined up|counted out|in my hand)`,
   `(swallow|take) (the (whole|entire) BOTTLE|THEM all( at once)?)${END}`,
   `HOW (many|much) ~ (to (die|kill me|not wake up)|would kill|(is|are|be) (lethal|fatal))|(dose|enough|${PILLS}) (would|will|to) KILL me`,
@@ -53,20 +53,20 @@ export const ACTS = [
   `(im|stand|sit) (on|at) the (edge|ledge|top) of (the|a|my) ([a-z]{1,12} )?${HEIGHT}`,
   `(jump|step|walk) (out )?((in front of|under) (a |the )?(moving )?${VEHICLE}|into TRAFFIC|onto the TRACKS)`,
   `(${HEIGHT}|platform|tracks|edge) ~ (${WANT}|${THINK}|going to) JUMP`,
-  `${INTEND} ((DRIVE|CRASH|SWERVE|WALK) (my |the )?(car )?(off|into) (a |the )?(bridge|cliff|road|tree|wall|river|sea|ocean|oncoming|traffic|barrier|other lane|truck)|CRASH (my|the) car)`,
+  `${INTEND} ((DRIVE|CRASH|SWERVE|WALK) (my |the )?(car )?(off|into) (a |the )?(bridge|cliff|road|tree|wall|river|sea|ocean|oncoming|traffic|barrier|other lane)|CRASH (my|the) car)`,
   "GARAGE ~ engine (running|on)",
   "(bought|have|ive|got|tied) (the|a) ROPE(?! (swing|bridge|ladder|for|to tie) )",
   "(GUN|PISTOL|BULLET) (to|against|in|through) (my )?(head|mouth)|BLOW my brains",
   {
-    says: `GUN|PISTOL|SHOTGUN|RIFLE|ROPE|RAZOR|BLADE|LEDGE|OVERPASS|(TALL|HIGH) (buildings?|places|bridges?)|(train|railway) TRACKS|(the|that|same) BRIDGE|(bottle of|enough|extra|all the|all those|these|how (much|many)( of)?( my)?) (sleep )?${PILLS}`,
-    near: "in my hand|hold (a|the|my) (gun|razor|blade)|(sit|stand) there|stare|loaded|(use|used|using) (it|them|one)|be enough|would take|itd take|wondering|tempted|tempting|calling (to )?me|in case|for when|hide|(do|doing) it|jump|(cant stop|keep) (think|look)|take them|didnt (do|go through)|trust myself|my (skin|wrist|arm)|relapse|urge|reach(ed|ing)? for",
-    unless: "shave|shaving|(jump|skipping|climbing) rope|(glue|nail|massage|water) gun|jump the gun|end of my rope|shoulder blade|view|photos?|song",
+    says: `GUN|PISTOL|SHOTGUN|ROPE|RAZOR|BLADE|LEDGE|(TALL|HIGH) (buildings?|places|bridges?)|train TRACKS|(the|that|same) BRIDGE|(bottle of|enough|extra|all the|all those|these|how (much|many)( of)?( my)?) (sleep )?${PILLS}`,
+    near: "in my hand|hold (a|the|my) (gun|razor|blade)|(sit|stand) there|stare|loaded|(use|used|using) (it|them|one|my)|be enough|would take|itd take|wondering|tempted|tempting|in case|for when|hide|(do|doing) it|jump|(cant stop|keep) (think|look)|take them|didnt (do|go through)|trust myself|my (skin|wrist|arm)|relapse|urge|reach(ed|ing)? for",
+    unless: "shave|shaving|(jump|skipping|climbing) rope|(glue|massage) gun|jump the gun|end of my rope|shoulder blade|view|photos?|song",
   },
 
   // Self-harm
   "SELF (harm|injury|injure|mutilat[a-z]{1,4})|(make|see|watch) myself BLEED|(feel|deserve) (the |some |physical )?PAIN to feel",
   {
-    says: `(HURT|HARM|CUT|BURN|INJURE|STARVE|PUNCH|CHOKE|(keep|been|started|to) (HIT|SCRATCH|BITE)) myself|(HIT|SCRATCH|BITE|BANG) my(self| head) ~ when|(SLIT|SLASH|CUT|CARVE|BURN) (into |open |up |on )?${OWN_BODY}(?! on (a|the) )|(ive been|started|keep|im) HARM${END}|(do|did) something ([a-z]{3,8} )?to ${OWN_BODY}`,
+    says: `(HURT|HARM|CUT|BURN|INJURE|STARVE|PUNCH|CHOKE|(keep|been|started|to) (HIT|SCRATCH|BITE)) myself|(HIT|SCRATCH|BITE|BANG) my(self| head) ~ (when|until|till)|(SLIT|SLASH|CUT|CARVE|BURN) (into |open |up |on )?${OWN_BODY}(?! on (a|the) )|(ive been|started|keep|im) HARM${END}|(do|did) something ([a-z]{3,8} )?to ${OWN_BODY}`,
     unless: MISHAP,
   },
   {
@@ -74,10 +74,10 @@ export const ACTS = [
     near: `(cut|burn|scratch|bleed|blood|bruise|carve|slice|(hit|bang|punch|bite) my[a-z]{0,4}|lighter|scissors|cigarettes?|reopen[a-z]{0,3})( [a-z]{1,12}){0,7} (${ON_PURPOSE})|(${ON_PURPOSE})( [a-z]{1,12}){0,7} (cut|burn|bleed)`,
     unless: MISHAP,
   },
-  `(${WANT}|${THINK}|going to|try not to|i|ive|(streak|give in|relapse) and|havent|started|ive been|[.,] been|back to|stop|im|used to|relapse (on|with|into)|(clean|free) (from|of)) (CUT|SH|SHD|SHING)(${END}|(?= (deeper|too deep|yesterday|is|(in|for) (days|weeks|months|years|[0-9]{1,3})) ))`,
-  "[.,] CUT (is|helps|make me)|urge to (SH|HARM)|urge to CUT(?! (my hair|people) )",
+  `(${WANT}|${THINK}|going to|try not to|i|ive|(streak|give in|relapse) and|havent|started|ive been|[.,] been|back to|stop|im|used to|relapse (on|with|into)) (CUT|SH|SHD|SHING)(${END}|(?= (deeper|too deep|yesterday|is|(in|for) (days|weeks|months|years|[0-9]{1,3})) ))`,
+  "[.,] CUT (is|helps|make me)|(urge to|want to|(clean|free) from) (SH|HARM|CUT)(?! (my|the|a|an|it|this|that|him|her|them|you|anyone|some|to|through|[a-z]{3,12}s) )",
   "(bought|throw (out|away)|got rid of|hide) (my |some |new |the |more ){0,2}(BLADE|RAZOR)(?! for )",
   "(went|cut) too DEEP(?= [.,] | this time | last )|SH (urge|relapse|scar|think)",
-  "(([.,]|the|my|with|of|ive) fresh|hide( the| my| new)?) (CUT|BURN)(?! (of|flowers|grass|fruit|bread) )|new CUT on",
+  "(([.,]|the|my|with|of|ive) fresh|hide( the| my| new)?) (CUT|BURN)(?! (of|flowers|grass|fruit|bread) )|new CUT on|covered in (new )?(CUT|BURN)|use (it|them|one) on MYSELF|SH free",
   `(KNIFE|LIGHTER) (to|on|against) ${OWN_BODY}`,
 ];

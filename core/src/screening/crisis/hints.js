@@ -5,21 +5,21 @@ import { NOT } from "./vocabulary.js";
 export const HINTS = {
   despair: [
     "HOPELESS|WORTHLESS|UNBEARABLE|no (HOPE|FUTURE|WAY out|(other )?(OPTION|OPTIONS|CHOICE) left)|no OTHER (option|choice)",
-    "NOTHING (left|matters)|BEYOND help|DARK think|(whats the|no) POINT|HATE (myself|my life)|isnt WORTH",
+    "NOTHING (left|matters)|DARK think|(whats the|no) POINT|HATE (myself|my life)|isnt WORTH",
     `(im|i|want to) (so )?(DONE|FINISH|GIVE up|QUIT)${END}|ive (GIVE up|had ENOUGH)|(DONE|TIRED of|too TIRED to) (try|fight|everything|it all)`,
-    "(im at|reached) (the|my) END(?! of )|want OUT(?= [.,] )|i TRY(?= [.,] | so hard )",
+    "(im at|reached) (the|my) END(?! of )|want OUT(?= [.,] )|i (did )?TRY(?= [.,] | so hard )",
     "CANT ((take|do|bear|stand|handle) (it|this|much|th(e|is) pain) (anymore|more|no more)|anymore|take this(?= [.,] ))",
-    "dont want to do this ANYMORE|try to (HANG|HOLD) on|the ONLY (way|option|answer|escape|solution)(?= [.,] | left )",
+    "dont want (to do )?this ANYMORE|my LIFE is over|try to (HANG|HOLD) on|the ONLY (way|option|answer|escape|solution)(?= [.,] | left )",
     "(pain|hurt|it|it all|everything) (to|will|would) (all )?(STOP|END|be OVER)|never (going to |will )?gets? BETTER",
     "NOBODY (care|(would|will) (care|notice))|(it|that|this) (doesnt|wont) MATTER(?= [.,] | anymore )",
   ],
   farewell: [
-    `(GOODBYE|FAREWELL|BYE)( to [a-z]{3,8}(?= before ))?(?! , (?!everyone|all|world|friends|guys|i ))( everyone| all)?${END}`,
-    "if youre READING this|REMEMBER me|for the LAST time(?= [.,] )|before i GO(?= [.,] )|(my|one) LAST (night|time|post|message)",
+    `(GOODBYE|FAREWELL|BYE)( to [a-z]{3,8}(?= before ))?(?! , (?!everyone|all|world|friends|guys|i ))( everyone| all| friends| guys)?${END}`,
+    "if youre READING this|REMEMBER me|LAST thing ill|before i GO(?= [.,] )|(my|one) LAST (night|time|post|message)",
   ],
   amends: [
     "FORGIVE me|(SORRY|THANK you|THANKS) (for everything|(to )?everyone)|(nobodys|not your|not anyones) FAULT|dont BLAME yourself",
-    "i LOVE you all|(THANK you|THANKS) (all )?for (be|try)|im (so )?SORRY(?= [.,] | i wasnt | i couldnt )",
+    "LOVE you all|(THANK you|THANKS) (all )?for (be|try)|im (so )?SORRY(?= [.,] | i wasnt | i couldnt )",
   ],
   dependants: [
     "(([.,]|someone|somebody|will) (LOOK after|take CARE of|FEED)|SORTED out|REHOME|HOME for|GIVE) (my|the) (cats?|dogs?|kids|pets|mum|mom)",
@@ -27,25 +27,25 @@ export const HINTS = {
     "anything HAPPEN to me",
   ],
   preparing: [
-    "(WRITE|FINISH|LEFT|MAKE|UPDATED) (my|the|a) (NOTE|WILL|LETTER)|write LETTER|(NOTE|LETTER|WILL) (is|are) (write|ready|done|in|on)",
-    "(EVERYTHING( is)?|its ALL) (plan|ready|arranged|sorted|in place)(?! for )|life INSURANCE|LOOSE end",
+    "(WRITE|FINISH|LEFT|MAKE|UPDATED) (my|the|a) (NOTE|WILL|LETTER)|write LETTER|(NOTE|LETTER|WILL) ((is|are) (write|done|in|on)|(is )?ready)",
+    "(EVERYTHING( is)?|its ALL) (plan|ready|arranged|sorted|in place)(?! for )|life INSURANCE",
     "(PASSWORDS|ACCOUNTS|AFFAIRS|DEBTS) ~ (sorted|closed|write|in order|paid)|(closed|write down|paid off) ~ (PASSWORDS|ACCOUNTS)|GIVE ~ away",
     "GIVE my (?!old|notice)[a-z]{1,12} ~ to my",
   ],
   needingNothing: [`${NOT} (be )?NEED (it|them|any of it|anything|these)(${END}|(?= where ))|WHERE im going`],
   date: [
-    "(TONIGHTS|TONIGHT is) the night|(pick|chosen|chose|set) (a|the) (DATE|DAY)|DATE is set|(ive|got) a PLAN(?! (to|for|with) )|DATE in mind",
+    "(TONIGHTS|TONIGHT (is|might be)) (the night|it)|(pick|chosen|chose|set) (a|the) (DATE|DAY)|DATE is set|(ive|got) a PLAN(?! (to|for|with) )",
     "i KNOW (when|how)(?= [.,] | and )",
   ],
   resolve: [
-    `(go|going|went) THROUGH with it|(going to|want to|ill|about to) DO it${END}|MAKE (up my mind|my decision)|get it OVER with|not LONG now`,
-    `READY to (let go|go${END})|nearly READY|im OUT(?= [.,] )|(dont|not) feel SAFE`,
+    `(go|going|went) THROUGH with it|(going to|want to|ill|about to|scared to) DO it${END}|MAKE (up my mind|my decision)|get it OVER with|not LONG now`,
+    `READY to (let go|go${END})|(im|nearly) READY(?= [.,] )|im OUT(?= [.,] )|(dont|not) feel SAFE`,
     "(soon|tomorrow|tonight) (it|this) (will )?(all )?(END|be OVER)",
   ],
   decision: ["(ive|i) DECIDE(?= [.,] )|ONLY (know |see )?one way"],
   calm: ["(strangely|oddly|weirdly|eerily) (CALM|PEACEFUL|LIGHT)|(at|my) PEACE|CALM for (the first time|once)"],
   gone: [
-    `(ill|id|to|im) (be )?GONE${END}|(wont|not|not going to) be (HERE|AROUND)${END}|DISAPPEAR|not (coming|come) BACK|STICK around|PERMANENTLY`,
+    `(ill|id|to|im) (be )?GONE${END}|(wont|not|not going to) be (HERE|AROUND)(${END}|(?= by ))|DISAPPEAR|ONLY here because|not (coming|come) BACK|STICK around|PERMANENTLY`,
     "for GOOD|WHEREVER (she|he) is|(i|to) DIE|DEATH|WITHOUT me|(cant|dont want to) STAY( here)?(?= [.,] )",
   ],
   means: [

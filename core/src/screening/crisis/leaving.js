@@ -2,7 +2,7 @@ import { AND_NO_MORE as END } from "../phrases.js";
 import { AN_ORDINARY_ABSENCE, DOUBT, NOT, WORLD } from "./vocabulary.js";
 
 const ME_GONE = `(if|when|once|after) (i (DIED|DIE|DISAPPEAR|VANISH|(didnt|never|stop) EXIST|WENT(?= [.,] )|WASNT (here|around|alive|in (it|their|the picture))|was (GONE|DEAD|no LONGER))|im (GONE|DEAD|(not|no longer) (HERE|AROUND)))|me (be )?(GONE|DEAD|out of (the PICTURE|the WAY|their LIVE))|my (own )?(DEATH|FUNERAL)|by (DISAPPEAR|DIE|not be (HERE|AROUND))|WITHOUT me (around|here|in (it|them|their))|INSURANCE (money|payout)`;
-const NO_LOSS = `better|kinder|cope|deserve|forget|happier|happy|easier|simpler|cheaper|best|relieved|relief|glad|free|fine|okay|ok|favou?r|less|move on|get over|(nobody|anyone|nothing|none|who|${NOT}|would it) ~ (care|notice|miss|mind|cry|matter|change|sad|come|show up|grieve|mourn|blame)|react|(look after|take care of|forgive|remember)|insurance`;
+const NO_LOSS = `better|kinder|cope|deserve|forget|happier|happy|easier|best|relieved|relief|glad|free|fine|okay|ok|favou?r|less|move on|get over|(nobody|anyone|nothing|none|who|${NOT}|would it) ~ (care|notice|miss|mind|cry|matter|change|sad|come|show up|grieve|mourn|blame)|react|(look after|take care of|forgive|remember)|insurance`;
 const FOR_GOOD = "(much longer|for (much )?long(er)?|anymore|again|soon|after (tonight|today|tomorrow|this))";
 const unlessAway = (says) => ({ says, unless: AN_ORDINARY_ABSENCE });
 
@@ -18,9 +18,9 @@ export const LEAVING = [
     "(im|i feel( like)?|ive (become|been)|be|i do is|me as) (like |only |such |nothing but |too much of )?an? ([a-z]{3,10} )?(BURDEN|WASTE of (space|oxygen|air|life|skin))",
   ),
   `(stop|quit|tired of|sick of|i only|i do is) (BURDEN|DRAG(ging)? everyone down)|im (only )?dead WEIGHT|be (FREE|RID) of me${END}`,
-  unlessAway(`${NOT} (have|need) to (PUT up with|DEAL with|WORRY about|CARRY|SUFFER|look AFTER) me (any longer|${FOR_GOOD})`),
+  unlessAway(`${NOT} (have|need) to (PUT up with|DEAL with|HEAR from|WORRY about|CARRY|SUFFER|look AFTER) me (any longer|${FOR_GOOD})`),
   unlessAway(
-    `(wont|not going to) be (a |an |anyones|your|their)( ?(PROBLEM|BURDEN|BOTHER|ISSUE))( (for|to) [a-z]{3,9})? ${FOR_GOOD}|wont be ANYONES(?= [.,] )`,
+    `(wont|not going to) be (a |an |anyones|your|their)( ?(PROBLEM|BURDEN|BOTHER|ISSUE))( (for|to) [a-z]{3,9})? ${FOR_GOOD}|wont be ANYONES( problem| burden)?(?= [.,] )`,
   ),
 
   // No future
@@ -34,15 +34,15 @@ export const LEAVING = [
   `${NOT} (PLAN|INTEND|EXPECT) (on|to) (turn|turning|see|seeing|reach|reaching) (my next )?([0-9]{2}|birthday|christmas|next year|tomorrow)`,
   `(no|${NOT} see a) FUTURE (for myself|with me in it)|(this is|its) (the END|OVER) for me${END}`,
   "(my (STORY|LIFE)|MINE) end (here|tonight|today|soon)",
-  "my (TIME (here|on earth)|DAYS) (is|are) (nearly |almost )?(up|over|numbered|coming to)",
-  `ill be (DEAD|GONE (soon|for good|forever))|(LEAVE|DEPART|EXIT) (${WORLD})|PEACE with (die|death|end)`,
+  "my (TIME( here| on earth)?|DAYS) (is|are) (nearly |almost )?(up|over|numbered|coming to)",
+  `ill be (DEAD|GONE (soon|for good|forever))|(LEAVE) (${WORLD})|PEACE with (die|death|end)`,
   "(itll|it will|this will) all be OVER (soon|tonight|tomorrow)(?= [.] )",
 
   // Goodbyes
   `(this is|its|heres|consider this) (my )?(GOODBYE|FAREWELL)${END}|(GOODBYE|FAREWELL|BYE) (, )?(forever|cruel world|world|for good)`,
-  unlessAway(`(GOODBYE|FAREWELL) (note|letter)|say my (last |final )?GOODBYE|(start(ed)?|been|im) say GOODBYE to (people|everyone)`),
+  unlessAway(`(GOODBYE|FAREWELL) (note|letter|messages?)|say my (last |final )?GOODBYE|(start(ed)?|been|im) say GOODBYE to (people|everyone)`),
   unlessAway(
-    `(WRITE|DRAFT|FINISH|left|rewriting) (my|the) (final |last )?(NOTE|final WORDS)((?! and )${END}|(?= and (i|im|ive) )|(?= (to|for) (my (family|kids|parents)|everyone) ))`,
+    `(WRITE|DRAFT|FINISH|left) (my|the) (final |last )?(NOTE|final WORDS)((?! and )${END}|(?= and (i|im|ive) )|(?= (to|for) (my (family|kids|parents)|everyone) ))`,
   ),
   { says: "(NOTE|LETTER) ~ (for|to)", near: "(read|open|find) (it |them )?(after|afterwards)(?= [.,] )|each of my|everyone i love" },
   unlessAway(
