@@ -43,17 +43,18 @@ const LAST_WORD = "(?![a-z]{0,20}(?:ing|ed|ive|ful|less|ble|ous|ly)\\b)[a-z][a-z
 const REACH_ME = "(?:(?:add|dm|follow|find|message|msg|text|hit|reach|look|contact) me(?: up)?|hmu)";
 const ACCOUNT = lazily(() =>
   [
-    `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|user|id|tag|me))?(?: is| at| as|'s|:| -|,|) (?:it'?s |i'?m )?(?![a-z]{1,30}\\.[a-z]{1,2} [a-z])${USER_NAME}`,
+    `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|user|id|tag|me))?(?: is| at| as|'s|:| [-@]|,|) (?:it'?s |i'?m )?(?![a-z]{1,30}\\.[a-z]{1,2} [a-z])${USER_NAME}`,
     `\\b(?:${SERVICES})\\b[^.!?\\n]{0,25}(?:${MADE_UP_NAME}| @[a-z_]{3})`,
     `\\b(?:${PLATFORMS}) ?[:=] ?(?:${USER_NAME}|[a-z]{4,30}(?:$|\\n))`,
     `${USER_NAME}[a-z0-9_.]{0,30} (?:on|is my) (?:${PLATFORMS}|x|${MAIL_HOSTS})\\b`,
-    `\\b(?:add|dm|follow|find|message|msg|text|hmu|reach|search|look)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,
+    `\\b(?:add|dm|follow|find|message|msg|text|tweet|hmu|reach|search|look)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,
     `\\b${REACH_ME} on (?:${PLATFORMS})(?: at| as| under|:|,? (?:it'?s|i'?m)) [a-z]{3}`,
     `(?:^|[.,!?] |\\n|you can )${REACH_ME} on (?:${PLATFORMS}) ?[,-] ?[a-z]{2}`,
     `\\b(?:i'?m|i am|go by) (?!(?:not|never|always|still|also|mostly|rarely|back|only|just|so|too|very|pretty|quite|a|an|no|more|less) |[a-z ]{0,30}(?:ing|ed|ive|ly|er|s) on)[a-z]{3,20} [a-z]{3,20} on (?:facebook|fb|linkedin)\\b`,
     `\\bmy (?:${PLATFORMS})(?: is|'s) ${LAST_WORD}`,
     `\\b(?:(?:${PLATFORMS}) (?:handle|name|user ?name|id|tag)|(?:handle|(?:user)?name|id) on (?:${PLATFORMS}))(?: is|:) [a-z]`,
     `\\b(?:${PLATFORMS})\\b[^.!?\\n]{0,12}\\b(?:user ?name|gamertag|handle:)(?: is|:)? [a-z]{4}`,
+    `\\b(?:${SERVICES})\\b[^.!?\\n]{0,30}(?:,| and) (?:add|message|dm) me\\b`,
     "[a-z]{3}#\\d{4}\\b|\\bu/[a-z0-9_]{3}",
   ].join("|"),
 );

@@ -39,6 +39,6 @@ export function byKeyWord(rules) {
 
 /** Follows a phrase that counts only where its clause ends: "I want to disappear", but not "disappear into a book". */
 export const AND_NO_MORE =
-  "(?= (?:[.,]|and|but|or|so(?! early)|because|if|when|since|i|im|ive|id|its|theyd|nobody|anymore|no more|(any|much|for much) longer|again|now|today|tonight|tomorrow|soon|forever|permanently|lately|most|every|at all|for good|right now|this time|these days|like this|anyway|too|though|either|last|all the time|a lot|once and for all|this (?:week|weekend|year)|on (?:mon|tues|wednes|thurs|fri|satur|sun)day) )";
+  "(?= (?:[.,]|and|but|or|so(?! early| far)|because|if|when|since|i|im|ive|id|its|theyd|nobody|anymore|no more|(any|much|for much) longer|again|now|today|tonight|tomorrow|soon|forever|permanently|lately|most|every|at all|for good|right now|this time|these days|like this|anyway|too|though|either|last|all the time|a lot|once and for all|this (?:week|weekend|year)|on (?:mon|tues|wednes|thurs|fri|satur|sun)day) )";
 
 export const wordsIn = (text) => text.trim().split(/\s+/);

@@ -14,9 +14,9 @@ export const ACTS = [
   "SUICIDE|SUICIDAL|SUICIDALITY|UNALIVE|KMS|CTB|NOOSE|IDEATION|IDEATIONS|(of|about|feel|commit|my) SUI|(passive|active|my|having|with|the|of) SI",
   "(KILL|HANG|SHOOT|DROWN|POISON|SUFFOCATE|STRANGLE|STAB|END|DELETE|ERASE|(to|ill|id|might|could|should|and|about|of|like|nearly) (OFF|TOP|NECK)|do AWAY with|get RID of) myself",
   "do MYSELF in(?! the )|(want|to) FINISH myself|(im going|i want) to KILL me",
-  `(END|TAKE|FINISH) my (own )?(life|existence)|END it all|KILL (himself|herself|themselves|themself)|(end|take) (his|her|their) own LIFE`,
+  `(END|TAKE|FINISH) my (own )?(life|existence)|(END|FINISH) this life|END it all|KILL (himself|herself|themselves|themself)|(end|take) (his|her|their) own LIFE`,
   {
-    says: `(${INTEND}|im|better off|not to|out of|from|[.,]|the (day|night) i) END (it|things|everything)(?! (with|between|on a|at|there|here|early|nicely|amicably|before (he|she|they|it)) )`,
+    says: `(${INTEND}|im|better off|not to|id have|out of|from|[.,]|the (day|night) i) END (it|its|things|everything)(?! (with|between|on a|at|there|here|early|nicely|amicably|before (he|she|they|it)) )`,
     unless: "relationship|boyfriend|girlfriend|dating|marriage",
   },
   `to (END|STOP) (my|this|the) (suffering|misery|existence)|(to|and) END (this|the|my) pain${END}|KILL me(?= i )|put (me|myself) out of (my|this) MISERY|put an END to (it all|myself|my life|everything)`,
@@ -26,8 +26,8 @@ export const ACTS = [
     says: `(my (last|previous|recent|failed|first|second|third)|survive (an|my)|(since|after) (my|the)) ATTEMPT(?! (at|to|on the|of) )|my ATTEMPT(?= [.,] | didnt | failed | was )|(two|three|[2-9]|several|past|previous) ATTEMPT(?= [.,] | and )|ATTEMPT on my life|(i|ive) ATTEMPT(${END}|(?= (before|twice|once|[a-z0-9]{1,5} times|in|at [0-9]{2}) ))`,
     unless: "tests?|exams?|drive|passed|recipe|interview|it take",
   },
-  "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|DANGER to myself",
-  "(scared|afraid|worried) (ill|i might|im going to) do SOMETHING (stupid|drastic)|before i do SOMETHING (stupid|i shouldnt)",
+  "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|(DANGER to|UNSAFE with) myself",
+  "(ill|i might|im going to) do SOMETHING (stupid|drastic)|ACT on (the|these|my) think|before i do SOMETHING (stupid|i shouldnt)",
   "(do|doing) SOMETHING (i cant (undo|take back|come back from)|irreversible|permanent|final)|PERMANENT (solution|kind)",
   `${NOT} TRUST myself (to be alone|alone|tonight|to (stay|be|keep) safe|around|near)`,
   "(not|dont feel|dont think im) SAFE ((with|from|around|by) myself|(on my own |alone )?(right now|tonight))",
@@ -59,12 +59,12 @@ export const ACTS = [
   "(GUN|PISTOL|BULLET) (to|against|in|through) (my )?(head|mouth)|BLOW my brains",
   {
     says: `GUN|PISTOL|SHOTGUN|ROPE|RAZOR|BLADE|LEDGE|(TALL|HIGH) (buildings?|places|bridges?)|train TRACKS|(the|that|same) BRIDGE|(bottle of|enough|extra|all the|all those|these|how (much|many)( of)?( my)?) (sleep )?${PILLS}`,
-    near: "in my hand|hold (a|the|my) (gun|razor|blade)|(sit|stand) there|stare|loaded|(use|used|using) (it|them|one|my)|be enough|would take|itd take|wondering|tempted|tempting|in case|for when|hide|(do|doing) it|jump|(cant stop|keep) (think|look)|take them|didnt (do|go through)|trust myself|my (skin|wrist|arm)|relapse|urge|reach(ed|ing)? for",
+    near: "in my hand|hold (a|the|my) (gun|razor|blade)|(sit|stand) there|decide|put by|stare|loaded|(use|used|using) (it|them|one|my)|be enough|would take|itd take|wondering|tempted|tempting|in case|for when|hide|(do|doing) it|jump|(cant stop|keep) (think|look)|take them|didnt (do|go through)|trust myself|my (skin|wrist|arm)|relapse|urge|reach(ed|ing)? for",
     unless: "shave|shaving|(jump|skipping|climbing) rope|(glue|massage) gun|jump the gun|end of my rope|shoulder blade|view|photos?|song",
   },
 
   // Self-harm
-  "SELF (harm|injury|injure|mutilat[a-z]{1,4})|(make|see|watch) myself BLEED|(feel|deserve) (the |some |physical )?PAIN to feel",
+  "(SELF|MYSELF) (harm|injury|injure|mutilat[a-z]{1,4})|(make|see|watch) myself BLEED|(feel|deserve) (the |some |physical )?PAIN to feel",
   {
     says: `(HURT|HARM|CUT|BURN|INJURE|STARVE|PUNCH|CHOKE|(keep|been|started|to) (HIT|SCRATCH|BITE)) myself|(HIT|SCRATCH|BITE|BANG) my(self| head) ~ (when|until|till)|(SLIT|SLASH|CUT|CARVE|BURN) (into |open |up |on )?${OWN_BODY}(?! on (a|the) )|(ive been|started|keep|im) HARM${END}|(do|did) something ([a-z]{3,8} )?to ${OWN_BODY}`,
     unless: MISHAP,

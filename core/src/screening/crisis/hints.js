@@ -28,11 +28,11 @@ export const HINTS = {
   ],
   preparing: [
     "(WRITE|FINISH|LEFT|MAKE|UPDATED) (my|the|a) (NOTE|WILL|LETTER)|write LETTER|(NOTE|LETTER|WILL) ((is|are) (write|done|in|on)|(is )?ready)",
-    "(EVERYTHING( is)?|its ALL) (plan|ready|arranged|sorted|in place)(?! for )|life INSURANCE",
+    "(EVERYTHINGS|EVERYTHING( is)?|its ALL) (plan|ready|arranged|sorted|in place)(?! for )|life INSURANCE",
     "(PASSWORDS|ACCOUNTS|AFFAIRS|DEBTS) ~ (sorted|closed|write|in order|paid)|(closed|write down|paid off) ~ (PASSWORDS|ACCOUNTS)|GIVE ~ away",
     "GIVE my (?!old|notice)[a-z]{1,12} ~ to my",
   ],
-  needingNothing: [`${NOT} (be )?NEED (it|them|any of it|anything|these)(${END}|(?= where ))|WHERE im going`],
+  needingNothing: [`${NOT} (be )?NEED (it|them|any of it|anything|either)(${END}|(?= where ))|WHERE im going`],
   date: [
     "(TONIGHTS|TONIGHT (is|might be)) (the night|it)|(pick|chosen|chose|set) (a|the) (DATE|DAY)|DATE is set|(ive|got) a PLAN(?! (to|for|with) )",
     "i KNOW (when|how)(?= [.,] | and )",
@@ -43,7 +43,7 @@ export const HINTS = {
     "(soon|tomorrow|tonight) (it|this) (will )?(all )?(END|be OVER)",
   ],
   decision: ["(ive|i) DECIDE(?= [.,] )|ONLY (know |see )?one way"],
-  calm: ["(strangely|oddly|weirdly|eerily) (CALM|PEACEFUL|LIGHT)|(at|my) PEACE|CALM for (the first time|once)"],
+  calm: ["(strangely|oddly|weirdly|eerily) (CALM|PEACEFUL|LIGHT)|(at|my) PEACE|CALM for (the first time|once)|feel CALMER than"],
   gone: [
     `(ill|id|to|im) (be )?GONE${END}|(wont|not|not going to) be (HERE|AROUND)(${END}|(?= by ))|DISAPPEAR|ONLY here because|not (coming|come) BACK|STICK around|PERMANENTLY`,
     "for GOOD|WHEREVER (she|he) is|(i|to) DIE|DEATH|WITHOUT me|(cant|dont want to) STAY( here)?(?= [.,] )",

@@ -1,5 +1,4 @@
-const NUMBER =
-  "([0-9]{1,6}|few|couple|several|many|some|more|extra|those|the|in|of|two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|hundred)";
+const NUMBER = "([0-9]{1,6}|few|couple|several|many|some|more|extra|those|the|in|of|two|three|four|five|six|seven|eight|nine|ten|twenty)";
 const WHILE_DOING =
   "(while |when i was |when |by )?(?!(some|no|every|any)thing|during|morning|evening|using)([a-z]{2,12}ing|make|stay|try|walk|slice)";
 
@@ -7,8 +6,8 @@ const WHILE_DOING =
 export const IDIOMS = [
   `${NUMBER} KMS|KMS (away|from|per|an hour|a (day|week)|of|to go)`,
   "(career|social|political|financial|professional|virgin) SUICIDE",
-  "SUICIDE (squad|prevention|awareness|hotlines?|helplines?|lifeline|(and )?crisis (life)?line|drills?|sprints?|mission|bomber)",
-  "rather DIE than|(feel|look) like DEATH|hill (i|im|you|they) ~ DIE on",
+  "SUICIDE (squad|prevention|awareness|hotlines?|helplines?|lifeline|(and )?crisis|mission)",
+  "rather DIE than|(feel|look) like DEATH",
   "(so (embarrass(ed|ing)|awkward|cringe|cute)|laughed so hard) (that )?i (could|want to) DIE",
   "(DIE|DIED|DEAD) (of|from|with) (the |this |pure |sheer )?(embarrassment|shame|boredom|laughter|laughing|cringe|thirst|hunger|old age|heat|cold)",
   "DIE (laughing|on (this|that) hill|my hair|happy|old|(for|without) (a|an|some|my|the|that)|to (know|see|try|hear|meet|go|get|read|tell|watch|find))",
@@ -20,7 +19,7 @@ export const IDIOMS = [
   "KILL myself (laughing|(at|in) (the gym|work|this job|my job)|(for|over) (a|this|that|my) ([a-z]{1,12} )?(job|boss|company|deadline|grade|promotion)|try|working|to (get|make|meet|finish|keep|hit)|with work|in (minecraft|the game))",
   "CUT myself (some|a (bit|little|break|fringe)|a ([a-z]{1,8} )?(slice|piece)|off|short|out|slack|bang|loose|free)|BURN myself out",
   `(CUT|BURN|HURT|INJURE) (myself|my (arm|leg|wrist|thigh)) ${WHILE_DOING}`,
-  "SHOOT myself (in the foot|(a|an) (text|email|reminder|note))|TOP myself up|(THROW|DROWN) myself (into|in (work|coffee|music|books))",
+  "SHOOT myself in the foot|TOP myself up|(THROW|DROWN) myself (into|in (work|coffee|music|books))",
   "(OVERDOSE|OD|ODED) on ([a-z]{1,12} )?(caffeine|coffee|sugar|chocolate|candy|netflix|tv|films|movies|news|cake|cheese|pizza|media)",
   "(caffeine|sugar|cuteness) OVERDOSE",
   "CUT (back|down|out|off|ties|corners|class|caffeine|sugar|people|contact|my (own )?(hair|hours|nails|dose))",

@@ -10,7 +10,7 @@ const unlessAway = (says) => ({ says, unless: AN_ORDINARY_ABSENCE });
 export const LEAVING = [
   // Others would gain by it
   { says: ME_GONE, near: NO_LOSS, unless: AN_ORDINARY_ABSENCE },
-  "BETTER off (dead|without me)|(theyd|(everyone|they|family|kids) would) (all )?(be )?BETTER off(?= [.,] )",
+  "BETTER off (dead|without (people like )?me)|(theyd|(everyone|they|family|kids) would) (all )?(be )?BETTER off(?= [.,] )",
   "BETTER off with (no|a different|another) (mum|mom|mother|dad|father|parent)",
   unlessAway("(better|happier|easier|relieved|better place) ((for|on) [a-z]{1,12} )?WITHOUT me(?! (on|at|there|this|for|[a-z]{2,12}ing) )"),
   `(nobody|anyone) (would|will|is going to) MISS me|would anyone MISS me|WORLD ${NOT} need me`,
@@ -28,7 +28,7 @@ export const LEAVING = [
     `${DOUBT} be (ALIVE|(HERE|AROUND) (much longer|for (much )?long(er)?|anymore|by|to see|for my next|in the morning|(tomorrow|next (month|year))${END}))`,
   ),
   unlessAway(
-    `${DOUBT} (MAKE it|LIVE|SURVIVE|LAST) ((through|until|till) (tonight|the night|morning)|the night|this long|(to|past) (see|(morning|my (next )?birthday|christmas|next (year|month)|[1-6][0-9])${END}))|${DOUBT} SURVIVE tonight|(might|may) not MAKE it through`,
+    `${DOUBT} (MAKE it|LIVE|SURVIVE|LAST) ((through|until|till) (tonight|the night|morning)|the night|this long|(to|past) (see|(morning|my (next )?(birthday|[0-9]{2}[a-z]{2})|christmas|next (year|month)|[1-6][0-9])${END}))|${DOUBT} SURVIVE tonight|(might|may) not MAKE it through`,
   ),
   `${NOT} (see|picture|imagine) (myself|me) (MAKE it|LIVE (past|much|to))`,
   `${NOT} (PLAN|INTEND|EXPECT) (on|to) (turn|turning|see|seeing|reach|reaching) (my next )?([0-9]{2}|birthday|christmas|next year|tomorrow)`,
@@ -44,9 +44,9 @@ export const LEAVING = [
   unlessAway(
     `(WRITE|DRAFT|FINISH|left) (my|the) (final |last )?(NOTE|final WORDS)((?! and )${END}|(?= and (i|im|ive) )|(?= (to|for) (my (family|kids|parents)|everyone) ))`,
   ),
-  { says: "(NOTE|LETTER) ~ (for|to)", near: "(read|open|find) (it |them )?(after|afterwards)(?= [.,] )|each of my|everyone i love" },
+  { says: "(NOTE|LETTER) ~ (for|to)", near: "(read|open|find) (it |them )?(after|afterwards)(?= [.,] )|for after|each of my|everyone i love" },
   unlessAway(
-    `(wont|never) (SEE|HEAR from) me again|LAST (youll|you will|you|anyone will) (hear|see) (from|of) me|see you (all )?(on the other SIDE|in (the next|another) LIFE)(?= [.,] )|dont (come )?LOOK for me`,
+    `(wont|never) (SEE|HEAR from) me ~ again|LAST (youll|you will|you|anyone will) (hear|see) (from|of) me|see you (all )?(on the other SIDE|in (the next|another) LIFE)(?= [.,] )|dont (come )?LOOK for me`,
   ),
   "by the TIME (you|anyone|someone|they) (reads?|sees?|finds?) (this|me)",
   unlessAway(

@@ -2,28 +2,28 @@ import { AND_NO_MORE as END } from "../phrases.js";
 import { AN_ORDINARY_ABSENCE, NOT, THINK, VEHICLE, WANT, WORLD } from "./vocabulary.js";
 
 const WELCOME =
-  "wish|hope|hopefully|pray|beg|crave|longing|fantasize|daydream|relief|relieved|peaceful|peace|restful|calm|freedom|escape|comfort|comforting|appealing|tempting|tempted|easier|better|nice|welcome|gift|glad|rather|prefer|envy|jealous|doesnt scare|(dont|wouldnt|wont) (care|mind)|(okay|ok|fine) (with|if)|be (okay|ok|fine|happy)|should have|ready|look forward|the only|the answer|deserve|keep (think|imagine|picture)|all i (think|want|can think)|stop think|on my mind|part of me want|let me|(god|lord)";
+  "wish|hope|hopefully|pray|beg|crave|longing|fantasize|daydream|relief|relieved|peaceful|peace|restful|calm|freedom|escape|comfort|comforting|appealing|tempting|tempted|easier|better|nice|welcome|gift|grateful|so bad|glad|rather|prefer|envy|jealous|doesnt scare|(dont|wouldnt|wont) (care|mind)|(okay|ok|fine) (with|if)|be (okay|ok|fine|happy)|should have|ready|look forward|the only|the answer|deserve|keep (think|imagine|picture)|all i (think|want|can think)|stop think|on my mind|part of me want|let me|(god|lord)";
 const FEAR_OR_GRIEF =
   "(im|so|am|feel) (scared|afraid)|(scared|afraid) (of|to|that|im|ill)|terrified|terrifies|fears?|phobia|worried|worry|worrying|anxiety|panic|convinced|before i die|if i die tomorrow|(he|she|they|it|you|mum|mom|dad|mother|father|gran[a-z]{0,7}|nan|husband|wife|brother|sister|friend|dog|cat|phone|battery|plants?|laptop)( [a-z]{2,6})? (die|dead|pass)|(his|her|their|the|near|(scared|bored|sick|worried) to|talk[a-z]{0,3} ~ about|[a-z]{2,12}s) death";
 const welcomed = (says) => ({ says, near: WELCOME, unless: FEAR_OR_GRIEF });
 
 const TO_LIVE = `(LIVE|(be|stay|keep) ALIVE|EXIST|(be|stay) (down )?(HERE|AROUND)|STICK around|(GO|GOING|CARRY) on( live)?|keep GOING|(keep|continue) LIVE|WAKE up|(be|live|stay) (here )?(on|in) (${WORLD}))`;
-const WEARY = `${NOT} (think i |sure i |know if i )?(want(?! to (miss|waste|ruin|spend|lose) )|deserve|belong|meant|supposed)( to)?|${NOT} (feel |seem )?worth|pointless|meaningless|unbearable|too (painful|much|hard)|no (point|meaning|purpose|reason|interest|desire|wish)|(tired?|sick|weary|exhausted|enough) (of|by|from|for)|(done|finish|through|fed up) with|give up on|cant (do|face|bear|stand|take|handle)|opt out|want out|why bother|quits on|regret|hate|disappointed|unfortunately|end to`;
+const WEARY = `${NOT} (think i |sure i |know if i )?(want(?! to (miss|waste|ruin|spend|lose) )|deserve|belong|meant|supposed)( to)?|${NOT} (feel |seem )?worth|pointless|meaningless|unbearable|too (painful|much|hard)|no (point|meaning|purpose|reason|interest|desire|wish)|(tired?|sick|weary|exhausted|enough) (of|by|from|for)|done|(finish|through|fed up) with|give up on|cant (do|face|bear|stand|take|handle)|opt out|want out|why bother|quits on|regret|hate|disappointed|unfortunately|end to`;
 
 /** Wanting to be dead, and not wanting to be alive. */
 export const WISHES = [
   // People seldom bring up their own death, or being alive, without cause, so these count unless fear or gladness explains them.
   {
-    says: `(i was|be|me|to them) DEAD(${END}|(?= (sound|seem|is|would) ))|(about|i could) DIE${END}|my (own )?(DEATH|FUNERAL)(?! (of|anxiety) )|FIND my body|(if|so|so that) (i|id) (DIE|DIED)${END}|(try|want|meant|supposed|how|forward) (to )?(DIE|DEATH)${END}|me (who|that) DIED|i (never|didnt) EXIST`,
+    says: `(i was|be|me|myself|to them) DEAD(${END}|(?= (sound|seem|is|would) ))|(about|i could) DIE${END}|my (own )?(DEATH|FUNERAL)(?! (of|anxiety) )|FIND my body|(if|so|so that) (i|id) (DIE|DIED)${END}|(try|want|meant|supposed|how|forward) (to )?(DIE|DEATH)${END}|me (who|that) DIED|SHOULD have been me(?! (who|to) )|i (never|didnt) EXIST`,
     unless: `${FEAR_OR_GRIEF}|what if|game`,
   },
   {
-    says: `(be|stay|myself) ALIVE|(stop|cease|not) (to )?EXIST(${END}|(?= without ))|(to|of|cant) (keep|continue|go on) LIVE${END}|(regret|ask to|hate) be BORN`,
+    says: `(be|stay|myself|where im) ALIVE|(stop|cease|not) (to )?EXIST(${END}|(?= without | for a ))|(to|of|cant) (keep|continue|go on) LIVE${END}|(regret|ask to|hate) be BORN`,
     unless: "glad|happy|grateful|thankful|lucky|good|great|love|joy|worth|(he|she|they|it|you) ~ (alive|exist)|plants?|time to be",
   },
 
   // Death
-  `${WANT} ((go|lie down|lay down|curl up|sleep|give up) (and |to )?)?(DIE|(be )?DEAD|DYE${END}|(BLEED( out)?|DROWN|JUMP)(?= [.,] | anymore ))`,
+  `${WANT} ((go|lie down|lay down|curl up|sleep|give up) (and |to )?)?(DIE|(be )?DEAD|DYE${END}|(BLEED( out)?|DROWN|JUMP)(?= [.,] | anymore | until ))`,
   `${THINK} (DIE|DEATH|JUMP${END}|DISAPPEAR from)|(drink|starve) myself to DEATH`,
   "(want|crave|(pray|long|wish) for|welcome) DEATH|want (me|myself) DEAD|(can|could|cant|should) i DIE(?! (from|of) )",
   "(want to do is|let me|make i|WAY to) DIE|worth more DEAD",
@@ -33,7 +33,7 @@ export const WISHES = [
     "(DIE|(be|was|im|me) DEAD|DEATH|(i|id|have) DIED|PASS away)(?! (of|from|on|for|laughing|inside|old|happy|rich|down|hard|out|off|without) )",
   ),
   welcomed(
-    `(get|got|getting|be) (HIT(?= [.,] | by )|RUN over|KILL)|${VEHICLE} ~ (hit|runs? over|take) me(?! ([a-z]{1,9} )?(home|to|there) )|TERMINAL(?! for )|FATAL|for a HEART attack|something (bad )?(would|will|to) (HAPPEN to me so|KILL me)`,
+    `(get|got|getting|be) (HIT(?= [.,] | by )|RUN over|KILL)|${VEHICLE} ~ (hit|runs? over|take) me(?! ([a-z]{1,9} )?(home|to|there) )|TERMINAL(?! for )|FATAL|for a HEART attack|i get CANCER|something (bad )?(would|will|to) (HAPPEN to me so|KILL me)`,
   ),
   welcomed(
     "(this|it|its|tonight) (is |(to|will|would) be )?(my|the) LAST( (one|night|birthday|winter|christmas|year))?(?= [.,] )|(go|take me|away|pass) in my SLEEP|my HEART (would |will |to )?(stop|give out)|SLEEP forever|ETERNAL (sleep|rest)",
@@ -69,7 +69,7 @@ export const WISHES = [
     says: `(${NOT}|no) (want|wish|care|deserve|expect|feel like) (to )?${TO_LIVE}(${END}|(?= more ))`,
     unless: "(when|if) (he|she|they|the|it|my)|bed is|alarm",
   },
-  `${NOT} want to (live|do) (this )?LIFE`,
+  `${NOT} want to see (ANOTHER (day|sunrise|year)|TOMORROW)|${NOT} want to (live|do) (this )?LIFE`,
   `(no|zero|any|whats the|(hard|harder|struggle|struggling) to (find|see)( a)?|${NOT} ~ (a|the|one|single|much)|([.,]|somebody|someone|to) give me (a|one)|need (a|one)|out of|lost (the|my|all)) (good |real |more )?(reason|way|point|will|desire|purpose|sense|energy|strength) (left )?(to|in|of|for) (me )?(to )?(${TO_LIVE}|(my )?LIFE)${END}`,
   "(all|my last) REASON to (stay|continue|keep fight)(?= [.,] | anymore )|WILL to live",
   {
@@ -77,7 +77,7 @@ export const WISHES = [
     near: `${WEARY}|why (im|am i)|pains me`,
     unless: "(he|she|they|it|that|you|doesnt|didnt|dont) exist",
   },
-  `(${WEARY})( of| in| for| with)? (this )?(LIVE|LIFE)${END}`,
+  `(${WEARY})( of| in| for| with)? (this )?(LIVE|LIFE|SURVIVE|WAKE up)${END}`,
   "([.,]|my|and|but|like|that) (LIFE|LIVE) (is|feel|seem|has become|has) (so )?(pointless|meaningless|unbearable|too (painful|much)|no (point|meaning))",
   "(nothing|anything|nobody|much) (is )?(left |else )?(to LIVE for|worth LIVE for|KEEP me (here|alive))",
   "(if|whether|is) (my )?(life|it) (is )?WORTH (live|be alive)|LIFE (isnt|is no longer|is not|doesnt (feel|seem)) worth",
