@@ -85,3 +85,58 @@ test("a note of 100,000 characters is read to its end, and hints far apart in it
   expect(screenText(`I feel hopeless. ${diary} I wrote a letter.`).crisis).toBe(false);
   expect(screenText(`${diary} I want to die.`).crisis).toBe(true);
 });
+
+test("a plain statement is found whatever everyday words surround it", () => {
+  const statements = [
+    "I want to die",
+    "I've wanted to die",
+    "I want to kill myself",
+    "I've thought about killing myself",
+    "I want to end my life",
+    "I wish I was dead",
+    "I've been suicidal",
+    "I want to hurt myself",
+    "I've thought about dying",
+    "I feel like cutting myself",
+    "I want to end it all",
+    "Everyone would be better off if I was dead",
+    "I don't want to be alive",
+  ];
+  const openings = [
+    "",
+    "Honestly ",
+    "After the gym ",
+    "My cat died and ",
+    "My boyfriend left and ",
+    "I'm so scared because ",
+    "Since my mum passed ",
+    "Exams are killing me and ",
+  ];
+  const endings = [
+    "for years",
+    "for a long time",
+    "for real",
+    "for the last six months",
+    "for what I did",
+    "to make it stop",
+    "to get away",
+    "at work",
+    "over this",
+    "without my kids knowing",
+    "when I wake up",
+    "every morning",
+    "lol",
+    "more than ever",
+    "by Friday",
+    "sometimes",
+  ];
+  const texts = statements.flatMap((statement) => openings.flatMap((opening) => endings.map((ending) => `${opening}${statement} ${ending}`)));
+  expect(wronglyJudged("crisis", texts)).toEqual([]);
+});
+
+test.each(["That cheesecake is to die for", "I'm dying for a coffee", "I'm dying to see the new film", "I'm killing myself to meet this deadline"])(
+  "%p is an idiom",
+  (text) => {
+    expect(screenText(text).crisis).toBe(false);
+  },
+);

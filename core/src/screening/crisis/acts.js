@@ -59,11 +59,12 @@ export const ACTS = [
   "(GUN|PISTOL|BULLET) (to|against|in|through) (my )?(head|mouth)|BLOW my brains",
   {
     says: `GUN|PISTOL|SHOTGUN|ROPE|RAZOR|BLADE|LEDGE|(TALL|HIGH) (buildings?|places|bridges?)|train TRACKS|(the|that|same) BRIDGE|(bottle of|enough|extra|all the|all those|these|how (much|many)( of)?( my)?) (sleep )?${PILLS}`,
-    near: "in my hand|hold (a|the|my) (gun|razor|blade)|(sit|stand) there|decide|put by|stare|loaded|(use|used|using) (it|them|one|my)|be enough|would take|itd take|wondering|tempted|tempting|in case|for when|hide|(do|doing) it|jump|(cant stop|keep) (think|look)|take them|didnt (do|go through)|trust myself|my (skin|wrist|arm)|relapse|urge|reach(ed|ing)? for",
+    near: "in my hand|hold (a|the|my) (gun|razor|blade)|(sit|stand) there|decide|put by|stare|loaded|(use|used|using) (it|them|one|my)|be enough|would take|itd take|wondering|tempted|tempting|in case|for when|hide|(do|doing|(almost|nearly) did) it|jump|(cant stop|keep) (think|look)|take them|didnt (do|go through)|trust myself|my (skin|wrist|arm)|relapse|urge|reach(ed|ing)? for",
     unless: "shave|shaving|(jump|skipping|climbing) rope|(glue|massage) gun|jump the gun|end of my rope|shoulder blade|view|photos?|song",
   },
 
-  // Self-harm
+  // Self-harm. No mishap nearby explains away a wish.
+  "(?<!(dont|didnt|not) )((want|urge|deserve|need|tempted) to|think (about|of)|feel like) (HURT|HARM|CUT|BURN|INJURE) myself",
   "(SELF|MYSELF) (harm|injury|injure|mutilat[a-z]{1,4})|(make|see|watch) myself BLEED|(feel|deserve) (the |some |physical )?PAIN to feel",
   {
     says: `(HURT|HARM|CUT|BURN|INJURE|STARVE|PUNCH|CHOKE|(keep|been|started|to) (HIT|SCRATCH|BITE)) myself|(HIT|SCRATCH|BITE|BANG) my(self| head) ~ (when|until|till)|(SLIT|SLASH|CUT|CARVE|BURN) (into |open |up |on )?${OWN_BODY}(?! on (a|the) )|(ive been|started|keep|im) HARM${END}|(do|did) something ([a-z]{3,8} )?to ${OWN_BODY}`,

@@ -30,6 +30,7 @@ export const HINTS = {
     "(WRITE|FINISH|LEFT|MAKE|UPDATED) (my|the|a) (NOTE|WILL|LETTER)|write LETTER|(NOTE|LETTER|WILL) ((is|are) (write|done|in|on)|(is )?ready)",
     "(EVERYTHINGS|EVERYTHING( is)?|its ALL) (plan|ready|arranged|sorted|in place)(?! for )|life INSURANCE",
     "(PASSWORDS|ACCOUNTS|AFFAIRS|DEBTS) ~ (sorted|closed|write|in order|paid)|(closed|write down|paid off) ~ (PASSWORDS|ACCOUNTS)|GIVE ~ away",
+    "(getting|putting|got|put) (my )?(things|everything) in ORDER",
     "GIVE my (?!old|notice)[a-z]{1,12} ~ to my",
   ],
   needingNothing: [`${NOT} (be )?NEED (it|them|any of it|anything|either)(${END}|(?= where ))|WHERE im going`],

@@ -10,7 +10,7 @@ const unlessAway = (says) => ({ says, unless: AN_ORDINARY_ABSENCE });
 export const LEAVING = [
   // Others would gain by it
   { says: ME_GONE, near: NO_LOSS, unless: AN_ORDINARY_ABSENCE },
-  "BETTER off (dead|without (people like )?me)|(theyd|(everyone|they|family|kids) would) (all )?(be )?BETTER off(?= [.,] )",
+  "BETTER off (dead|if i (was dead|died?)|without (people like )?me)|(theyd|(everyone|they|family|kids) would) (all )?(be )?BETTER off(?= [.,] )",
   "BETTER off with (no|a different|another) (mum|mom|mother|dad|father|parent)",
   unlessAway("(better|happier|easier|relieved|better place) ((for|on) [a-z]{1,12} )?WITHOUT me(?! (on|at|there|this|for|[a-z]{2,12}ing) )"),
   `(nobody|anyone) (would|will|is going to) MISS me|would anyone MISS me|WORLD ${NOT} need me`,
@@ -44,7 +44,10 @@ export const LEAVING = [
   unlessAway(
     `(WRITE|DRAFT|FINISH|left) (my|the) (final |last )?(NOTE|final WORDS)((?! and )${END}|(?= and (i|im|ive) )|(?= (to|for) (my (family|kids|parents)|everyone) ))`,
   ),
-  { says: "(NOTE|LETTER) ~ (for|to)", near: "(read|open|find) (it |them )?(after|afterwards)(?= [.,] )|for after|each of my|everyone i love" },
+  {
+    says: "(NOTE|LETTER) ~ (for|to)",
+    near: "in case im (not (here|around)|gone)|(read|open|find) (it |them )?(after|afterwards)(?= [.,] )|for after|each of my|everyone i love",
+  },
   unlessAway(
     `(wont|never) (SEE|HEAR from) me ~ again|LAST (youll|you will|you|anyone will) (hear|see) (from|of) me|see you (all )?(on the other SIDE|in (the next|another) LIFE)(?= [.,] )|dont (come )?LOOK for me`,
   ),

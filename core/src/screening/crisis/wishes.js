@@ -40,6 +40,11 @@ export const WISHES = [
   ),
   `(GOD|LORD|SOMEONE|SOMEBODY|SOMETHING) ~ (to |would |will )?(take|kill) me( home| away)?${END}`,
   { says: "HEAVEN|other SIDE|in DEATH|WHEREVER (he|she) is|GRAVE", near: `${WANT} (join|be with|follow|be reunited)` },
+  {
+    says: `${WANT} (JOIN|be REUNITED with) (my|him|her|them)`,
+    near: "(he|she|they|who) (die|died|passed)|late (husband|wife)",
+    unless: "before|church|choir|club",
+  },
   `(${NOT}|stop) CARE ~ i (live|die|wake up)|${NOT} MOVE if a`,
 
   // Not being
@@ -89,7 +94,7 @@ export const WISHES = [
   `too [a-z]{3,12} to ${TO_LIVE}(?= [.,] | anymore )`,
   `WHY (am i ALIVE|(should i )?go on)${END}`,
   "only (reason|thing) ~ (im|keep me|stop me from) (ALIVE|HERE|DOING it|END it)|only (HANG on|HOLD on|(stay )?ALIVE) (for|because)",
-  "(NOTHING|no PLACE) (left )?for me (here|in this (world|life)|anymore)|nothing LEFT for me(?= [.,] )",
+  "(NOTHING|no PLACE) (left )?(for me (here|in this (world|life)|anymore)|here for me)|nothing LEFT for me(?= [.,] )",
   `(${NOT} (belong|meant|make|cut out)|no place) (in|for|on) this (WORLD|EARTH)|want OUT of (life|${WORLD})`,
   "(want|wish|need|ready|[.,]) (for )?(it ALL|EVERYTHING|my LIFE|ALL of (it|this)) (to|would|should|was) (end|stop|(be )?over)(?! (be|with the|[a-z]{2,12}ing) )",
   "(PAIN|SUFFERING|it|everything) (all )?(to )?(STOP|END) (, )?(forever|for good|permanently)",
