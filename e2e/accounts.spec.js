@@ -61,7 +61,7 @@ test("confirming the address in one tab leaves the other tab signed in", async (
   await openTab(page, "Profile");
   await button(page, "Change password").click();
   await button(page, /Confirm with an e-mail code/).click();
-  await expect(heading(page, "Check your e-mail")).toBeVisible();
+  await expect(heading(page, "Check your inbox")).toBeVisible();
   await page.getByRole("textbox", { name: "Code" }).fill(liveServer.mail.signInFor(member.email).code);
   const oldSessionEnded = page.waitForResponse("**/auth/signout");
   await button(page, "Continue").click();
