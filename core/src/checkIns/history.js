@@ -4,7 +4,8 @@ import { MOODS, STARTER_TAGS, tagKey } from "./vocabulary.js";
 
 const RECENT_CHECK_INS = 300;
 
-const average = (numbers) => (numbers.length > 0 ? numbers.reduce((sum, number) => sum + number, 0) / numbers.length : null);
+/** Null when there are no numbers. */
+export const average = (numbers) => (numbers.length > 0 ? numbers.reduce((sum, number) => sum + number, 0) / numbers.length : null);
 
 function countAtOrAfter(newestFirst, day) {
   let [low, high] = [0, newestFirst.length];

@@ -1,11 +1,11 @@
 import { scoreHistories } from "../assessments/index.js";
-import { dailyMeans, moodPeriod, noteOf, tagKey, tagsOf } from "../checkIns/index.js";
+import { average, dailyMeans, moodPeriod, noteOf, tagKey, tagsOf } from "../checkIns/index.js";
 import { addDays, dayOf, dayToNumber } from "../days.js";
 import { groupBy } from "./groupBy.js";
 
 const COMMONEST = 6;
 
-const meanOfDays = (days) => days.reduce((sum, { mean }) => sum + mean, 0) / days.length;
+const meanOfDays = (days) => average(days.map(({ mean }) => mean));
 
 /** The words used on most days, each with the mean mood of those days. */
 function onMostDays(days, wordsOf) {

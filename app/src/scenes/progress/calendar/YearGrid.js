@@ -1,4 +1,4 @@
-import { MOODS, dailyMeans, moodWord } from "@wellness/core";
+import { MOODS, average, dailyMeans, moodWord } from "@wellness/core";
 import { useMemo } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -22,7 +22,7 @@ function MonthRow({ month, means, onPress }) {
   const moods = daysOfMonth(month).map((day) => means.get(day) ?? 0);
   const logged = moods.filter(Boolean);
   const cellsOf = (mood) => moods.map((mean, index) => (Math.round(mean) === mood ? cellPath(index, mood) : "")).join("");
-  const mean = logged.reduce((sum, dayMean) => sum + dayMean, 0) / logged.length;
+  const mean = average(logged);
   const summary = logged.length > 0 ? `${plural(logged.length, "day")} logged, ${moodWord(mean).toLowerCase()} on average` : "nothing logged";
   return (
     <Tap aria-label={`${formatDay(`${month}-01`, "MMMM")}: ${summary}`} onPress={onPress} className="min-h-[44px] flex-row items-end gap-1 pb-1">
