@@ -100,6 +100,16 @@ test("hiding, restoring, deleting and suspending reach an open room at once", as
   expect(await anas.until("rejected")).toEqual({ code: "suspended", message: expect.stringMatching(/suspended/) });
 });
 
+test("a deleted account's messages leave the open rooms that hold them", async () => {
+  const [anas, bens, elsewhere] = [await enter(ana), await enter(ben), await enter(ben, { group: otherGroupId })];
+  const { id } = await anas.say("Private");
+  await ana.post("/me/delete", { confirm: "DELETE" }).expect(200);
+  await bens.until("stale");
+  expect((await history(ben))[0]).toMatchObject({ id, text: "[deleted]", authorHandle: null });
+  await elsewhere.say("Anything new?");
+  expect(elsewhere.heard("stale")).toEqual([]);
+});
+
 test("a block silences someone in a room that is open, and in one opened later", async () => {
   const [anas, before] = [await enter(ana), await enter(ben)];
   await ben.put(`/me/blocks/${ana.handle}`).expect(200);
@@ -153,13 +163,11 @@ test("a restart drops sockets in a way that invites them back, and counts no gho
     ]);
   });
 
-  test("chat crosses over again after the database drops its connections", async () => {
+  test("after the database drops its connections, rooms are told to catch up and chat crosses over again", async () => {
     const [anas, bens] = [await enter(ana), await enter(ben, second)];
     const listeners = "FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'";
-    const { rows } = await server.context.pool.query(`SELECT pid, pg_terminate_backend(pid) ${listeners}`);
-    expect(rows).toHaveLength(2);
-    const newListeners = () => server.context.pool.query(`SELECT 1 ${listeners} AND pid <> ALL($1)`, [rows.map(({ pid }) => pid)]);
-    while ((await newListeners()).rowCount < 2) await new Promise((resolve) => setTimeout(resolve, 100));
+    expect((await server.context.pool.query(`SELECT pg_terminate_backend(pid) ${listeners}`)).rows).toHaveLength(2);
+    for (const each of [anas, bens]) await each.until("stale");
     await anas.say("Back");
     await bens.until("message", hasText("Back"));
   });

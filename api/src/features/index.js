@@ -21,6 +21,7 @@ import { sync } from "./sync/index.js";
  * - `refiners`: by record type, `(context)` giving a function that sets the fields that the server decides; made once for a batch
  * - `afterStore`: by record type, `(context, userId)`, run after a sync batch that holds that type is stored
  * - `exportData(context, userId)`: its part of a member's export, as an object
- * - `eraseData(context, transaction, userId)`: what deleting an account needs beyond cascading foreign keys
+ * - `eraseData(context, transaction, userId, afterCommit)`: what deleting an account needs beyond cascading foreign keys;
+ *   `afterCommit(action)` puts off what must wait until others can see it
  */
 export const FEATURES = [health, sync, accounts, content, assessments, patterns, billing, healthPlan, community, portability, deletion, operations];

@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import { blockedHandles } from "./blocks.js";
 import { presentItem, selectItems } from "./items.js";
 import { presentPseudonym, pseudonymOf } from "./pseudonyms.js";
@@ -30,7 +30,7 @@ export async function exportData({ db }, userId) {
 }
 
 /** The pseudonym, hearts and blocks go with the account's row, and its reports lose their reporter. */
-export async function eraseData(_context, transaction, userId) {
+export async function eraseData(context, transaction, userId, afterCommit) {
   // Locked in one order, or two members who gave each other hearts would deadlock when they leave together.
   const touched = transaction.select({ id: items.id }).from(items).where(eq(items.authorId, userId)).unionAll(heartedBy(transaction, userId));
   await transaction.select({ id: items.id }).from(items).where(inArray(items.id, touched)).orderBy(items.id).for("no key update");
@@ -39,5 +39,11 @@ export async function eraseData(_context, transaction, userId) {
     .set({ hearts: sql`${items.hearts} - 1` })
     .where(inArray(items.id, heartedBy(transaction, userId)));
   await transaction.delete(hearts).where(eq(hearts.userId, userId));
+  const groups = await transaction
+    .selectDistinct({ id: items.parentId })
+    .from(items)
+    .where(and(eq(items.authorId, userId), eq(items.kind, "message")));
   await tombstone(transaction, eq(items.authorId, userId));
+  // After a restore, accounts are erased again before chat has opened.
+  afterCommit(() => groups.forEach(({ id }) => context.live?.markStale(id)));
 }

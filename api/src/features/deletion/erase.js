@@ -16,11 +16,13 @@ async function markSessionsDeleted(db, accountHashes) {
 
 /** Erases an account and all that it owns in one transaction. Gives its ledger entry, or null if it was already gone. */
 export async function eraseAccount(context, userId) {
+  const deferred = [];
+  const afterCommit = (action) => deferred.push(action);
   const entry = await context.db.transaction(async (transaction) => {
     // With this lock no row can be added for the account, by any server.
     const [user] = await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for("update");
     if (!user) return null;
-    for (const feature of context.features) await feature.eraseData?.(context, transaction, userId);
+    for (const feature of context.features) await feature.eraseData?.(context, transaction, userId, afterCommit);
 
     const ended = await transaction.delete(sessions).where(eq(sessions.userId, userId)).returning();
     const made = { accountHash: hashAccountId(userId), tokenHashes: ended.map(({ tokenHash }) => tokenHash) };
@@ -33,6 +35,7 @@ export async function eraseAccount(context, userId) {
     return made;
   });
   if (entry) context.events.emit("sessionsEnded", entry.tokenHashes);
+  for (const action of deferred) action();
   return entry;
 }
 

@@ -26,7 +26,8 @@ async function endStaleSockets({ db, now }, io) {
 export function attachChat(context, httpServer) {
   const { pool, settings, events, log } = context;
   let open = true;
-  const relay = pool && openAdapter(context);
+  // What other servers sent while this one wasn't listening is only in the history.
+  const relay = pool && openAdapter(context, () => io.local.emit("stale"));
   const io = new Server(httpServer, {
     ...(relay && { adapter: relay.adapter }),
     ...(settings.PUBLIC_URL && { cors: { origin: new URL(settings.PUBLIC_URL).origin } }),

@@ -22,6 +22,9 @@ export const createLive = (io, rooms) => ({
   remove(item) {
     if (item.kind === "message") io.to(rooms.group(item.parentId)).emit("removed", { id: item.id });
   },
+  markStale(groupId) {
+    io.to(rooms.group(groupId)).emit("stale");
+  },
   notifyAuthor(item) {
     if (item.authorId) io.to(rooms.member(item.authorId)).emit("notice", presentNotice(item));
   },

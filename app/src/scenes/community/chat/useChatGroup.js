@@ -27,6 +27,7 @@ export function useChatGroup(groupId) {
       presence: (presence) => setCount(presence.count),
       message: put,
       removed: drop,
+      stale: reload,
       notice: refreshCommunityQuietly,
     });
     room.current = entered;
