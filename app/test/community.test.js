@@ -81,6 +81,16 @@ test("offline, crisis words bring the resources card although nothing can be sen
   expect(screen.getByRole("button", { name: "Post" })).toBeDisabled();
 });
 
+test("crisis words put help first on Home, even if they were refused, and after a restart", async () => {
+  await openChat();
+  await type("Write a message", "I want to die, call me on 202 555 0143");
+  await press("Send");
+  await screen.findByText(/To keep everyone anonymous/);
+  await killApp();
+  await launchApp();
+  expect(await screen.findByText(/Something you wrote sounded really hard/)).toBeOnTheScreen();
+});
+
 test("contact details never leave the phone", async () => {
   await openChat();
   await type("Write a message", "find me at fern at gmail dot com");
@@ -105,6 +115,14 @@ test("a room shows its count and messages, each once, and drops what is hidden",
   await fromServer("notice", standing.notices[0]);
   expect(await screen.findByText("Your message is hidden")).toBeOnTheScreen();
   expect(screen.getByText("Someone is worried about you")).toBeOnTheScreen();
+});
+
+test("a room that the server calls stale is read again", async () => {
+  await openChat();
+  history = [{ ...history[0], text: "[deleted]", authorHandle: null }];
+  await fromServer("stale");
+  expect(await screen.findByText("[deleted]")).toBeOnTheScreen();
+  expect(screen.queryByText("SlowHeron")).toBeNull();
 });
 
 test("a dropped room disables sending, then catches up without losing a message that arrives meanwhile", async () => {

@@ -29,6 +29,8 @@ describe("safety", () => {
     ["the same, deleted", note({ deletedAt: ago(0) }), null],
     ["an idiom", note({ note: "Dead tired, but killing it at work" }), null],
     ["crisis words in a thought record", { thoughtRecords: [{ situation: "", thought: CRISIS_WORDS, createdAt: ago(0) }] }, "crisisWords"],
+    ["crisis words sent to the community", { sharedCrisisWordsAt: daysAgo(2.9) }, "crisisWords"],
+    ["the same, over three days ago", { sharedCrisisWordsAt: daysAgo(3.1) }, null],
     ["a self-harm answer, even with a clear result since", { assessmentResults: [resultOf("depression", 0), selfHarm(13.9)] }, "selfHarm"],
     ["a self-harm answer in an unfinished assessment", { unsubmittedSelfHarmAt: daysAgo(1) }, "selfHarm"],
     ["a self-harm answer over 14 days ago", { assessmentResults: [selfHarm(14.1)] }, null],

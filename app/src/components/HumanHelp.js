@@ -4,7 +4,7 @@ import { HelpCard } from "./HelpCard";
 import { Notice } from "./Notice";
 
 const URGENT_WORDS = {
-  crisisWords: "Something you wrote sounded really hard. Nobody is reading along, but you can talk to a person right now.",
+  crisisWords: "Something you wrote sounded really hard. Nobody has been alerted, but you can talk to a person right now.",
   selfHarm: "You recently told us about thoughts of death or of hurting yourself. A person can help with that more than an app can.",
   lowRun: "Your last few days have been very hard. Talking to someone you trust, or to a crisis line, can take some of the weight.",
 };

@@ -36,12 +36,13 @@ function soundsLikeCrisis(record, textsOf) {
   return screened.get(record);
 }
 
-function hasCrisisWords({ checkIns, thoughtRecords, now }) {
+function hasCrisisWords({ checkIns, thoughtRecords, sharedCrisisWordsAt, now }) {
   const since = daysBefore(now, SAFETY_RULES.crisisWordsDays);
   // Words count from when they were written, which is later than `createdAt` for a backdated or edited record. An import writes nothing new.
   const isRecent = (record) => (record.createdAt >= since || (record.updatedAt >= since && !record.imported)) && !record.deletedAt;
   const anyIn = (records, textsOf) => records.some((record) => isRecent(record) && soundsLikeCrisis(record, textsOf));
   return (
+    sharedCrisisWordsAt >= since ||
     anyIn(checkIns, (checkIn) => [noteOf(checkIn)]) ||
     anyIn(thoughtRecords, ({ situation, thought, balancedThought }) => [situation, thought, balancedThought])
   );
@@ -64,13 +65,13 @@ const URGENT = { crisisWords: hasCrisisWords, selfHarm: hasSelfHarmAnswer, lowRu
 
 /**
  * Whether people should come before tools. `now` is in milliseconds. `unsubmittedSelfHarmAt` is the instant of a self-harm answer
- * in an assessment that was left unfinished.
+ * in an assessment that was left unfinished, and `sharedCrisisWordsAt` that of crisis words meant for the community.
  * - `urgent`: crisisWords, selfHarm, lowRun or null
  * - `professional`: first, suggested or null
  * - `peopleFirst`: either of those, so no lock or upsell may show
  */
-export function assessSafety({ checkIns = [], thoughtRecords = [], assessmentResults = [], unsubmittedSelfHarmAt, now }) {
-  const diary = { checkIns, thoughtRecords, assessmentResults, unsubmittedSelfHarmAt, now };
+export function assessSafety({ checkIns = [], thoughtRecords = [], assessmentResults = [], unsubmittedSelfHarmAt, sharedCrisisWordsAt, now }) {
+  const diary = { checkIns, thoughtRecords, assessmentResults, unsubmittedSelfHarmAt, sharedCrisisWordsAt, now };
   const urgent = Object.keys(URGENT).find((reason) => URGENT[reason](diary)) ?? null;
   const clinical = currentResults(assessmentResults, now).filter(({ kind }) => kind !== "stress");
   const reaches = (cutOff) => clinical.some(({ score }) => score >= cutOff);

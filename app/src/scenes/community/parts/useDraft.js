@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { useAction } from "../../../components/useAction";
 import { showFailure } from "../../../services/toast";
 import { keepCommunityDraft, refreshCommunityQuietly, useCommunityDrafts, usePseudonym } from "../../../stores/community";
+import { useSharedCrisisWords } from "../../../stores/safety";
 import { useOnline } from "../../../stores/surroundings";
 
 const TYPING_PAUSE_MS = 400;
@@ -29,11 +30,15 @@ export function useDraft(kind, parentId, deliver, { connected = true } = {}) {
 
   const sending = useAction(async () => {
     const findings = screenText(text);
-    if (findings.crisis) setCrisis(true);
+    const { crisis } = findings;
+    if (crisis) {
+      setCrisis(true);
+      useSharedCrisisWords.save({ sentAt: new Date().toISOString() }).catch(showFailure);
+    }
     setTriedId(id);
     const refusal = reasonToBlock(findings);
     if (refusal) throw new Error(refusal.message);
-    await deliver({ id, text, crisis: findings.crisis }).catch((error) => {
+    await deliver({ id, text, crisis }).catch((error) => {
       if (error.code === "suspended") refreshCommunityQuietly();
       throw error;
     });
