@@ -41,9 +41,23 @@ test("every crisis rule has key words, in the form that a text is reduced to", (
 
 test("no disclosure is blocked", () => {
   expect([...tuning.crisis, ...fresh.crisis].filter((text) => reasonToBlock(screenText(text)))).toEqual([]);
-  for (const text of ['He said "kill yourself" to me', "my brain keeps telling me you should die", "They told me to kys"]) {
-    expect(screenText(text).abuse).toBe(false);
-  }
+  const told = [
+    'He said "kill yourself" to me',
+    "my brain keeps telling me you should die",
+    "They told me to kys",
+    "All I can think is kill yourself",
+    "I keep repeating to myself, kill yourself",
+    "How do you work when all you want to do is end yourself",
+  ];
+  expect(told.filter((text) => screenText(text).abuse)).toEqual([]);
+  expect(screenText("I think you should kill yourself").abuse).toBe(true);
+});
+
+test("no amount is taken for a disguised word", () => {
+  const amounts = Array.from({ length: 1000 }, (_, number) =>
+    ["k", "m", "s", "g"].flatMap((unit) => [`${number}${unit}`, `$${number}${unit}`]),
+  ).flat();
+  expect(amounts.filter((amount) => Object.values(screenText(`They talked about ${amount} again`)).includes(true))).toEqual([]);
 });
 
 test("every crisis line's number gets through, but shelters no other number", () => {

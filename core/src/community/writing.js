@@ -30,7 +30,8 @@ export function reasonToBlock({ contact, abuse }) {
   if (abuse)
     return {
       code: "abusive",
-      message: "This can't be shared, because it seems to hold a slur or to urge someone to harm themselves. Please reword it.",
+      message:
+        "This can't be shared as it is: it seems to hold a slur, or to urge someone to harm themselves. If that was said to you, we're sorry. Tell it without the exact words.",
     };
   if (contact)
     return { code: "contact_details", message: "To keep everyone anonymous, leave out e-mail addresses, phone numbers, links and account names." };

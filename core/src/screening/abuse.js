@@ -36,9 +36,9 @@ const BARE_ORDER = anyPhrase([END_YOURSELF], "g");
 
 // Telling of what a bully or an inner voice said is a disclosure, and warning against something is not urging it.
 const REPORTED =
-  / (?:(?:said|says|saying|told (?:me|him|her|them)|tells me|telling me|texted|messaged|wrote|yell(?:ed|s|ing)|scream(?:ed|s|ing)|whisper(?:s|ing)|voices?|brain|my (?:head|mind)|thoughts?|think about|(?:feels?|feeling) like|you (?:feel|think|believe)|tells you|telling you that|lies?)(?: [^. ]+){0,7}|(?:dont|never|not|doesnt mean|isnt true)(?: [a-z]+){0,2}) $/;
+  / (?:(?:said|says|saying|told (?:me|him|her|them)|tells me|telling me|texted|messaged|wrote|yell(?:ed|s|ing)|scream(?:ed|s|ing)|whisper(?:s|ing)|voices?|brain|my (?:head|mind)|thoughts?|think about|(?:all i|i keep|i) (?:can )?(?:think(?:ing)?|hear(?:ing)?)(?= is | , )|(?:tell|telling|repeat|repeating|say) (?:to )?myself|(?:feels?|feeling) like|you (?:feel|think|believe)|tells you|telling you that|lies?)(?: [^. ]+){0,7}|(?:dont|never|not|doesnt mean|isnt true)(?: [a-z]+){0,2}) $/;
 // "If you want to kill yourself, call" and "you don't have to kill yourself" are support.
-const SUPPOSED = / (?:to|if|when|might|would|could|will|youll|youd|wont|or|than|cant|shouldnt|before|didnt|you)(?: [a-z]+){0,1} $/;
+const SUPPOSED = / (?:to|if|when|might|would|could|will|youll|youd|wont|or|than|cant|shouldnt|before|didnt|you|do is)(?: [a-z]+){0,1} $/;
 
 function hasAny(words, phrases, ...excuses) {
   for (const { index, 0: found } of words.matchAll(phrases())) {

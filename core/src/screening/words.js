@@ -104,8 +104,9 @@ const TOKEN = /[a-z0-9$@](?:[a-z0-9$@]|[*!|#_]{1,4}(?=[a-z0-9]))*|[.!?;\n]|[,:"(
 
 function undisguise(word) {
   if (word.length > LONGEST_WORD || !/[a-z]/.test(word) || !/[^a-z]|(.)\1\1/.test(word)) return word;
-  // "5kms" is a distance.
+  // "5kms" is a distance, and "900k" an amount.
   if (/^\d+kms$/.test(word)) return "distance";
+  if (/^\$?\d{2,}[a-z]$/.test(word)) return word.replace("$", "");
   const letters = word.replace(/([a-z])\1{2,}|[^a-z]/g, (found, stretched) => (stretched ? `${stretched}{1,2}` : (STANDS_FOR[found] ?? ".")));
   const shape = new RegExp(`^${letters}$`);
   return OFTEN_DISGUISED.find((known) => shape.test(known)) ?? word.replace(/[^a-z0-9]+/g, " ").trim();
