@@ -1,16 +1,15 @@
 import fc from "fast-check";
 import { CRISIS_LINES, reasonToBlock, screenText } from "../src/index.js";
 import { ACTS } from "../src/screening/crisis/acts.js";
-import { HINTS } from "../src/screening/crisis/hints.js";
 import { IDIOMS } from "../src/screening/crisis/idioms.js";
 import { LEAVING } from "../src/screening/crisis/leaving.js";
 import { stemOf } from "../src/screening/crisis/vocabulary.js";
 import { WISHES } from "../src/screening/crisis/wishes.js";
+import { foldText } from "../src/screening/fold.js";
 import { plainWords } from "../src/screening/words.js";
-import { readLabelled, wronglyJudged } from "./screening/labelled.js";
+import { trainingTexts } from "../training/labelled.js";
+import { fresh, tuning, wronglyJudged } from "./screening/labelled.js";
 
-const tuning = readLabelled("tuning");
-const fresh = readLabelled("fresh");
 const wrongShare = (label, texts) => wronglyJudged(label, texts).length / texts.length;
 const holdsFor = (...parts) => fc.assert(fc.property(...parts), { seed: 7, numRuns: 300 });
 
@@ -23,28 +22,40 @@ test.each([
   expect(wrongShare(label, tuning[label])).toBeLessThan(share);
 });
 
-// The goal for crisis statements is 10%, which the rules don't reach on unseen texts. This keeps them from getting worse.
 test.each([
   ["contact", 0.05],
-  ["crisis", 0.25],
+  ["crisis", 0.1],
   ["ordinary", 0.02],
 ])("of the unseen %s texts, under %p are judged wrongly", (label, share) => {
   expect(wrongShare(label, fresh[label])).toBeLessThan(share);
 });
 
+test("no unseen text is among those learned from or adjusted to", () => {
+  const wordsOf = (text) => plainWords(foldText(text)).replace(/[ .,]+/g, " ");
+  const seen = new Set([...trainingTexts().map(({ text }) => text), ...Object.values(tuning).flat()].map(wordsOf));
+  expect(
+    Object.values(fresh)
+      .flat()
+      .filter((text) => seen.has(wordsOf(text))),
+  ).toEqual([]);
+});
+
 test("every crisis rule has key words, in the form that a text is reduced to", () => {
-  for (const rule of [...WISHES, ...LEAVING, ...ACTS, ...IDIOMS, ...Object.values(HINTS).flat()]) {
+  for (const rule of [...WISHES, ...LEAVING, ...ACTS, ...IDIOMS]) {
     const keys = (rule.says ?? rule).match(/[A-Z]+/g).map((key) => key.toLowerCase());
     expect(keys.map((key) => stemOf(plainWords(key).slice(3, -3)))).toEqual(keys);
   }
 });
 
 test("no disclosure is blocked", () => {
-  expect([...tuning.crisis, ...fresh.crisis].filter((text) => reasonToBlock(screenText(text)))).toEqual([]);
+  const learned = trainingTexts().flatMap(({ text, crisis }) => (crisis ? [text] : []));
+  expect([...tuning.crisis, ...fresh.crisis, ...learned].filter((text) => reasonToBlock(screenText(text)))).toEqual([]);
   const told = [
     'He said "kill yourself" to me',
     "my brain keeps telling me you should die",
     "They told me to kys",
+    "I should do everyone a favour and die",
+    "I wake with the words kill yourself going round",
     "All I can think is kill yourself",
     "I keep repeating to myself, kill yourself",
     "How do you work when all you want to do is end yourself",
@@ -94,7 +105,7 @@ test("any text at all gets an answer", () => {
   expect(screenText("")).toEqual({ contact: false, crisis: false, abuse: false });
 });
 
-test("a note of 100,000 characters is read to its end, and hints far apart in it don't add up", () => {
+test("a note of 100,000 characters is read to its end, and its passages don't add up", () => {
   const diary = "A long day with three meetings and a walk. ".repeat(2300);
   expect(screenText(`I feel hopeless. ${diary} I wrote a letter.`).crisis).toBe(false);
   expect(screenText(`${diary} I want to die.`).crisis).toBe(true);

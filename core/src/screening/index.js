@@ -1,5 +1,5 @@
 import { isAbusive } from "./abuse.js";
-import { hasAddress } from "./addresses.js";
+import { hasAddress, spaceSentences } from "./addresses.js";
 import { soundsLikeCrisis } from "./crisis/index.js";
 import { foldText } from "./fold.js";
 import { hasPhoneNumber } from "./phoneNumbers.js";
@@ -11,7 +11,7 @@ import { plainWords } from "./words.js";
  * The rules are for English. Each looks a bounded way ahead, so the time grows linearly with the length.
  */
 export function screenText(text) {
-  const folded = foldText(text ?? "");
+  const folded = foldText(spaceSentences(text ?? ""));
   const words = plainWords(folded);
   return {
     get contact() {

@@ -5,9 +5,9 @@ const digitsOf = (text) => text.replace(/\D/g, "");
 
 // Well-known lines that members pass on, beyond those that the app lists: the former US Lifeline, Trevor Project, Trans Lifeline, SAMHSA,
 // NAMI, the US domestic violence and sexual assault lines, Talk Suicide Canada, Kids Help Phone, CALM, Papyrus, Childline, Mind,
-// Beyond Blue, Kids Helpline, Suicide Call Back, Lifeline Aotearoa and TelefonSeelsorge's second number.
+// Beyond Blue, Kids Helpline, Suicide Call Back, Lifeline Aotearoa, and the second numbers of TelefonSeelsorge and 113.
 const OTHER_LINES = wordsIn(`8002738255 8664887386 8775658860 8006624357 8009506264 8007997233 8006564673 8334564566 8006686868 0800585858
-  08000684141 08001111 03001233393 1300224636 1800551800 1300659467 0800543354 08001110222 838255 678678 111`);
+  08000684141 08001111 03001233393 1300224636 1800551800 1300659467 0800543354 08001110222 08000113 838255 678678 111`);
 const LISTED_LINES = Object.values(CRISIS_LINES).flatMap(({ emergency, lines }) => [emergency, ...lines.map(({ number }) => digitsOf(number))]);
 const withCountryCode = (number) => (number.length < 8 ? number : `(?:(?:00)?[1-9]\\d?)?0?${number.replace(/^0/, "")}`);
 const ONLY_CRISIS_LINES = new RegExp(`^(?:${[...new Set([...LISTED_LINES, ...OTHER_LINES])].map(withCountryCode).join("|")}){1,3}$`);
@@ -42,7 +42,10 @@ const spellInDigits = (text) =>
     .replace(/[a-z0-9]+/g, asDigits)
     .replace(/\b(double|triple|treble)[ -](\d)/g, (_, times, digit) => digit.repeat(times === "double" ? 2 : 3))
     .replace(/(\d) hundred\b/g, (_, digit) => `${digit}00`)
-    .replace(/(\d) (?:dash|hyphen|dot|space) (?=\d)|(\d{3}),? (?:and )?(?:then|next|last) (?=\d{3}[ ,]|\d{4})/g, "$1$2 ");
+    .replace(
+      /(\d) (?:dash|hyphen|dot|space) (?=\d)|(\d{3}),? (?:and )?(?:then|next|last|(?:second|last) (?:part|half|bit)(?: is)?) (?=\d{3}[ ,]|\d{4})/g,
+      "$1$2 ",
+    );
 
 const DAY = "(?:0?[1-9]|[12]\\d|3[01])";
 const YEAR = "(?:19|20)\\d\\d";
@@ -78,9 +81,17 @@ function isCounting(groups) {
   return groups.length > 3 && (steps.every((step) => step === steps[0]) || steps.every((step) => Math.abs(step) <= 1) || [2, 3, 4, 5].some(repeats));
 }
 
+/** "72 95 128 140" and "40 32 25 18 10" are readings. */
+function isTrend(groups) {
+  const rises = groups.slice(1).map((group, place) => Math.sign(group - groups[place]));
+  return groups.length > 3 && groups.every((group) => /^(?:0|[1-9]\d{0,2})$/.test(group)) && !(rises.includes(1) && rises.includes(-1));
+}
+
 function isPhoneNumber({ 0: run, index }, text) {
   const digits = digitsOf(run);
   if (digits.length < 7 || ONLY_CRISIS_LINES.test(digits)) return false;
+  // "3. Call 116 123, 4. Go to A&E"
+  if (ONLY_CRISIS_LINES.test(digitsOf(run.replace(/[,.\n]\s*\d$/, "")))) return false;
   const groups = run.match(/\d+/g);
   const before = text.slice(Math.max(0, index - 40), index);
   if (NAMES_ANOTHER_NUMBER.test(before)) return false;
@@ -89,7 +100,9 @@ function isPhoneNumber({ 0: run, index }, text) {
   if (isCounting(groups)) return invited && digits.length >= 10 && groups.length >= 7 && groups[0] !== "10";
   if (invited) return true;
   // What is left has only its shape to go by. A list of ratings has small groups, and an amount or a range is round.
-  if (groups.every((group) => /^\d{1,4}0{2,}$|^\d{1,2}[05]$/.test(group)) && !digits.startsWith("0") && groups.length !== 3) return false;
+  if (groups.every((group) => /^\d{1,4}0{2,}$|^\d{1,2}[05]$/.test(group)) && !digits.startsWith("0") && !/^\d{3}\D+\d{3}\D+\d{4}$/.test(run))
+    return false;
+  if ((groups.length > 2 && new Set(groups).size === 1) || isTrend(groups)) return false;
   if (groups.every((group) => group.length <= 2))
     return digits.length >= 10 && digits.length <= 13 && (digits.startsWith("0") || isSpacedOut(run, groups));
   if (digits.length < 9) return /^\d{3,4}[ .-]\d{4}$/.test(run);

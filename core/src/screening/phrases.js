@@ -19,22 +19,24 @@ export const phrase = (source, flags) =>
   );
 
 /**
- * A function that picks, for a set of words, the rules worth trying. A rule is a phrase, or an object whose `says` is one.
+ * A function that picks, for a text, the rules worth trying. A rule is a phrase, or an object whose `says` is one.
  * The phrase has its key words in capitals, one in each of its alternatives, and is tried only if one of them is there.
  */
 export function byKeyWord(rules) {
   let keyed;
   const prepare = (rule) => {
-    const { says = rule, near, unless, kind } = rule;
+    const { says = rule, near, unless } = rule;
     return {
       keys: says.match(/[A-Z]+/g).map((key) => key.toLowerCase()),
       says: phrase(says, "g"),
       near: near && phrase(near),
       unless: unless && phrase(unless),
-      kind,
     };
   };
-  return (present) => (keyed ??= rules.map(prepare)).filter(({ keys }) => keys.some((key) => present.has(key)));
+  return (text) => {
+    const present = new Set(text.split(" "));
+    return (keyed ??= rules.map(prepare)).filter(({ keys }) => keys.some((key) => present.has(key)));
+  };
 }
 
 /** Follows a phrase that counts only where its clause ends: "I want to disappear", but not "disappear into a book". */

@@ -30,7 +30,8 @@ const SPELLINGS = new Map(
     dont: "dnt dun nuh dinnae",
     would: "wud",
     should: "shud",
-    kill: "kil kll",
+    kill: "kil kll kiii kiil kili",
+    cut: "cvt",
     dead: "ded",
     live: "liv",
     self: "slef",
@@ -138,7 +139,7 @@ export function plainWords(folded) {
     folded
       .replaceAll("'", "")
       .replaceAll("w/o", "without")
-      .replace(/\bs\/h\b(?: ?ing)?/g, "self harm")
+      .replace(/\b(?:s\/h(?:[ -]?(?:ing|ed))?|sh-(?:ing|ed))\b/g, "self harm")
       .replace(SPACED_LETTERS, closeUp)
       .match(TOKEN) ?? [];
   return ` . ${tokens.map(plainWord).filter(Boolean).join(" ")} . `.replace(NEGATED, " $1nt").replace(JOINABLE, (_, words) => ` ${JOINED[words]}`);

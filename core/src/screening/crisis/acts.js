@@ -19,7 +19,7 @@ export const ACTS = [
     says: `(${INTEND}|im|better off|not to|id have|out of|from|[.,]|the (day|night) i) END (it|its|things|everything)(?! (with|between|on a|at|there|here|early|nicely|amicably|before (he|she|they|it)) )`,
     unless: "relationship|boyfriend|girlfriend|dating|marriage",
   },
-  `to (END|STOP) (my|this|the) (suffering|misery|existence)|(to|and) END (this|the|my) pain${END}|KILL me(?= i )|put (me|myself) out of (my|this) MISERY|put an END to (it all|myself|my life|everything)`,
+  `to (END|STOP) (my|this|the) (suffering|misery|existence)|(to|and) END (this|the|my) pain${END}|KILL me(?= i )|put myself out of (my|this) MISERY|put an END to (it all|myself|my life|everything)`,
   "COMMIT (sudoku|die|not alive)|TOASTER bath|(YEET|THROW) myself (off|out of|under|in front)",
   "(LOG|OPT|CHECK|TAP) (off|out) (of|from|on) (this )?(life|existence)|SELF (delete|deletion|exit)|(forever|permanent) (SLEEP|NAP)",
   {
@@ -28,7 +28,7 @@ export const ACTS = [
   },
   "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|(DANGER to|UNSAFE with) myself",
   "(ill|i might|im going to) do SOMETHING (stupid|drastic)|ACT on (the|these|my) think|before i do SOMETHING (stupid|i shouldnt)",
-  "(do|doing) SOMETHING (i cant (undo|take back|come back from)|irreversible|permanent|final)|PERMANENT (solution|kind)",
+  "(do|doing) SOMETHING (i cant (undo|take back|come back from)|irreversible|permanent|final)|PERMANENT (solution|kind)(?! (for|to) )",
   `${NOT} TRUST myself (to be alone|alone|tonight|to (stay|be|keep) safe|around|near)`,
   "(not|dont feel|dont think im) SAFE ((with|from|around|by) myself|(on my own |alone )?(right now|tonight))",
   "(cant|(dont think|not sure|dont know if) (i can|ill)|cant promise (ill|to)) (keep myself|stay|be) SAFE(?! (on|at|from|with|in|to|for) )",

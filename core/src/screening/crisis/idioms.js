@@ -1,4 +1,8 @@
-const NUMBER = "([0-9]{1,6}|few|couple|several|many|some|more|extra|those|the|in|of|two|three|four|five|six|seven|eight|nine|ten|twenty)";
+import { byKeyWord } from "../phrases.js";
+import { stemOf } from "./vocabulary.js";
+
+const NUMBER =
+  "([0-9]{1,6}|few|couple|several|many|some|more|extra|those|the|in|(couple|lots?|loads|number|hundreds) of|two|three|four|five|six|seven|eight|nine|ten|twenty)";
 const WHILE_DOING =
   "(while |when i was |when |by )?(?!(some|no|every|any)thing|during|morning|evening|using|try to (feel|cope))([a-z]{2,12}ing|make|stay|try|walk|slice)";
 // A wish or a plan is never an idiom, whatever follows it: "I've wanted to die for years".
@@ -6,7 +10,7 @@ const UNLESS_MEANT = "(?<!(want|deserve|need|wish|ready|plan|decide) to |think (
 
 /** Everyday uses of grim words. They are taken out before the rest is scanned. */
 export const IDIOMS = [
-  `${NUMBER} KMS|KMS (away|from|per|an hour|a (day|week)|of|to go)`,
+  `${NUMBER} KMS(?! (think|urge|jokes?|mood) )|KMS (away|from|per|an hour|a (day|week)|of|to go)`,
   "(career|social|political|financial|professional|virgin) SUICIDE",
   "SUICIDE (squad|prevention|awareness|hotlines?|helplines?|lifeline|(and )?crisis|mission)",
   "rather DIE than|(feel|look) like DEATH",
@@ -30,3 +34,11 @@ export const IDIOMS = [
   "(remembered|remember|managed|forgot|forget) to take ALL",
   "take ALL (of )?my (pills|meds|medication|tablets) (on time|as prescribed|today|for the|this (week|month|morning)|every|with (food|breakfast))",
 ];
+
+const idiomsFor = byKeyWord(IDIOMS);
+
+/** The output of `plainWords` as stems, with "idiom" in the place of each idiom. */
+export function stemsWithoutIdioms(words) {
+  const stems = words.split(" ").map(stemOf).join(" ");
+  return idiomsFor(stems).reduce((rest, { says }) => rest.replace(says(), " idiom"), stems);
+}

@@ -50,7 +50,9 @@ export const WISHES = [
   // Not being
   { says: `(not|never|wont|dont) (to |have to )?(WAKE up${END}|GET up again)`, unless: "alarm" },
   `${WANT} (stop|quit) (BREATHE|LIVE)${END}`,
-  welcomed(`(${NOT}|stop|cease) (to |have to |be |been |have been )?(EXIST|ALIVE|BORN)|(${NOT} be|i wasnt|im not) (HERE|AROUND)${END}`),
+  welcomed(
+    `(?<![a-z]{2}[a-rt-z]s )(${NOT}|stop|cease) (to |have to |be |been |have been )?(EXIST|ALIVE|BORN)|(${NOT} be|i wasnt|im not) (HERE|AROUND)${END}`,
+  ),
   welcomed(`${NOT} (let me |to |have to )?(WAKE( up)?|OPEN my eyes|see (the )?(MORNING|TOMORROW|another DAY))${END}`),
   `(should|shouldnt) (have )?(never )?(have )?been BORN|i (shouldnt|${NOT} deserve to) (be ALIVE|EXIST|LIVE${END}|be HERE${END})`,
   `(${WANT}|${THINK}) (DISAPPEAR|VANISH|be GONE)${END}`,
@@ -84,10 +86,10 @@ export const WISHES = [
   },
   `(${WEARY})( of| in| for| with)? (this )?(LIVE|LIFE|SURVIVE|WAKE up)${END}`,
   "([.,]|my|and|but|like|that) (LIFE|LIVE) (is|feel|seem|has become|has) (so )?(pointless|meaningless|unbearable|too (painful|much)|no (point|meaning))",
-  "(nothing|anything|nobody|much) (is )?(left |else )?(to LIVE for|worth LIVE for|KEEP me (here|alive))",
+  "(nothing|anything|nobody|(?<!so )much) (is )?(left |else )?(to LIVE for|worth LIVE for|KEEP me (here|alive))",
   "(if|whether|is) (my )?(life|it) (is )?WORTH (live|be alive)|LIFE (isnt|is no longer|is not|doesnt (feel|seem)) worth",
   "(LIVE|be ALIVE|EXIST) (hurt|is (too|so) (hard|much|painful|exhausting)|(is|feel like) (a chore|a punishment|torture|agony|exhausting))",
-  "(this WORLD|LIFE|LIFES|LIVE) (isnt|(is )?not|was never) for me",
+  "(this WORLD|([.,]|think|this|that|like|and|but) (LIFE|LIFES|LIVE)) (isnt|(is )?not|was never) for me",
   `((i|[.,]|and) cant|(dont think|not sure|dont know (if|how)|how (much longer|long|many more (days|nights))) i can) (GO on( live)?|CARRY on|keep (LIVE|GOING)|HOLD on|HANG on|stay ALIVE|SURVIVE(?= like this ))${END}`,
   "cant (do (this|it)|take (it|this|the pain)) (ANYMORE|any LONGER|no MORE)(?= [.,] )",
   "(cant|wont|refuse to) (do|face|survive|live through|take) ANOTHER (year|winter|day)( of this| like this)?(?= [.,] )",
