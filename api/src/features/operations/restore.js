@@ -11,14 +11,22 @@ import { notePending, openLedger, readLedgerCopy, storedEntries } from "../delet
 import { renewEpoch } from "../sync/epoch.js";
 import { checkBackup, rowsIn } from "./backupFile.js";
 
-// The tables are made as they were at the backup. Any later migration then runs at the next start, as after an upgrade.
-async function rebuildTables(db, migrationHashes) {
-  const migrations = readMigrationFiles(MIGRATIONS).slice(0, migrationHashes.length);
-  if (migrations.map(({ hash }) => hash).join() !== migrationHashes.join()) {
+/** The migrations that a backup had been through, and those that came later. */
+function splitMigrations(migrationHashes) {
+  const all = readMigrationFiles(MIGRATIONS);
+  const [earlier, later] = [all.slice(0, migrationHashes.length), all.slice(migrationHashes.length)];
+  if (earlier.map(({ hash }) => hash).join() !== migrationHashes.join()) {
     throw new OperatorError("This backup was made by a newer version of wellness. Upgrade first.");
   }
+  return { earlier, later };
+}
+
+async function dropTables(db) {
   for (const table of await listTables(db)) await db.execute(sql`DROP TABLE ${sql.identifier(table)} CASCADE`);
   await db.execute(sql`DELETE FROM drizzle.__drizzle_migrations`);
+}
+
+async function runMigrations(db, migrations) {
   for (const { sql: statements, hash, folderMillis } of migrations) {
     for (const statement of statements) await db.execute(sql.raw(statement));
     await db.execute(sql`INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES (${hash}, ${folderMillis})`);
@@ -75,11 +83,15 @@ async function startNewHistory(db, deletions, signOut) {
 export async function restoreBackup(opened, path, { replace, ledger, signOut }) {
   const { db, settings } = opened;
   const header = await checkBackup(path);
+  const { earlier, later } = splitMigrations(header.migrations);
   if (!replace && (await db.$count(users)) > 0) throw new OperatorError("This database already has accounts. Add --replace to overwrite it.");
   const deletions = await knownDeletions(opened, ledger);
   await db.transaction(async (transaction) => {
-    await rebuildTables(transaction, header.migrations);
+    await dropTables(transaction);
+    // The rows fit the tables as they were at the backup, and the ledger fits them as they are now.
+    await runMigrations(transaction, earlier);
     await withoutForeignKeys(transaction, () => loadRows(transaction, path));
+    await runMigrations(transaction, later);
     await startNewHistory(transaction, deletions, signOut);
   });
   if (header.secretKey) await writeFile(join(settings.DATA_DIR, SECRET_KEY_FILE), header.secretKey, { mode: 0o600, flush: true });
