@@ -17,6 +17,7 @@ const NOT_ABOUT_AN_ACCOUNT = {
   rate_limits: "keyed fingerprints that expire",
   deletions: "hashes of random ids",
   deleted_sessions: "hashes of random tokens",
+  revocations: "hashes of random tokens and of salted password hashes",
 };
 
 let server;

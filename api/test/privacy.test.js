@@ -23,6 +23,7 @@ const WORDS = {
   roster_members: "a list of everyone they cover",
   deletions: "hashes of your account's random id",
   deleted_sessions: "and of its sessions",
+  revocations: "each session you ended",
 };
 
 const ABOUT_NOBODY = ["audio_pieces", "database_facts", "job_runs", "library_items", "plan_carriers", "rosters", "socket_io_attachments"];

@@ -1,19 +1,19 @@
 import { hash, verify } from "@node-rs/argon2";
 import { MINUTE_MS } from "@wellness/core";
+import { eq } from "drizzle-orm";
 import { HttpError } from "../../errors.js";
-import { randomToken } from "../../secrets.js";
+import { decoyHash } from "./decoy.js";
 import { limitGuess } from "./guessing.js";
-import { endSessions } from "./sessions.js";
+import { replacedPassword, revoke } from "./revocations.js";
+import { accountDeleted, removeSessions } from "./sessions.js";
+import { users } from "./tables.js";
 import { findOrCreateUser, findUserByEmail, updateUser } from "./users.js";
 
 const FRESH_PROOF_MS = 15 * MINUTE_MS;
 
-let decoyHash;
-
 // Takes as long for an address with no account or no password, so that timing tells nothing.
 async function passwordMatches(user, password) {
-  decoyHash ??= hash(randomToken());
-  return verify(user?.passwordHash ?? (await decoyHash), password.normalize());
+  return verify(user?.passwordHash ?? (await decoyHash()), password.normalize());
 }
 
 export async function userWithPassword(context, { email, password }, source) {
@@ -26,6 +26,18 @@ export async function userWithPassword(context, { email, password }, source) {
   throw new HttpError(401, "wrong_credentials", "That e-mail and password don't match. If you're new or forgot it, ask for an e-mail link.");
 }
 
+async function storePassword(context, { user, session }, passwordHash) {
+  await revoke(context, async (transaction) => {
+    // Read again under a lock, so that of two changes at once the second revokes the first.
+    const [before] = await transaction.select().from(users).where(eq(users.id, user.id)).for("no key update");
+    if (!before) throw accountDeleted();
+    await updateUser(transaction, user, { passwordHash });
+    if (!before.passwordHash) return [];
+    return [replacedPassword(before.passwordHash), ...(await removeSessions(context, transaction, user.id, { except: session }))];
+  });
+  return { ...user, passwordHash };
+}
+
 /** A session that has just proven the address needs no current password: that is how a forgotten one is replaced. */
 export async function changePassword(context, { user, session, source }, { password, currentPassword }) {
   const justProven = session.addressProvenAt !== null && context.now() - session.addressProvenAt < FRESH_PROOF_MS;
@@ -36,7 +48,5 @@ export async function changePassword(context, { user, session, source }, { passw
     const right = await limitGuess(context, { secret: "password", email: user.email, source }, () => passwordMatches(user, currentPassword));
     if (!right) throw new HttpError(403, "wrong_password", "That isn't your current password.");
   }
-  const updated = await updateUser(context.db, user, { passwordHash: await hash(password.normalize()) });
-  if (user.passwordHash) await endSessions(context, user.id, { except: session });
-  return updated;
+  return storePassword(context, { user, session }, await hash(password.normalize()));
 }

@@ -4,6 +4,7 @@ import { grouped } from "../../db/grouping.js";
 import { perDatabase } from "../../db/prepared.js";
 import { HttpError } from "../../errors.js";
 import { hashToken, randomToken } from "../../secrets.js";
+import { endedSession, revoke } from "./revocations.js";
 import { deletedSessions, sessions, users } from "./tables.js";
 import { presentUser } from "./users.js";
 
@@ -53,12 +54,12 @@ export async function authenticate({ db, now }, token) {
   return found;
 }
 
-/** Ends an account's sessions: all, `only` one, or all `except` one. Sockets listen for the `sessionsEnded` event. */
-export async function endSessions({ db, events }, userId, { only, except } = {}) {
+/** For `revoke`: removes an account's sessions, either all, `only` one, or all `except` one, and gives their revocations. */
+export async function removeSessions({ now }, transaction, userId, { only, except } = {}) {
   const chosen = and(eq(sessions.userId, userId), only && eq(sessions.tokenHash, only.tokenHash), except && ne(sessions.tokenHash, except.tokenHash));
-  const ended = await db.delete(sessions).where(chosen).returning();
-  events.emit(
-    "sessionsEnded",
-    ended.map((session) => session.tokenHash),
-  );
+  const ended = await transaction.delete(sessions).where(chosen).returning();
+  // Not the row's own expiry, which a restore or --sign-out may have moved back. The extra day allows for servers' clocks.
+  return ended.map(({ tokenHash }) => endedSession(tokenHash, now() + SESSION_MS + DAY_MS));
 }
+
+export const endSessions = (context, userId, choice) => revoke(context, (transaction) => removeSessions(context, transaction, userId, choice));

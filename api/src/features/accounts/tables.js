@@ -1,4 +1,4 @@
-import { bigint, boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, boolean, date, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../db/tables.js";
 
 export const users = pgTable("users", {
@@ -35,6 +35,19 @@ export const sessions = pgTable(
 
 /** Sessions of deleted accounts, so that their other devices learn to erase themselves. Nothing here names a person. */
 export const deletedSessions = pgTable("deleted_sessions", { tokenHash: text().primaryKey() });
+
+/** Ended sessions and replaced passwords, for the ledger that outlives a restore. Nothing here names a person. */
+export const revocations = pgTable(
+  "revocations",
+  {
+    hash: text().primaryKey(),
+    kind: text({ enum: ["session", "password"] }).notNull(),
+    // Empty for a password, which would work in a backup of any age.
+    keptUntil: date(),
+    notedAt: instant().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.notedAt)],
+);
 
 export const signInLinks = pgTable(
   "sign_in_links",

@@ -1,10 +1,9 @@
-import { createHash } from "node:crypto";
 import { eq, inArray, sql } from "drizzle-orm";
+import { hexHash, hexHashOfColumn } from "../../db/hexHash.js";
 import { deletedSessions, sessions, users } from "../accounts/tables.js";
 import { deletions } from "./tables.js";
 
-export const hashAccountId = (id) => createHash("sha256").update(id).digest("hex");
-const USER_ID_HASH = sql`encode(sha256(convert_to(${users.id}::text, 'UTF8')), 'hex')`;
+export const hashAccountId = hexHash;
 
 async function markSessionsDeleted(db, accountHashes) {
   const tokenHashes = db
@@ -45,7 +44,10 @@ export async function erasePending(context) {
   const nextPending = () => db.select({ accountHash: deletions.accountHash }).from(deletions).where(eq(deletions.pending, true)).limit(20_000);
   for (let pending = await nextPending(); pending.length > 0; pending = await nextPending()) {
     const hashes = pending.map(({ accountHash }) => accountHash);
-    const revived = await db.select({ id: users.id }).from(users).where(inArray(USER_ID_HASH, hashes));
+    const revived = await db
+      .select({ id: users.id })
+      .from(users)
+      .where(inArray(hexHashOfColumn(users.id), hashes));
     for (const { id } of revived) await eraseAccount(context, id);
     await markSessionsDeleted(db, hashes);
     await db.update(deletions).set({ pending: false }).where(inArray(deletions.accountHash, hashes));

@@ -7,8 +7,7 @@ import { watchLedger } from "./watch.js";
 
 async function deleteAccount({ context, user }) {
   const entry = await eraseAccount(context, user.id);
-  // The account is gone either way, and the next check of the ledger tries the file again.
-  if (entry) await context.ledger.keep([entry]).catch((err) => context.log.error({ err }, "deletion ledger could not be written"));
+  if (entry) await context.keepInLedger({ deletions: [entry] });
   return { deleted: true };
 }
 

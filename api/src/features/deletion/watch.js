@@ -1,28 +1,38 @@
+import { utcDayOf, forgetRevocations } from "../accounts/revocations.js";
 import { readEpoch } from "../sync/epoch.js";
 import { erasePending } from "./erase.js";
-import { notePending, openLedger, storedEntries } from "./ledger.js";
+import { replayEntries, storedEntries } from "./ledger.js";
+import { openLedger } from "./ledgerFile.js";
+import { entriesOutside, keysOf } from "./ledgerFormat.js";
 
 const CHECK_EVERY_MS = 5000;
 // An entry is stamped when its transaction begins, which can be a while before others see it.
 const OVERLAP_SECONDS = 600;
 
-/** Keeps this server's ledger file and the database in step, from before the first request. Returns a function that stops it. */
+/**
+ * Keeps this server's ledger file and the database in step, from before the first request. Returns a function that stops it.
+ * Sets `context.keepInLedger(entries)`, for a request to put what it has just committed in the file before it answers.
+ */
 export async function watchLedger(context) {
   const { db, log, settings } = context;
-  const ledger = (context.ledger = await openLedger(settings.DATA_DIR));
+  const ledger = await openLedger(settings.DATA_DIR);
+  // The change is made either way, and the next check tries the file again.
+  context.keepInLedger = (entries) => ledger.keep(entries).catch((err) => log.error({ err }, "deletion ledger could not be written"));
   let last = null;
 
+  async function dropExpired(today) {
+    await forgetRevocations(db, today);
+    await ledger.dropExpired(today).catch((err) => log.warn({ err }, "deletion ledger could not be shortened"));
+  }
+
   async function reconcile() {
-    const current = { epoch: await readEpoch(db), at: performance.now() };
+    const current = { epoch: await readEpoch(db), at: performance.now(), day: utcDayOf(context.now()) };
     const sameHistory = current.epoch === last?.epoch;
     const stored = await storedEntries(db, sameHistory ? (current.at - last.at) / 1000 + OVERLAP_SECONDS : undefined);
-    if (!sameHistory) {
-      const known = new Set(stored.map(({ accountHash }) => accountHash));
-      const forgotten = (await ledger.read()).filter(({ accountHash }) => !known.has(accountHash));
-      await notePending(db, forgotten);
-    }
+    if (!sameHistory) await replayEntries(db, entriesOutside(new Set(keysOf(stored)), await ledger.read()));
     await erasePending(context);
     await ledger.keep(stored);
+    if (current.day !== last?.day) await dropExpired(current.day);
     last = current;
   }
 

@@ -13,6 +13,8 @@ import { writeBackup } from "./backup.js";
 import { checkBackup } from "./backupFile.js";
 import { markRestored, restoreBackup } from "./restore.js";
 
+const LEDGER_NOTE = "Deleted accounts, ended sessions and replaced passwords stay gone, as far as the ledger in DATA_DIR or --ledger knows them.";
+
 /** Opens the database in this process. With `alone`, no server may be using it. */
 async function withDatabase({ alone, mustExist }, work) {
   const settings = readSettings(process.env);
@@ -52,11 +54,11 @@ export const restore = (file, options) =>
   withDatabase({ alone: true }, async (opened) => {
     const { madeAt, secretKey } = await restoreBackup(opened, file, options);
     const { DATABASE_URL, DATA_DIR } = opened.settings;
-    console.log(`Restored the backup of ${madeAt}. Accounts deleted since are erased again as the server starts.`);
+    console.log(`Restored the backup of ${madeAt}. ${LEDGER_NOTE}`);
     if (secretKey && DATABASE_URL) console.log(`Give every server a SECRET_KEY with the text in ${join(DATA_DIR, SECRET_KEY_FILE)}.`);
   });
 
 export async function restored(options) {
   await withDatabase({ mustExist: true }, (opened) => markRestored(opened, options));
-  console.log("Phones will upload what the database lacks, and servers will erase deleted accounts again.");
+  console.log(`Phones will upload what the database lacks. ${LEDGER_NOTE}`);
 }

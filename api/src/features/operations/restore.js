@@ -7,7 +7,8 @@ import { MIGRATIONS } from "../../db/migrations.js";
 import { OperatorError } from "../../errors.js";
 import { SECRET_KEY_FILE } from "../../secrets.js";
 import { sessions, users } from "../accounts/tables.js";
-import { notePending, openLedger, readLedgerCopy, storedEntries } from "../deletion/ledger.js";
+import { replayEntries, storedEntries } from "../deletion/ledger.js";
+import { openLedger, readLedgerCopy } from "../deletion/ledgerFile.js";
 import { renewEpoch } from "../sync/epoch.js";
 import { checkBackup, rowsIn } from "./backupFile.js";
 
@@ -64,16 +65,16 @@ async function loadRows(db, path) {
   }
 }
 
-/** Every deletion known here: in the database as it now stands, in this folder's ledger, and in any copies given. */
-async function knownDeletions({ db, settings }, copies) {
+/** Every ledger entry known here: in the database as it now stands, in this folder's ledger, and in any copies given. */
+async function knownEntries({ db, settings }, copies) {
   const ledger = await openLedger(settings.DATA_DIR);
   for (const path of copies) await ledger.keep(await readLedgerCopy(path));
   await ledger.keep(await storedEntries(db));
   return ledger.read();
 }
 
-async function startNewHistory(db, deletions, signOut) {
-  await notePending(db, deletions);
+async function startNewHistory(db, entries, signOut) {
+  await replayEntries(db, entries);
   await renewEpoch(db);
   // Expired, not removed, so that these devices can still be told of a deletion.
   if (signOut) await db.update(sessions).set({ expiresAt: new Date(0) });
@@ -85,14 +86,14 @@ export async function restoreBackup(opened, path, { replace, ledger, signOut }) 
   const header = await checkBackup(path);
   const { earlier, later } = splitMigrations(header.migrations);
   if (!replace && (await db.$count(users)) > 0) throw new OperatorError("This database already has accounts. Add --replace to overwrite it.");
-  const deletions = await knownDeletions(opened, ledger);
+  const entries = await knownEntries(opened, ledger);
   await db.transaction(async (transaction) => {
     await dropTables(transaction);
     // The rows fit the tables as they were at the backup, and the ledger fits them as they are now.
     await runMigrations(transaction, earlier);
     await withoutForeignKeys(transaction, () => loadRows(transaction, path));
     await runMigrations(transaction, later);
-    await startNewHistory(transaction, deletions, signOut);
+    await startNewHistory(transaction, entries, signOut);
   });
   if (header.secretKey) await writeFile(join(settings.DATA_DIR, SECRET_KEY_FILE), header.secretKey, { mode: 0o600, flush: true });
   await db.execute(sql`ANALYZE`);
@@ -101,6 +102,6 @@ export async function restoreBackup(opened, path, { replace, ledger, signOut }) 
 
 /** For a database that was put back by other means. */
 export async function markRestored(opened, { ledger, signOut }) {
-  const deletions = await knownDeletions(opened, ledger);
-  await opened.db.transaction((transaction) => startNewHistory(transaction, deletions, signOut));
+  const entries = await knownEntries(opened, ledger);
+  await opened.db.transaction((transaction) => startNewHistory(transaction, entries, signOut));
 }

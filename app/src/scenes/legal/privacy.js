@@ -13,7 +13,7 @@ const STORED = [
   },
   {
     label: "Sign-ins",
-    text: "A hash of each device's session and when it expires. Your address and a hashed code while a sign-in e-mail is valid. For a year, a keyed hash of each network address you signed in from, so that a stranger's guesses can't lock you out. Short-lived counts of tries, also under keyed hashes.",
+    text: "A hash of each device's session and when it expires. Your address and a hashed code while a sign-in e-mail is valid. For a year, a keyed hash of each network address you signed in from, so that a stranger's guesses can't lock you out. Short-lived counts of tries, also under keyed hashes. So that a restored backup can't bring them back, a hash of each session you ended, for three months, and a fingerprint of each password you replaced, for good. Neither names your account or can be used to guess a password.",
   },
   {
     label: "Community",
@@ -70,7 +70,7 @@ export const PRIVACY = {
       title: "Your choices",
       paragraphs: [
         "We store your health data because you agreed to it, and keep it until you delete it. In Profile you can export everything, and you can change or delete your entries whenever you like.",
-        "Delete my data withdraws your consent and erases your account. What you posted becomes “[deleted]”. We keep only hashes of your account's random id and of its sessions, so that your other devices, and any restored backup, erase it too. Backups that still hold your data are gone within 30 days.",
+        "Delete my data withdraws your consent and erases your account. What you posted becomes “[deleted]”. We keep only hashes of your account's random id and of its sessions, so that your other devices, and any restored backup, erase it too, and the fingerprints of passwords you had replaced. Backups that still hold your data are gone within 30 days.",
         "You can also complain to the data protection authority where you live.",
       ],
     },
