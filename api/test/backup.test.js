@@ -1,14 +1,17 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
+import { cpSync, createWriteStream, existsSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
+import { sql } from "drizzle-orm";
 import { postgresProgram } from "../../scripts/postgres.js";
 import { openDatabase } from "../src/db/open.js";
+import { writeBackup } from "../src/features/operations/backup.js";
 import { createLog } from "../src/log.js";
-import { aCheckIn, clientOf } from "./support/client.js";
+import { aCheckIn } from "./support/client.js";
 import { runCommand } from "./support/command.js";
 import { POSTGRES_URL, createTestDatabase, scratchFolder } from "./support/database.js";
 import { createFullAccount, wholeDatabase } from "./support/fullAccount.js";
+import { STORIES, expectSignedOut, save } from "./support/restoreStories.js";
 import { startTestServer } from "./support/server.js";
 
 const folder = scratchFolder();
@@ -41,74 +44,80 @@ async function expectRefusal(environment, words, message) {
   expect(await runCommand(words, environment)).toMatchObject({ code: 1, stderr: expect.stringMatching(new RegExp(`^.*${message}.*\n$`)) });
 }
 
-const save = (member, checkIn) => member.put(`/checkins/${checkIn.id}`, checkIn).expect(200);
-const pull = async (member, cursor = "") => (await member.get(`/sync?cursor=${cursor}`).expect(200)).body;
+// Not by the command, which would migrate the database first.
+const backUpAsItIs = (server) => writeBackup(server.context, createWriteStream(file));
 
-/** Takes a backup, lets life go on, puts the backup back, and checks what members then find. */
-async function expectSafeRestore(server, { backUp, putBack }) {
-  const [stays, leaves] = [await server.signUp(), await server.signUp()];
-  const [early, late] = [aCheckIn(), aCheckIn()];
-  for (const member of [stays, leaves]) await save(member, early);
-  await backUp();
-  await save(stays, late);
-  const { cursor } = await pull(stays);
-  await leaves.post("/me/delete", { confirm: "DELETE" }).expect(200);
-  await putBack();
-
-  expect((await leaves.get("/me").expect(401)).body.error.code).toBe("account_deleted");
-  expect(JSON.stringify((await wholeDatabase(server.context.db)).records)).not.toContain(leaves.user.id);
-  // Another device writes first, so the old cursor no longer lies in the future.
-  for (const other of [aCheckIn(), aCheckIn()]) await save(stays, other);
-  const page = await pull(stays, cursor);
-  expect(page.reset).toBe(true);
-  expect(page.changes.map(({ record }) => record.id)).toContain(early.id);
-  expect(page.changes.map(({ record }) => record.id)).not.toContain(late.id);
+async function rewindToFirstRelease({ context: { db } }) {
+  await db.execute(sql`DROP TABLE revocations`);
+  await db.execute(sql`DELETE FROM drizzle.__drizzle_migrations WHERE created_at > (SELECT min(created_at) FROM drizzle.__drizzle_migrations)`);
 }
 
-test("a restore revives no deleted account, and tells phones to upload again", async () => {
-  const server = await start();
-  await expectSafeRestore(server, {
-    backUp: () => wellness(server.environment, "backup", file),
-    async putBack() {
-      await expectRefusal(server.environment, ["restore", file, "--replace"], "Stop");
-      await server.restart(async () => {
-        await expectRefusal(server.environment, ["restore", file], "--replace");
-        await wellness(server.environment, "restore", file, "--replace");
-      });
-    },
-  });
-  expect(statSync(file).mode & 0o077).toBe(0);
-});
+describe.each([
+  ["this version", false],
+  ["0.1.0, since upgraded", true],
+])("with a backup from %s", (_version, older) => {
+  const backUpByCommand = (server) => (older ? backUpAsItIs(server) : wellness(server.environment, "backup", file));
 
-test("so does one on a new machine, given the old ledger", async () => {
-  const [server, fresh] = [await start(), await emptyDatabase()];
-  const ledger = join(server.environment.DATA_DIR, "deletions.ledger");
-  await expectSafeRestore(server, {
-    backUp: () => wellness(server.environment, "backup", file),
-    putBack: () => server.restart(() => wellness(Object.assign(server.environment, fresh), "restore", file, "--ledger", ledger)),
-  });
-});
+  /** Takes a backup, lets life go on, puts the backup back, and checks what members then find. */
+  async function expectSafeRestore(server, { backUp = backUpByCommand, putBack }) {
+    const stories = [];
+    for (const begin of STORIES) stories.push(await begin(server));
+    if (older) await rewindToFirstRelease(server);
+    await backUp(server);
+    if (older) await server.restart();
+    for (const { since } of stories) await since();
+    await putBack();
+    for (const { afterwards } of stories) await afterwards();
+  }
 
-test('so does a copy of the disk, once "wellness restored" is run', async () => {
-  const server = await start({ embedded: true });
-  const [live, snapshot] = [join(server.environment.DATA_DIR, "database"), join(folder, "snapshot")];
-  await expectSafeRestore(server, {
-    backUp: () => server.restart(() => cpSync(live, snapshot, { recursive: true })),
-    putBack: () =>
-      server.restart(async () => {
-        rmSync(live, { recursive: true });
-        cpSync(snapshot, live, { recursive: true });
-        await wellness(server.environment, "restored");
-      }),
+  test("a restore revives no deleted account, ended session or replaced password, and tells phones to upload again", async () => {
+    const server = await start();
+    await expectSafeRestore(server, {
+      async putBack() {
+        await expectRefusal(server.environment, ["restore", file, "--replace"], "Stop");
+        await server.restart(async () => {
+          await expectRefusal(server.environment, ["restore", file], "--replace");
+          await wellness(server.environment, "restore", file, "--replace");
+        });
+      },
+    });
+    if (!older) expect(statSync(file).mode & 0o077).toBe(0);
   });
-});
 
-(POSTGRES_URL ? test : test.skip)("so does PostgreSQL's own pg_restore, with no command of ours", async () => {
-  const server = await start();
-  const run = (program, ...words) => execFileSync(postgresProgram(program), ["--dbname", server.environment.DATABASE_URL, ...words]);
-  await expectSafeRestore(server, {
-    backUp: () => run("pg_dump", "--format=custom", "--file", file),
-    putBack: () => server.restart(() => run("pg_restore", "--clean", "--single-transaction", file)),
+  test("so does one on a new machine, given the old ledger", async () => {
+    const [server, fresh] = [await start(), await emptyDatabase()];
+    const ledger = join(server.environment.DATA_DIR, "deletions.ledger");
+    await expectSafeRestore(server, {
+      putBack: () =>
+        server.restart(async () => {
+          await wellness(Object.assign(server.environment, fresh), "restore", file, "--ledger", ledger);
+          // A server need not share the command's DATA_DIR, so the database itself must have been told.
+          rmSync(join(fresh.DATA_DIR, "deletions.ledger"));
+        }),
+    });
+  });
+
+  test('so does a copy of the disk, once "wellness restored" is run', async () => {
+    const server = await start({ embedded: true });
+    const [live, snapshot] = [join(server.environment.DATA_DIR, "database"), join(folder, `snapshot-${older}`)];
+    await expectSafeRestore(server, {
+      backUp: () => server.restart(() => cpSync(live, snapshot, { recursive: true })),
+      putBack: () =>
+        server.restart(async () => {
+          rmSync(live, { recursive: true });
+          cpSync(snapshot, live, { recursive: true });
+          await wellness(server.environment, "restored");
+        }),
+    });
+  });
+
+  (POSTGRES_URL ? test : test.skip)("so does PostgreSQL's own pg_restore, with no command of ours", async () => {
+    const server = await start();
+    const run = (program, ...words) => execFileSync(postgresProgram(program), ["--dbname", server.environment.DATABASE_URL, ...words]);
+    await expectSafeRestore(server, {
+      backUp: () => run("pg_dump", "--format=custom", "--file", file),
+      putBack: () => server.restart(() => run("pg_restore", "--clean", "--single-transaction", file)),
+    });
   });
 });
 
@@ -143,7 +152,7 @@ test("the key that a server made for itself moves with its data, and --sign-out 
     const keyFile = /text in (\S+)\.$/m.exec(printed)?.[1];
     Object.assign(server.environment, target, keyFile && { SECRET_KEY: readFileSync(keyFile, "utf8") });
   });
-  expect((await clientOf(server, member.token).get("/me").expect(401)).body.error.code).toBe("unauthorized");
+  await expectSignedOut(member);
   expect((await server.signUp({ email: member.email })).user.id).toBe(member.user.id);
 });
 

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { hashAccountId } from "../src/features/deletion/erase.js";
 import { startServer } from "../src/index.js";
 import { claimRun } from "../src/jobs.js";
+import { hashToken } from "../src/secrets.js";
 import { aCheckIn, clientOf, signUp } from "./support/client.js";
 import { openSocket } from "./support/community.js";
 import { POSTGRES_URL, createTestDatabase } from "./support/database.js";
@@ -21,6 +22,13 @@ import { POSTGRES_URL, createTestDatabase } from "./support/database.js";
   });
 
   const onEach = ({ token }) => servers.map((server) => clientOf(server, token));
+
+  async function expectInEveryLedger(hash) {
+    const isKeptBy = ({ context }) => readFileSync(join(context.settings.DATA_DIR, "deletions.ledger"), "utf8").includes(hash);
+    expect(isKeptBy(servers[0])).toBe(true);
+    for (let tries = 0; tries < 300 && !servers.every(isKeptBy); tries++) await sleep(100);
+    expect(servers.map(isKeptBy)).toEqual([true, true, true]);
+  }
 
   test("serve the same library and audio", async () => {
     const clients = onEach(await signUp(servers[0]));
@@ -56,11 +64,13 @@ import { POSTGRES_URL, createTestDatabase } from "./support/database.js";
     }
   });
 
-  test("all refuse a session the moment that one has ended it", async () => {
-    const clients = onEach(await signUp(servers[0]));
+  test("all refuse a session the moment that one has ended it, and keep that in their own ledger", async () => {
+    const member = await signUp(servers[0]);
+    const clients = onEach(member);
     for (const client of clients) await client.get("/me").expect(200);
     await clients[0].post("/auth/signout").expect(200);
     for (const client of clients) await client.get("/me").expect(401);
+    await expectInEveryLedger(hashToken(member.token));
   });
 
   test("all close a deleted account's sockets, and keep the deletion in their own ledger", async () => {
@@ -68,10 +78,6 @@ import { POSTGRES_URL, createTestDatabase } from "./support/database.js";
     const chat = await openSocket(servers[1].url, member.token);
     await member.post("/me/delete", { confirm: "DELETE" }).expect(200);
     await chat.until("disconnect");
-    const isKeptBy = ({ context }) =>
-      readFileSync(join(context.settings.DATA_DIR, "deletions.ledger"), "utf8").includes(hashAccountId(member.user.id));
-    expect(isKeptBy(servers[0])).toBe(true);
-    for (let tries = 0; tries < 300 && !servers.every(isKeptBy); tries++) await sleep(100);
-    expect(servers.map(isKeptBy)).toEqual([true, true, true]);
+    await expectInEveryLedger(hashAccountId(member.user.id));
   });
 });
