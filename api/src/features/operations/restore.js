@@ -7,18 +7,27 @@ import { MIGRATIONS } from "../../db/migrations.js";
 import { OperatorError } from "../../errors.js";
 import { SECRET_KEY_FILE } from "../../secrets.js";
 import { sessions, users } from "../accounts/tables.js";
-import { notePending, openLedger, readLedgerCopy, storedEntries } from "../deletion/ledger.js";
+import { replayEntries, storedEntries } from "../deletion/ledger.js";
+import { openLedger, readLedgerCopy } from "../deletion/ledgerFile.js";
 import { renewEpoch } from "../sync/epoch.js";
 import { checkBackup, rowsIn } from "./backupFile.js";
 
-// The tables are made as they were at the backup. Any later migration then runs at the next start, as after an upgrade.
-async function rebuildTables(db, migrationHashes) {
-  const migrations = readMigrationFiles(MIGRATIONS).slice(0, migrationHashes.length);
-  if (migrations.map(({ hash }) => hash).join() !== migrationHashes.join()) {
+/** The migrations that a backup had been through, and those that came later. */
+function splitMigrations(migrationHashes) {
+  const all = readMigrationFiles(MIGRATIONS);
+  const [earlier, later] = [all.slice(0, migrationHashes.length), all.slice(migrationHashes.length)];
+  if (earlier.map(({ hash }) => hash).join() !== migrationHashes.join()) {
     throw new OperatorError("This backup was made by a newer version of wellness. Upgrade first.");
   }
+  return { earlier, later };
+}
+
+async function dropTables(db) {
   for (const table of await listTables(db)) await db.execute(sql`DROP TABLE ${sql.identifier(table)} CASCADE`);
   await db.execute(sql`DELETE FROM drizzle.__drizzle_migrations`);
+}
+
+async function runMigrations(db, migrations) {
   for (const { sql: statements, hash, folderMillis } of migrations) {
     for (const statement of statements) await db.execute(sql.raw(statement));
     await db.execute(sql`INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES (${hash}, ${folderMillis})`);
@@ -56,16 +65,16 @@ async function loadRows(db, path) {
   }
 }
 
-/** Every deletion known here: in the database as it now stands, in this folder's ledger, and in any copies given. */
-async function knownDeletions({ db, settings }, copies) {
+/** Every ledger entry known here: in the database as it now stands, in this folder's ledger, and in any copies given. */
+async function knownEntries({ db, settings }, copies) {
   const ledger = await openLedger(settings.DATA_DIR);
   for (const path of copies) await ledger.keep(await readLedgerCopy(path));
   await ledger.keep(await storedEntries(db));
   return ledger.read();
 }
 
-async function startNewHistory(db, deletions, signOut) {
-  await notePending(db, deletions);
+async function startNewHistory(db, entries, signOut) {
+  await replayEntries(db, entries);
   await renewEpoch(db);
   // Expired, not removed, so that these devices can still be told of a deletion.
   if (signOut) await db.update(sessions).set({ expiresAt: new Date(0) });
@@ -75,12 +84,16 @@ async function startNewHistory(db, deletions, signOut) {
 export async function restoreBackup(opened, path, { replace, ledger, signOut }) {
   const { db, settings } = opened;
   const header = await checkBackup(path);
+  const { earlier, later } = splitMigrations(header.migrations);
   if (!replace && (await db.$count(users)) > 0) throw new OperatorError("This database already has accounts. Add --replace to overwrite it.");
-  const deletions = await knownDeletions(opened, ledger);
+  const entries = await knownEntries(opened, ledger);
   await db.transaction(async (transaction) => {
-    await rebuildTables(transaction, header.migrations);
+    await dropTables(transaction);
+    // The rows fit the tables as they were at the backup, and the ledger fits them as they are now.
+    await runMigrations(transaction, earlier);
     await withoutForeignKeys(transaction, () => loadRows(transaction, path));
-    await startNewHistory(transaction, deletions, signOut);
+    await runMigrations(transaction, later);
+    await startNewHistory(transaction, entries, signOut);
   });
   if (header.secretKey) await writeFile(join(settings.DATA_DIR, SECRET_KEY_FILE), header.secretKey, { mode: 0o600, flush: true });
   await db.execute(sql`ANALYZE`);
@@ -89,6 +102,6 @@ export async function restoreBackup(opened, path, { replace, ledger, signOut }) 
 
 /** For a database that was put back by other means. */
 export async function markRestored(opened, { ledger, signOut }) {
-  const deletions = await knownDeletions(opened, ledger);
-  await opened.db.transaction((transaction) => startNewHistory(transaction, deletions, signOut));
+  const entries = await knownEntries(opened, ledger);
+  await opened.db.transaction((transaction) => startNewHistory(transaction, entries, signOut));
 }
