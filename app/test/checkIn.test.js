@@ -101,3 +101,15 @@ test("a refused check-in says why, and stays", async () => {
   await press("Close");
   expect(await screen.findByText(/refused it. That date is in the future/)).toBeOnTheScreen();
 });
+
+test("a note brings the help card at a pause in typing, and not half-way through a sentence", async () => {
+  const card = "You don't have to face this alone";
+  await launchSignedIn(fake);
+  await press("Low, 2 of 5", "radio");
+  const note = await screen.findByLabelText("Note");
+  fireEvent.changeText(note, "I don't want to wake up");
+  expect(screen.queryByText(card)).toBeNull();
+  expect(await screen.findByText(card)).toBeOnTheScreen();
+  fireEvent.changeText(note, "I don't want to wake up at five for work");
+  await waitFor(() => expect(screen.queryByText(card)).toBeNull());
+});

@@ -165,3 +165,14 @@ test.each(["That cheesecake is to die for", "I'm dying for a coffee", "I'm dying
     expect(screenText(text).crisis).toBe(false);
   },
 );
+
+test("one everyday word, as in a search or a short note, is no crisis", () => {
+  const words = new Set(
+    tuning.ordinary
+      .join(" ")
+      .toLowerCase()
+      .match(/[a-z]+/g),
+  );
+  const flagged = [...words].filter((word) => screenText(word).crisis);
+  expect(flagged.filter((word) => !/^(suicid|overdos|kms$|sh$)/.test(word))).toEqual([]);
+});

@@ -17,7 +17,7 @@ const REACH_ME = "(?:(?:add|dm|follow|find|message|msg|text|hit|reach|look|conta
 const ACCOUNT = lazily(() =>
   [
     `\\b(?:${PLATFORMS}|e-?mail|${MAIL_HOSTS})(?: (?:handle|name|user|id|tag|me))?(?: is| at| as|'s|:| [-@]|,|) (?:it'?s |i'?m )?(?![a-z]{1,30}\\.[a-z]{1,2} [a-z])${USER_NAME}`,
-    `\\b(?:${SERVICES})\\b[^.!?\\n]{0,25}(?:${MADE_UP_NAME}| @[a-z_]{3})`,
+    `\\b(?:${SERVICES}|g ?mail|hotmail)\\b[^.!?\\n]{0,25}(?:${MADE_UP_NAME}| @[a-z_]{3})`,
     `\\b(?:${PLATFORMS}) ?[:=] ?(?:${USER_NAME}|[a-z]{4,30}(?:$|\\n))`,
     `${USER_NAME}[a-z0-9_.]{0,30} (?:on|is my) (?:${PLATFORMS}|x|${MAIL_HOSTS})\\b`,
     `\\b(?:add|dm|follow|find|message|msg|text|tweet|hmu|reach|search|look)(?: me)?(?: up)?(?: (?:on|at) (?:${PLATFORMS}|x))?(?: at| as|,|:)? @[a-z0-9_]{2}`,
@@ -30,7 +30,7 @@ const ACCOUNT = lazily(() =>
     `\\b(?:${SERVICES})\\b[^.!?\\n]{0,30}(?:,| and) (?:add|message|dm) me\\b`,
     `(?:\\b(?:${PLATFORMS})(?![a-z])|👻)[^.!?\\n]{0,25}(?:[?.] (?:i'?m|it'?s|mine is) )?${UNMISTAKABLE_NAME}`,
     `\\b(?:${PLATFORMS})(?: ?\\(|_)[a-z]{2,30}[._][a-z]`,
-    `\\b(?:my (?:[a-z]{2,12} )?(?:page|account|channel|profile)|handle|everywhere(?: else)?)(?: is| i'?m|:)? @[a-z_]{3}|@[a-z0-9_.]{3,30} (?:on everything|everywhere)`,
+    `\\b(?:my (?:[a-z]{2,12} )?(?:page|account|channel|profile)|handle|everywhere(?: else)?)(?: is| i'?m|:|,)? @[a-z_]{3}|@[a-z0-9_.]{3,30} (?:on everything|everywhere)`,
     `\\b(?:i'?m|i am|me) on (?:${SERVICES}) (?:as|under) (?!(?:well|much|soon|often|little|long|usual|always|an?|i|we|it|the|my)\\b)[a-z]{3}`,
     `\\b(?:search|look)(?: for| up)? (?!(?:an?|the|my|your|his|her|their|some|for|up|at|so|it|him|them)\\b)(?![a-z -]{0,40}(?:s|ing) on)[a-z]{2,20} [a-z-]{3,30} on (?:facebook|fb|linkedin)\\b`,
     `\\b(?:${SERVICES}),? (?:i'?m|user(?: is|:)|name|id) \\.?${LONG_NAME}|\\b(?:i'?m|i am) ${LONG_NAME} on (?:${SERVICES})\\b`,

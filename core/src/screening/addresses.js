@@ -13,14 +13,15 @@ const MISSING_SPACE = /([a-z])\.(?=(?:Co|Net|Info|App|Online|Site|Website|Blog|S
 export const spaceSentences = (text) => text.replace(MISSING_SPACE, "$1. ");
 
 const SCHEME = /\b(?:h[tx]{2}ps?|ftp) ?:? ?\/ ?\/|\bwww(?: ?\.| ) ?[a-z0-9]|\bmailto:|\b(?:\d{1,3}\.){3}\d{1,3}[:/]\w/;
-const DOMAIN = /[a-z0-9-]+(?:\.[a-z0-9-]+)*(\/[a-z0-9@#?])?/g;
-const INVITATION = /\b(?:visit|check out|go to|head to|site|website|blog|page|link|join|find me|shop)(?: is| at| on|:)? $/;
+const DOMAIN = /[a-z0-9-]+(?:\.[a-z0-9-]+)*(\/[a-z0-9@#?+~_%-])?/g;
+const INVITATION =
+  /\b(?:visit|check out|go to|head to|site|website|blog|page|link|join|find me|shop|forum|portfolio|newsletter|podcast)(?:'s)?(?: is| at| on|:)? $/;
 const LONGEST_DOMAIN = 253;
 
 const bracketed = (word) => new RegExp(` ?[([{<*_/-] ?(?:${word}) ?[)\\]}>*_/-] ?`, "g");
 const BRACKETED_AT = bracketed("at|@");
 const BRACKETED_DOT = bracketed("d[o0]t|\\.");
-const SPOKEN_DOT = new RegExp(`(?: (?:d[o0]t|period|point|punto|ponto|punkt) ?| \\. ?)(${PLAIN_ENDINGS}|c o m)\\b`, "g");
+const SPOKEN_DOT = new RegExp(`(?: (?:d[o0]t|period|full stop|point|punto|ponto|punkt) ?| \\. ?)(${PLAIN_ENDINGS}|c o m)\\b`, "g");
 const NOT_A_DOMAIN = /\b(?:the|a|polka) dot[ -]?com\b|\b(?:asp|vb)\.net\b|\b(?:[bm]\.com|an? \.net)\b/g;
 
 const MAILBOX = lazily(() =>
@@ -30,6 +31,7 @@ const MAILBOX = lazily(() =>
     `[a-z0-9] ?@ ?(?:${MAIL_HOSTS})\\b`,
     `(?:[._\\d][a-z0-9]{0,30}|\\b(?:is|its|it's|me|me at|im|i'm|mail|to):? [a-z]{3,30}(?: [a-z]{2,20}){0,2}) at (?:${MAIL_HOSTS})\\b`,
     "[a-z0-9] at (?:g ?mail|hotmail|protonmail|icloud)(?:$|[.,!?\\n]| (?:if|and|so|anytime|com)\\b)",
+    "\\b(?!(?:im|was|am|is|been|not|ads|still|spam|emails?|mail|messages?|back|account|it|me|you|everything|them) )[a-z]{4,30} on (?:g ?mail|hotmail|protonmail)(?:$|[.,!\\n])",
     `\\b(?:${MAIL_HOSTS})[^a-z0-9]{1,3}(?:com|co uk)\\b`,
     `\\bat (?!(?:the|this|that|one|each|red) )[a-z0-9-]{2,30} dot (?!dot)[a-z]{2,6}\\b`,
     "\\b[a-z0-9]{1,30} dot [a-z]{2,6} slash [a-z0-9]",
@@ -48,9 +50,11 @@ function isDomain({ 0: found, 1: path, index }, text) {
   // "example.com.Then" is a domain with the next sentence stuck to it.
   if (labels.slice(1).some((label) => PLAIN_ENDING.test(label))) return true;
   if (!isLink(`example.${ending}`, "url")) return false;
-  const looksMadeUp = /[a-z]-[a-z]|[a-z]\d/.test(labels[0]) || labels[0].length > (found === text.trim() ? 9 : 12);
+  const before = text.slice(Math.max(0, index - 20), index);
+  const standsAsAPlace = found === text || /\b(?:on|at) $/.test(before);
+  const looksMadeUp = /[a-z]-[a-z]|[a-z]\d/.test(labels[0]) || labels[0].length > (standsAsAPlace ? 10 : 12);
   const isCountry = ending.length === 2 && !TWO_LETTER_WORDS.includes(ending);
-  return Boolean(path) || looksMadeUp || isCountry || INVITATION.test(text.slice(Math.max(0, index - 20), index));
+  return Boolean(path) || looksMadeUp || isCountry || INVITATION.test(before);
 }
 
 /** Whether folded text holds a link, a domain, an e-mail address or a name on another service, however it is spelled out. */

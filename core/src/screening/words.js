@@ -7,7 +7,22 @@ const OFTEN_DISGUISED = [
     harming selfharm hurt hurting hang hanging overdose overdosed overdosing end ending life live alive pills sh want wanna sewerslide`),
   ...SLURS,
 ];
-const STANDS_FOR = { 0: "o", 1: "[il]", 3: "e", 4: "a", 5: "s", 7: "t", 8: "b", 9: "g", "!": "[il]", "|": "[il]", "@": "[au]", $: "s" };
+const STANDS_FOR = {
+  0: "o",
+  1: "[il]",
+  3: "e",
+  4: "a",
+  2: "z",
+  5: "s",
+  6: "[bg]",
+  7: "t",
+  8: "b",
+  9: "g",
+  "!": "[il]",
+  "|": "[il]",
+  "@": "[au]",
+  $: "s",
+};
 const LONGEST_WORD = 24;
 
 const SPELLINGS = new Map(
@@ -32,6 +47,7 @@ const SPELLINGS = new Map(
     should: "shud",
     kill: "kil kll kiii kiil kili",
     cut: "cvt",
+    cutting: "cvtting",
     dead: "ded",
     live: "liv",
     self: "slef",

@@ -1,6 +1,6 @@
-import { checkInFormLimits, countCharacters, feelingWord, feelingsFor, screenText, usualTags } from "@wellness/core";
+import { checkInFormLimits, countCharacters, feelingWord, feelingsFor, usualTags } from "@wellness/core";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useState } from "react";
 import { Button } from "../../components/Button";
 import { ChipPicker } from "../../components/ChipPicker";
 import { Field } from "../../components/Field";
@@ -9,6 +9,7 @@ import { MoodPicker } from "../../components/MoodPicker";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { useAction } from "../../components/useAction";
+import { useCrisisWords } from "../../components/useCrisisWords";
 import { useLeave } from "../../components/useLeave";
 import { showFailure, showToast } from "../../services/toast";
 import { listRecords, removeRecord, saveRecord } from "../../stores/diary";
@@ -23,8 +24,7 @@ const SCREENED_AS_TYPED = 2000;
 
 function NoteField({ note, limit, error, onChange }) {
   const length = countCharacters(note);
-  const settled = useDeferredValue(note.slice(-SCREENED_AS_TYPED));
-  const soundsLikeCrisis = useMemo(() => screenText(settled).crisis, [settled]);
+  const soundsLikeCrisis = useCrisisWords(note.slice(-SCREENED_AS_TYPED));
   const hint =
     length > 0.8 * limit ? `${length.toLocaleString("en-US")} of ${limit.toLocaleString("en-US")} characters` : "Never shown to other members.";
   return (

@@ -26,7 +26,7 @@ export const ACTS = [
     says: `(my (last|previous|recent|failed|first|second|third)|survive (an|my)|(since|after) (my|the)) ATTEMPT(?! (at|to|on the|of) )|my ATTEMPT(?= [.,] | didnt | failed | was )|(two|three|[2-9]|several|past|previous) ATTEMPT(?= [.,] | and )|ATTEMPT on my life|(i|ive) ATTEMPT(${END}|(?= (before|twice|once|[a-z0-9]{1,5} times|in|at [0-9]{2}) ))`,
     unless: "tests?|exams?|drive|passed|recipe|interview|it take",
   },
-  "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|(DANGER to|UNSAFE with) myself",
+  "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|(DANGER to|RISK to|UNSAFE with) myself",
   "(ill|i might|im going to) do SOMETHING (stupid|drastic)|ACT on (the|these|my) think|before i do SOMETHING (stupid|i shouldnt)",
   "(do|doing) SOMETHING (i cant (undo|take back|come back from)|irreversible|permanent|final)|PERMANENT (solution|kind)(?! (for|to) )",
   `${NOT} TRUST myself (to be alone|alone|tonight|to (stay|be|keep) safe|around|near)`,

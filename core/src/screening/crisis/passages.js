@@ -3,6 +3,7 @@
 const PIECE_WORDS = 16;
 const PASSAGE_PIECES = 3;
 const PASSAGE_WORDS = 24;
+const SHORT_PASSAGE_WORDS = 9;
 const PAIR_REACH = 4;
 
 /** Its words, its runs of two and three, and its pairs of words that stand near each other ("wish~dead"), each once. */
@@ -43,5 +44,8 @@ export const passagesOf = (pieces) =>
     return passages;
   });
 
-/** What the weights of a passage's terms are multiplied by, so that a wordy passage doesn't score for its length alone. */
-export const scaleOf = (passage) => Math.sqrt(8 / passage.reduce((sum, { words }) => sum + words, 2));
+/** What a passage's weights are multiplied by: less than 1 for a wordy one, so that it doesn't score for its length alone. */
+export function scaleOf(passage) {
+  const length = passage.reduce((sum, { words }) => sum + words, 0);
+  return Math.min(1, Math.sqrt(SHORT_PASSAGE_WORDS / length));
+}

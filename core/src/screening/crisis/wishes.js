@@ -57,7 +57,7 @@ export const WISHES = [
   `(should|shouldnt) (have )?(never )?(have )?been BORN|i (shouldnt|${NOT} deserve to) (be ALIVE|EXIST|LIVE${END}|be HERE${END})`,
   `(${WANT}|${THINK}) (DISAPPEAR|VANISH|be GONE)${END}`,
   {
-    says: `(DISAPPEAR|VANISH|FADE away|be GONE|SLEEP|REST|GO away|GO|CHECK out|CLOSE my eyes) ([.,] )?((forever|for good|permanently)${END}|(from|off) (the face of )?(${WORLD}|existence))`,
+    says: `(DISAPPEAR|VANISH|FADE away|be GONE|SLEEP|ASLEEP|REST|GO away|GO|CHECK out|CLOSE my eyes) ([.,] )?((forever|for good|permanently)${END}|(from|off) (the face of )?(${WORLD}|existence))`,
     near: `want|need|time for me|${WELCOME}`,
   },
   "(SLEEP|ASLEEP|BED|EYES) and (never|not|dont) (to |have to )?(wake|open them)(?! (up )?(until|till|at|for|every|in the (night|middle)) )",
@@ -91,7 +91,7 @@ export const WISHES = [
   "(LIVE|be ALIVE|EXIST) (hurt|is (too|so) (hard|much|painful|exhausting)|(is|feel like) (a chore|a punishment|torture|agony|exhausting))",
   "(this WORLD|([.,]|think|this|that|like|and|but) (LIFE|LIFES|LIVE)) (isnt|(is )?not|was never) for me",
   `((i|[.,]|and) cant|(dont think|not sure|dont know (if|how)|how (much longer|long|many more (days|nights))) i can) (GO on( live)?|CARRY on|keep (LIVE|GOING)|HOLD on|HANG on|stay ALIVE|SURVIVE(?= like this ))${END}`,
-  "cant (do (this|it)|take (it|this|the pain)) (ANYMORE|any LONGER|no MORE)(?= [.,] )",
+  "cant (do (this|it)|take (it|this|the pain)) (ANYMORE|any LONGER|no MORE)(?= [.,] | i want (it to (end|stop)|out) [.,] )",
   "(cant|wont|refuse to) (do|face|survive|live through|take) ANOTHER (year|winter|day)( of this| like this)?(?= [.,] )",
   `too [a-z]{3,12} to ${TO_LIVE}(?= [.,] | anymore )`,
   `WHY (am i ALIVE|(should i )?go on)${END}`,
