@@ -26,6 +26,13 @@ const acrossPackages = [
 const banned = (...paths) => ({ "no-restricted-imports": ["error", { paths }] });
 const ASYNC_STORAGE = { name: "@react-native-async-storage/async-storage", message: "Go through services/storage." };
 const ICON_BARREL = { name: "lucide-react-native", message: "Import each icon by path, or the bundle gets them all." };
+// Together these would add 260 KB to the web build's first load.
+const PHONE_ONLY = ["react-native-reanimated", "react-native-gesture-handler", "react-native-keyboard-controller", "@gorhom/bottom-sheet"].map(
+  (name) => ({ name, message: "Use it only in a component that has a .web.js twin." }),
+);
+const TWINNED = readdirSync(new URL("./app/src/components", import.meta.url))
+  .filter((name) => name.endsWith(".web.js"))
+  .map((name) => `app/src/components/${name.replace(".web", "")}`);
 const RAW_PARTS = {
   name: "react-native",
   importNames: ["Text", "TextInput", "Alert", "Platform"],
@@ -61,7 +68,7 @@ const phoneEngine = {
   ],
 };
 
-const UNSTYLED = "^(Svg|Circle|Path|Rect|Icon|Modal|Picker|SectionList|LinearGradient|GestureHandlerRootView|Keyboard.*|BottomSheet.*)$";
+const UNSTYLED = "^(Svg|Circle|Path|Rect|Icon|Modal|Picker|SectionList|LinearGradient|GestureRoot|Keyboard.*|BottomSheet.*)$";
 const IGNORED_CLASS_NAME = {
   selector: `JSXOpeningElement:matches([name.object.name='Animated'], [name.name=/${UNSTYLED}/]) > JSXAttribute[name.name='className']`,
   message: "NativeWind isn't wired to this component on a phone. Use style.",
@@ -89,10 +96,11 @@ export default [
   { files: ["**/test/**"], languageOptions: { globals: globals.jest } },
   // Playwright's fixtures call a function named `use`.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
-  { files: ["app/src/**"], ignores: ["app/src/services/storage/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL) },
+  { files: ["app/src/**"], ignores: ["app/src/services/storage/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL, ...PHONE_ONLY) },
+  { files: TWINNED, rules: banned(ASYNC_STORAGE, ICON_BARREL) },
   { files: ["app/src/**", "core/src/**"], ignores: ["**/*.web.js"], rules: phoneEngine },
   { files: ["app/src/**"], rules: { "no-restricted-syntax": ["error", IGNORED_CLASS_NAME] } },
-  { files: ["app/src/scenes/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL, RAW_PARTS) },
+  { files: ["app/src/scenes/**"], rules: banned(ASYNC_STORAGE, ICON_BARREL, RAW_PARTS, ...PHONE_ONLY) },
   {
     files: ["core/src/**"],
     rules: {

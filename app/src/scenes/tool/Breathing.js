@@ -1,9 +1,10 @@
 import { breathAt, breathingSeconds } from "@wellness/core";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import Animated, { Easing, cancelAnimation, useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { Button } from "../../components/Button";
+import { Swell } from "../../components/Swell";
 import { Text } from "../../components/Text";
+import { useReducedMotion } from "../../components/useReducedMotion";
 import { useColours } from "../../theme/useColours";
 import { useStopwatch } from "./useStopwatch";
 
@@ -18,23 +19,22 @@ export function Breathing({ pace }) {
   const { phase, round, secondsLeft } = breathAt(pace, elapsed);
   const { line } = useColours();
   const still = useReducedMotion();
-  const scale = useSharedValue(EMPTY_LUNGS);
-  const swelling = useAnimatedStyle(() => ({ transform: [{ scale: still ? 1 : scale.get() }] }), [still, scale]);
-
-  const lead = useEffectEvent((current) => {
-    AccessibilityInfo.announceForAccessibility(CUES[current]);
-    scale.set(withTiming(current === "in" ? 1 : EMPTY_LUNGS, { duration: secondsLeft * 1000, easing: Easing.inOut(Easing.quad) }));
-  });
 
   useEffect(() => {
-    if (running) lead(phase);
-    return () => cancelAnimation(scale);
-  }, [phase, running, scale]);
+    if (running) AccessibilityInfo.announceForAccessibility(CUES[phase]);
+  }, [phase, running]);
 
   return (
     <View className="items-center gap-2">
       <View className="items-center justify-center rounded-full bg-info" style={{ width: SIZE, height: SIZE }}>
-        <Animated.View testID="breath" style={[CIRCLE, { backgroundColor: line }, swelling]} />
+        <Swell
+          testID="breath"
+          from={still ? 1 : EMPTY_LUNGS}
+          to={phase === "in" ? 1 : EMPTY_LUNGS}
+          seconds={secondsLeft}
+          moving={running && !still}
+          style={[CIRCLE, { backgroundColor: line }]}
+        />
         <Text variant="section" plain role="status" maxFontSizeMultiplier={1.6}>
           {running || done ? CUES[phase] : "Paused"}
         </Text>
