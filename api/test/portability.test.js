@@ -1,4 +1,4 @@
-import { RECORD_TYPES, dayOf, findPatterns, planImport, readImportFile } from "@wellness/core";
+import { RECORD_TYPES, dayOf, findPatterns, importPlanSteps, runSteps } from "@wellness/core";
 import { aCheckIn, clientOf } from "./support/client.js";
 import { startTestServer } from "./support/server.js";
 
@@ -40,7 +40,7 @@ describe("GET /me/export", () => {
 
   test("imports into another account with nothing lost", async () => {
     const original = await openSample();
-    const plan = planImport(readImportFile(JSON.stringify(original)), { diary: { list: () => [], find: () => undefined }, now: server.now() });
+    const plan = runSteps(importPlanSteps(JSON.stringify(original), { diary: { list: () => [], find: () => undefined }, now: server.now() }));
     const member = await server.signUp();
     expect((await member.post("/sync", { changes: plan.fresh }).expect(200)).body.refused).toEqual([]);
 

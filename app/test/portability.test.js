@@ -9,6 +9,7 @@ import { momentNow } from "../src/services/clock";
 import { clearCachedFiles, pickTextFile, saveTextFile } from "../src/services/files";
 import { newId } from "../src/services/ids";
 import { listRecords } from "../src/stores/diary";
+import { previewImport } from "../src/stores/imports";
 import { signOut } from "../src/stores/session";
 import { goTo, killApp, launchApp, launchSignedIn, press } from "./support/app";
 import { installFakeApi } from "./support/fakeApi";
@@ -122,4 +123,33 @@ test("the summary is printed on the country's paper, and shared as a named PDF w
   expect(shared.text).not.toContain("private words");
   expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
   expect(cachedFiles()).not.toContain("1.pdf");
+});
+
+describe("the preview of a long file", () => {
+  const rows = Array.from({ length: 2000 }, (_, index) => `${new Date(Date.UTC(2025, 0, -index)).toISOString().slice(0, 10)},20:00,good`);
+  const text = ["full_date,time,mood", ...rows].join("\n");
+  let clock;
+
+  // Every step seems slow, however fast the machine is.
+  beforeEach(async () => {
+    await launchSignedIn(installFakeApi());
+    let now = performance.now();
+    clock = jest.spyOn(performance, "now").mockImplementation(() => (now += 100));
+  });
+  afterEach(() => clock.mockRestore());
+
+  test("lets other work run while it is made", async () => {
+    let turns = 0;
+    const timer = setInterval(() => turns++);
+    const plan = await act(() => previewImport(text, { signal: new AbortController().signal }));
+    clearInterval(timer);
+    expect(plan.fresh).toHaveLength(2000);
+    expect(turns).toBeGreaterThan(20);
+  });
+
+  test("stops when it is no longer wanted", async () => {
+    const reading = new AbortController();
+    setTimeout(() => reading.abort(), 5);
+    expect(await act(() => previewImport(text, { signal: reading.signal }))).toBeNull();
+  });
 });

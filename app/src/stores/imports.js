@@ -1,7 +1,8 @@
-import { changesForImport, changesForUndo, planImport, readImportFile, receiptFor } from "@wellness/core";
+import { changesForImport, changesForUndo, importPlanSteps, receiptFor } from "@wellness/core";
 import { create } from "zustand";
 import { momentAt } from "../services/clock";
 import { newId } from "../services/ids";
+import { pause, runInSlices } from "../services/slices";
 import { accountValue } from "../services/storage/values";
 import { createAccountStore } from "./accountStore";
 import { findRecord, listRecords, saveRecords, syncNow, wholeDiaryRead } from "./diary";
@@ -20,7 +21,6 @@ export const useImports = createAccountStore("imports", { past: [] });
 /** `{ label, done }` while an import or an undo runs, with `done` from 0 to 1. It carries on if the screen is left. */
 export const useImportProgress = create(() => ({ label: null, done: 0 }));
 
-const nextFrame = () => new Promise((resolve) => setTimeout(resolve));
 const savePast = (change) => useImports.save({ past: change(useImports.getState().past) });
 const partsOf = ({ parts }) => Array.from({ length: parts }, (_, part) => part);
 
@@ -37,7 +37,7 @@ async function withProgress(label, work) {
 async function inParts(entry, work) {
   const { id: userId } = useSession.getState().user;
   for (const part of partsOf(entry)) {
-    await nextFrame();
+    await pause();
     if (useSession.getState().user?.id !== userId) throw new Error("You have been signed out.");
     await work(part);
     useImportProgress.setState({ done: (part + 1) / entry.parts });
@@ -65,11 +65,11 @@ export function catchUpBeforeImport() {
   return Promise.race([syncNow(), waited]).finally(() => clearTimeout(timer));
 }
 
-/** The plan for a file's text. Throws, naming the cause, if it can't be read. */
-export async function previewImport(text, dateOrder) {
-  await Promise.all([wholeDiaryRead(), nextFrame()]);
+/** The plan for a file's text, or null if `signal` aborts it. Throws, naming the cause, if it can't be read. */
+export async function previewImport(text, { dateOrder, signal }) {
+  await wholeDiaryRead();
   const offsetAt = (day, time) => momentAt(day, time).utcOffsetMin;
-  return planImport(readImportFile(text, { dateOrder }), { diary: wholeDiary, offsetAt, now: Date.now() });
+  return runInSlices(importPlanSteps(text, { dateOrder, diary: wholeDiary, offsetAt, now: Date.now() }), signal);
 }
 
 // Each part is noted before it is saved, so an import that is cut short can be undone too.

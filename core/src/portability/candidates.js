@@ -6,6 +6,7 @@ import { InputError } from "../input.js";
 import { parseRecord } from "../records/parse.js";
 import { identifyCheckIns } from "./identity.js";
 import { collectProblem } from "./readFile.js";
+import { mapInSteps } from "./steps.js";
 
 const MOOD_UNTIL_MAPPED = 3;
 
@@ -26,7 +27,7 @@ function checkInFrom({ day, time, moodName, mood, activities, note, own }, { off
   return parseRecord("checkIn", fields, now);
 }
 
-export function candidatesFromRows(rows, { diary, ...clock }, problems) {
+export function* candidatesFromRows(rows, { diary, ...clock }, problems) {
   const linesById = new Map();
   function toCandidate({ entry, line, untimed }) {
     const id = entry.own?.id;
@@ -36,16 +37,16 @@ export function candidatesFromRows(rows, { diary, ...clock }, problems) {
     const isMapped = !entry.own || entry.mood === null;
     return { type: "checkIn", record, untimed, ...(isMapped && { moodName: entry.moodName, suggestedMood: entry.mood }) };
   }
-  const candidates = rows.map((row) => collectProblem(problems, row.line, () => toCandidate(row))).filter(Boolean);
+  const candidates = (yield* mapInSteps(rows, (row) => collectProblem(problems, row.line, () => toCandidate(row)))).filter(Boolean);
 
   const unnamed = candidates.map(({ record }) => record).filter(({ id }) => id === NIL);
-  for (const [record, id] of identifyCheckIns(unnamed, diary, linesById)) record.id = id;
+  for (const [record, id] of yield* identifyCheckIns(unnamed, diary, linesById)) record.id = id;
   return candidates;
 }
 
-export function candidatesFromArchive(items, { now }, problems) {
+export function* candidatesFromArchive(items, { now }, problems) {
   const byKey = new Map();
-  for (const { type, record: input, place } of items) {
+  yield* mapInSteps(items, ({ type, record: input, place }) => {
     const record = collectProblem(
       problems,
       null,
@@ -53,6 +54,6 @@ export function candidatesFromArchive(items, { now }, problems) {
       `Record ${place} under ${JSON.stringify(type.slice(0, 40))}: `,
     );
     if (record && !record.deletedAt) byKey.set(`${type} ${record.id}`, { type, record });
-  }
+  });
   return [...byKey.values()];
 }

@@ -1,6 +1,7 @@
 import { addDays, dayToNumber, isDay, weekdayOf } from "../days.js";
 import { InputError, firstCharacters } from "../input.js";
 import { monthNamedIn, weekdayNamedIn } from "./calendarNames.js";
+import { mapInSteps } from "./steps.js";
 
 /** The file can be read once the person says which comes first. `sample` is a date as written, with its `dayFirst` and `monthFirst` readings. */
 export class DateOrderError extends InputError {
@@ -65,7 +66,7 @@ function orderFromNames({ cells, dayFirst, monthFirst }) {
   return fits(dayFirst) === fits(monthFirst) ? null : fits(dayFirst) ? "dayFirst" : "monthFirst";
 }
 
-function decideOrder(open) {
+function* decideOrder(open) {
   const describe = ({ written, line }) => `${quoted(written)} on line ${line}`;
   const { written, dayFirst, monthFirst } = open.find((row) => row.dayFirst && row.monthFirst) ?? open[0];
   const sample = { written, dayFirst, monthFirst };
@@ -76,19 +77,19 @@ function decideOrder(open) {
   }
   if (onlyDayFirst || onlyMonthFirst) return onlyDayFirst ? "dayFirst" : "monthFirst";
 
-  const orders = [...new Set(open.map(orderFromNames))].filter(Boolean);
+  const orders = [...new Set(yield* mapInSteps(open, orderFromNames))].filter(Boolean);
   if (orders.length === 1) return orders[0];
   throw new DateOrderError(`Nothing in the file tells the day from the month, as in ${describe(open[0])}. Say which comes first.`, sample);
 }
 
 /** Each row's day, or null. Day and month are told apart once for the whole file; `dateOrder` is "dayFirst" or "monthFirst". */
-export function readDays(rows, dateOrder) {
-  const readings = rows.map(({ line, cells }) => {
+export function* readDays(rows, dateOrder) {
+  const readings = yield* mapInSteps(rows, ({ line, cells }) => {
     const written = writtenDate(cells);
     return { line, cells, written, ...readingsOf(written) };
   });
   const open = readings.filter((reading) => reading.day === undefined);
-  const order = open.length > 0 && (dateOrder ?? decideOrder(open));
+  const order = open.length > 0 && (dateOrder ?? (yield* decideOrder(open)));
   return readings.map((reading) => (reading.day === undefined ? reading[order] : reading.day));
 }
 

@@ -5,6 +5,7 @@ import { noteOf, tagsOf } from "../checkIns/overflow.js";
 import { tagKey } from "../checkIns/vocabulary.js";
 import { MINUTE_MS, wallClockOf } from "../days.js";
 import { groupBy } from "./groupBy.js";
+import { groupInSteps, mapInSteps } from "./steps.js";
 
 // Changing this would double every diary that is imported again.
 const NAMESPACE = Uint8Array.from([0x6b, 0x1e, 0x52, 0xc4, 0x0d, 0x37, 0x4a, 0x8f, 0x9c, 0x21, 0x7e, 0x55, 0xb3, 0x08, 0xd9, 0x46]);
@@ -60,15 +61,16 @@ function identifyMinute({ minute, rows, find, neighbours, claimed }, ids) {
  * A Map from each check-in without an id, given in file order, to its id: that of the stored record that it repeats, or a new one.
  * `claimed` holds the ids that other rows of the file bring with them.
  */
-export function identifyCheckIns(checkIns, diary, claimed) {
+export function* identifyCheckIns(checkIns, diary, claimed) {
   const ids = new Map();
   if (checkIns.length === 0) return ids;
   const live = diary.list("checkIn").filter(({ id }) => !claimed.has(id));
   const find = (id) => diary.find("checkIn", id);
-  const liveByMinute = groupBy(live, minuteOf);
+  const liveByMinute = yield* groupInSteps(live, minuteOf);
   // Exports list the newest first, so counting from the bottom keeps places steady as a diary grows.
-  for (const [minute, rows] of groupBy([...checkIns].reverse(), minuteOf)) {
+  const rowsByMinute = yield* groupInSteps([...checkIns].reverse(), minuteOf);
+  yield* mapInSteps(rowsByMinute, ([minute, rows]) => {
     identifyMinute({ minute, rows, find, neighbours: liveByMinute.get(minute) ?? [], claimed }, ids);
-  }
+  });
   return ids;
 }

@@ -6,7 +6,8 @@ import { candidatesFromArchive, candidatesFromRows } from "./candidates.js";
 import { groupBy } from "./groupBy.js";
 import { contentKey } from "./identity.js";
 import { IMPORT_LIMITS } from "./limits.js";
-import { byLine } from "./readFile.js";
+import { byLine, readImportFile } from "./readFile.js";
+import { groupInSteps, mapInSteps } from "./steps.js";
 
 // An undo dates its tombstones to the start of time, "as if never there". That tells them from deletes made by hand, on any device.
 const NEVER_THERE = new Date(0).toISOString();
@@ -40,27 +41,29 @@ function moodNamesOf(candidates, checkInsHere) {
     .sort((a, b) => b.count - a.count);
 }
 
-function spanOf(candidates) {
-  const days = candidates.filter(({ type }) => type === "checkIn").map(({ record }) => dayNumberOf(record));
+function* spanOf(candidates) {
+  const checkIns = candidates.filter(({ type }) => type === "checkIn");
+  const days = yield* mapInSteps(checkIns, ({ record }) => dayNumberOf(record));
   if (days.length === 0) return null;
   return { from: numberToDay(days.reduce((a, b) => Math.min(a, b))), to: numberToDay(days.reduce((a, b) => Math.max(a, b))) };
 }
 
 /**
- * What importing a file from `readImportFile` would do. Records that are here already are never changed.
+ * Steps that end in what importing a file's text would do. Records that are here already are never changed.
  * `diary` has `list(type)`, and `find(type, id)`, which gives tombstones too.
- * `offsetAt(day, time)` is the device's offset from UTC back then.
+ * `offsetAt(day, time)` is the device's offset from UTC back then. `dateOrder` answers a DateOrderError.
  */
-export function planImport(file, { diary, offsetAt, now }) {
+export function* importPlanSteps(text, { dateOrder, diary, offsetAt, now }) {
+  const file = yield* readImportFile(text, dateOrder);
   const problems = [...file.problems];
   const candidates = file.items
-    ? candidatesFromArchive(file.items, { now }, problems)
-    : candidatesFromRows(file.rows, { diary, offsetAt, now }, problems);
-  const groups = groupBy(candidates, (candidate) => standingOf(candidate, diary.find(candidate.type, candidate.record.id)));
+    ? yield* candidatesFromArchive(file.items, { now }, problems)
+    : yield* candidatesFromRows(file.rows, { diary, offsetAt, now }, problems);
+  const groups = yield* groupInSteps(candidates, (candidate) => standingOf(candidate, diary.find(candidate.type, candidate.record.id)));
   const [fresh, deleted, same, differing] = ["fresh", "deleted", "same", "differing"].map((standing) => groups.get(standing) ?? []);
   return {
     source: file.source,
-    span: spanOf(candidates),
+    span: yield* spanOf(candidates),
     fresh,
     deleted,
     alreadyHere: same.length + differing.length,

@@ -4,6 +4,7 @@ import { quoted, readDays, readTime, writtenDate, writtenTime } from "./dates.js
 import { DAYLIO_COLUMNS, readDaylioCells } from "./daylio.js";
 import { requireImportSize } from "./limits.js";
 import { OWN_COLUMNS, isOwnCsv, readOwnCells } from "./ownCsv.js";
+import { mapInSteps, runSteps } from "./steps.js";
 import { readTable } from "./table.js";
 
 const TIME_WHEN_NONE = "12:00";
@@ -49,28 +50,26 @@ export function collectProblem(problems, line, read, prefix = "") {
   }
 }
 
-function readCsv(text, dateOrder) {
-  const { columns, rows: tableRows, problems } = readTable(text, [...new Set([...DAYLIO_COLUMNS, ...OWN_COLUMNS])]);
+function* readCsv(text, dateOrder) {
+  const { columns, rows: tableRows, problems } = yield* readTable(text, [...new Set([...DAYLIO_COLUMNS, ...OWN_COLUMNS])]);
   const [source, readCells] = isOwnCsv(columns) ? ["csv", readOwnCells] : ["daylio", readDaylioCells];
-  const days = readDays(tableRows, dateOrder);
-  const rows = tableRows
-    .map(({ line, cells }, index) => ({
-      line,
-      untimed: !writtenTime(cells),
-      entry: collectProblem(problems, line, () => readEntry(cells, days[index], readCells)),
-    }))
-    .filter(({ entry }) => entry);
-  return { source, rows, problems: problems.sort(byLine) };
+  const days = yield* readDays(tableRows, dateOrder);
+  const rows = yield* mapInSteps(tableRows, ({ line, cells }, index) => ({
+    line,
+    untimed: !writtenTime(cells),
+    entry: collectProblem(problems, line, () => readEntry(cells, days[index], readCells)),
+  }));
+  return { source, rows: rows.filter(({ entry }) => entry), problems: problems.sort(byLine) };
 }
 
 /** A CSV diary, from Daylio or from this app. `dateOrder` answers a DateOrderError. */
 export function readMoodFile(text, { dateOrder } = {}) {
-  const { rows, problems } = readCsv(checkedText(text), dateOrder);
+  const { rows, problems } = runSteps(readCsv(checkedText(text), dateOrder));
   return { entries: rows.map(({ entry }) => entry), problems };
 }
 
-/** Any file that can be imported, ready for `planImport`. Its `source` is "daylio", "csv" or "archive". */
-export function readImportFile(text, { dateOrder } = {}) {
+/** Any file that can be imported. Its `source` is "daylio", "csv" or "archive". */
+export function* readImportFile(text, dateOrder) {
   const content = checkedText(text);
-  return /^\s*\{/.test(content) ? { source: "archive", items: readArchive(content), problems: [] } : readCsv(content, dateOrder);
+  return /^\s*\{/.test(content) ? { source: "archive", items: readArchive(content), problems: [] } : yield* readCsv(content, dateOrder);
 }

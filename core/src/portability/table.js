@@ -7,6 +7,8 @@ const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_CHARACTERS = 20_000;
 // Each broken quote restarts the parser, so their number is bounded.
 const MOST_BROKEN_QUOTES = 200;
+// So does each step, and a phone copies the rest of the text to do so.
+const ROWS_IN_A_STEP = 2000;
 
 const columnName = (cell) =>
   cell
@@ -42,12 +44,13 @@ function countBreaks(text, newline, from, to) {
 }
 
 /** Calls `take(cells, line)` for each row. A broken quote would swallow the rows below it, so reading starts again on the next line. */
-function eachRow(text, { delimiter, newline, line: headerLine, end }, take) {
+function* eachRow(text, { delimiter, newline, line: headerLine, end }, take) {
   const brokenLines = [];
   let [rest, line] = [text.slice(end), headerLine + 1];
   while (rest) {
-    const part = rest;
-    let rowStart = 0;
+    // Joined exports have byte order marks inside. The parser would drop a leading one, and its cursor would be off.
+    const part = rest.replace(/^\ufeff+/, "");
+    let [rowStart, rowCount] = [0, 0];
     rest = "";
     const step = ({ data, errors, meta }, parser) => {
       if (errors.length > 0) {
@@ -59,24 +62,29 @@ function eachRow(text, { delimiter, newline, line: headerLine, end }, take) {
       take(data, line);
       line += countBreaks(part, newline, rowStart, meta.cursor);
       rowStart = meta.cursor;
+      if (++rowCount < ROWS_IN_A_STEP) return;
+      rest = part.slice(rowStart);
+      parser.abort();
     };
-    Papa.parse(part, { delimiter, newline, step });
+    // Fast mode would split all the remaining text at each restart.
+    Papa.parse(part, { delimiter, newline, step, fastMode: false });
     if (brokenLines.length > MOST_BROKEN_QUOTES) {
       throw new InputError(`Too many rows have a stray quotation mark, starting on line ${brokenLines[0]}. Export the file again.`);
     }
+    yield;
   }
   return brokenLines;
 }
 
 /** Gives `{ columns, rows, problems }`. A row is `{ line, cells }`, with the wanted cells by column name; a missing one is empty. */
-export function readTable(text, wantedColumns) {
+export function* readTable(text, wantedColumns) {
   const header = findHeader(text);
   const { columns } = header;
   const places = wantedColumns.map((name) => [name, columns.indexOf(name)]);
   const moodPlace = columns.indexOf("mood");
   const [rows, problems] = [[], []];
 
-  const brokenLines = eachRow(text, header, (values, line) => {
+  const brokenLines = yield* eachRow(text, header, (values, line) => {
     const repeatsHeader = columnName(values[moodPlace] ?? "") === "mood" && hasDates(values.map(columnName));
     if (repeatsHeader || values.every(isBlank)) return;
     requireImportRows(rows.length + problems.length + 1);

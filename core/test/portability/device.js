@@ -1,4 +1,4 @@
-import { RECORD_TYPES, changesForImport, changesForUndo, planImport, readImportFile, receiptFor, versionOf } from "../../src/index.js";
+import { RECORD_TYPES, changesForImport, changesForUndo, importPlanSteps, receiptFor, runSteps, versionOf } from "../../src/index.js";
 
 export const NOW = Date.parse("2026-06-15T12:00:00Z");
 
@@ -11,7 +11,7 @@ export function aDevice({ utcOffsetMin = 0 } = {}) {
   const write = (changes) => changes.forEach(({ type, record }) => storedOf(type).set(record.id, record));
   const live = (type = "checkIn") => [...storedOf(type).values()].filter((record) => !record.deletedAt);
   const diary = { list: live, find: (type, id) => storedOf(type).get(id) };
-  const plan = (text) => planImport(readImportFile(text), { diary, offsetAt: () => utcOffsetMin, now: NOW });
+  const plan = (text) => runSteps(importPlanSteps(text, { diary, offsetAt: () => utcOffsetMin, now: NOW }));
   const stamp = new Date(NOW).toISOString();
 
   return {

@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { DateOrderError, IMPORT_LIMITS, InputError, decodeImportFile, readImportFile, readMoodFile } from "../../src/index.js";
+import { DateOrderError, IMPORT_LIMITS, InputError, decodeImportFile, readMoodFile } from "../../src/index.js";
+import { aDevice } from "./device.js";
 import { daylio } from "./device.js";
 
 const column = (name, text, options) => readMoodFile(text, options).entries.map((entry) => entry[name]);
@@ -99,7 +100,7 @@ test.each([
   ['{"format":"wellness-export","version":2}', /newer version/],
   ['{"format":"wellness-export","version":1,"records":{"checkIn":5}}', /can't be found/],
 ])("a file that can't be read says why: %j", (text, cause) => {
-  expect(() => readImportFile(text)).toThrow(cause);
+  expect(() => aDevice().plan(text)).toThrow(cause);
 });
 
 test("bytes that aren't UTF-8 text are refused by name", () => {

@@ -18,7 +18,7 @@ const DAYLIO_STEPS = [
   "Come back here and choose that file.",
 ];
 
-function PastImport({ entry }) {
+function PastImport({ entry, busy }) {
   const { fileName, importedAt, count } = entry;
   return (
     <Card>
@@ -29,7 +29,8 @@ function PastImport({ entry }) {
           {count === null ? "Stopped part-way. Choose the file again to finish." : `${plural(count, "entry", "entries")} added`}
         </Text>
       </View>
-      <UndoImport entry={entry} />
+      {/* An undo would change the diary under the preview that is being made. */}
+      <UndoImport entry={entry} disabled={busy} />
     </Card>
   );
 }
@@ -67,7 +68,7 @@ export function ChooseFile({ busy, error, onChoose }) {
       {past.length > 0 && (
         <Section title="Recent imports">
           {past.map((entry) => (
-            <PastImport key={entry.id} entry={entry} />
+            <PastImport key={entry.id} entry={entry} busy={busy} />
           ))}
         </Section>
       )}

@@ -1,5 +1,5 @@
 import { DateOrderError } from "@wellness/core";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Card } from "../../components/Card";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Screen } from "../../components/Screen";
@@ -31,11 +31,19 @@ function Progress({ label }) {
 export function ImportScreen() {
   const [{ file, question, plan, outcome, error }, setStep] = useState(START);
   const running = useImportProgress((state) => state.label);
-  const startOver = () => setStep(START);
+  const reading = useRef(null);
+  useEffect(() => () => reading.current?.abort(), []);
+
+  function startOver() {
+    reading.current?.abort();
+    setStep(START);
+  }
 
   async function read(picked, dateOrder) {
+    reading.current = new AbortController();
     try {
-      setStep({ file: { name: picked.name }, plan: await previewImport(picked.text, dateOrder) });
+      const planned = await previewImport(picked.text, { dateOrder, signal: reading.current.signal });
+      if (planned) setStep({ file: { name: picked.name }, plan: planned });
     } catch (failure) {
       setStep(failure instanceof DateOrderError ? { file: picked, question: failure } : { error: failure });
     }

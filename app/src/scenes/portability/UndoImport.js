@@ -6,7 +6,7 @@ import { ConfirmSheet } from "../../components/Sheet";
 import { showFailure, showToast } from "../../services/toast";
 import { undoImport } from "../../stores/imports";
 
-export function UndoImport({ entry, variant = "outlined", onUndone }) {
+export function UndoImport({ entry, variant = "outlined", disabled, onUndone }) {
   const [asking, setAsking] = useState(false);
 
   // The progress bar takes this button's place meanwhile, so the outcome goes in a toast.
@@ -22,7 +22,7 @@ export function UndoImport({ entry, variant = "outlined", onUndone }) {
 
   return (
     <>
-      <Button label="Undo this import" variant={variant} icon={Undo2} onPress={() => setAsking(true)} />
+      <Button label="Undo this import" variant={variant} icon={Undo2} disabled={disabled} onPress={() => setAsking(true)} />
       <ConfirmSheet open={asking} title="Undo this import?" confirmLabel="Remove the entries" onConfirm={undo} onClose={() => setAsking(false)}>
         What came from {entry.fileName} is removed from all your devices, except entries that you have edited since. Importing the file again brings
         it back.

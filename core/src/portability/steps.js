@@ -1,0 +1,27 @@
+// A long file is read by generators that yield every so often, so that the caller can let the screen draw in between.
+import { groupBy } from "./groupBy.js";
+
+const STEP_SIZE = 250;
+
+/** `items.map(change)`, in steps. */
+export function* mapInSteps(items, change) {
+  const results = [];
+  for (const item of items) {
+    if (results.push(change(item, results.length)) % STEP_SIZE === 0) yield;
+  }
+  return results;
+}
+
+/** `groupBy(items, keyOf)`, in steps. */
+export function* groupInSteps(items, keyOf) {
+  const keys = yield* mapInSteps(items, keyOf);
+  let index = 0;
+  return groupBy(items, () => keys[index++]);
+}
+
+/** The result of `steps`, run without a pause. */
+export function runSteps(steps) {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
