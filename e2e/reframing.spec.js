@@ -104,6 +104,29 @@ test("words survive a reload in mid-step, and the record picks up where it stopp
   expect(await storedRecords(member, "activityCompletion")).toEqual([]);
 });
 
+test("each press of the browser's Back does something: a step, the way out, and then the tab before", async ({ page, member }) => {
+  // A refused Back is undone by a move forward, and the next press has to come after that.
+  async function backOneStep(step) {
+    await page.evaluate(() => {
+      let moves = 0;
+      history.back();
+      return new Promise((resolve) => addEventListener("popstate", () => ++moves === 2 && setTimeout(resolve)));
+    });
+    await expect(shown(page, `Step ${step} of 6`)).toBeVisible();
+  }
+  await signIn(page, member);
+  await startRecord(page);
+  await writeFirstSteps(page);
+  await backOneStep(2);
+  await backOneStep(1);
+  await page.goBack();
+  await expect(page.getByLabel("Search the library")).toBeVisible();
+  await expect(page).toHaveURL("/explore");
+  await page.goBack();
+  await expect(page.getByRole("tab", { name: "Home" })).toHaveAttribute("aria-selected", "true");
+  await expect.poll(() => storedRecords(member, "thoughtRecord")).toMatchObject([{ situation: SITUATION, thought: THOUGHT }]);
+});
+
 test("crisis words show the help card with no network, and are kept like any others", async ({ page, context, member }) => {
   await signIn(page, member);
   await startRecord(page);
