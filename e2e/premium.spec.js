@@ -43,6 +43,13 @@ test("Acceptance check 10: with the country set to DE, the Paywall has no plan c
   await member.post("/plan-check", { carrier: "demo", memberId: "TEST12345", dob: "1990-01-31", zip: "10001" }).expect(403);
 });
 
+test("on a small phone, the plan check shows without scrolling, clear of the Subscribe button", async ({ page, member }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await wantPremiumTool(page, member);
+  await expect(button(page, SUBSCRIBE)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, "Check my health plan")).toBeInViewport({ ratio: 1 });
+});
+
 test("a purchase lands on the tool that was wanted, and shows in Profile", async ({ page, member }) => {
   const tool = await wantPremiumTool(page, member);
   await page.getByRole("radio", { name: "$59.99 a year" }).click();

@@ -83,15 +83,16 @@ export function PaywallScreen({ navigation, route }) {
       <OfflineBanner>{isFree ? "Connect to subscribe, restore or check your plan." : "Premium keeps working."}</OfflineBanner>
       <Introduction {...INTRODUCTIONS[entitlement.tier]} {...(isFree && wanted && { text: `${wanted.title} is part of Premium.` })} />
       <PremiumStatus />
-      {isFree && <Comparison />}
-      {(isFree || chosen) && <PlanChoice offer={{ ...offer, plans: offer.plans && plans }} chosen={chosen} onChoose={setChosenId} />}
-      {!isFree && buyButton}
+      {/* Before the prices, so that on a small screen nobody pays without seeing it. */}
       {offersPlanCheck(country) && !entitlement.plan?.active && (
         <Card surface="tint">
           <Text>Some U.S. health plans include Premium at no cost to you.</Text>
           <Button label="Check my health plan" variant="outlined" icon={HeartPulse} onPress={() => navigation.navigate("PlanCheck", { next })} />
         </Card>
       )}
+      {isFree && <Comparison />}
+      {(isFree || chosen) && <PlanChoice offer={{ ...offer, plans: offer.plans && plans }} chosen={chosen} onChoose={setChosenId} />}
+      {!isFree && buyButton}
       <View className="flex-row flex-wrap justify-center">
         <Button label="Restore purchase" variant="text" disabled={!online || purchase.busy} busy={restore.busy} onPress={restore.run} />
         <Button label="Terms" variant="text" onPress={() => navigation.navigate("Terms")} />
