@@ -1,7 +1,6 @@
 import fc from "fast-check";
 import { DateOrderError, IMPORT_LIMITS, InputError, decodeImportFile, readMoodFile } from "../../src/index.js";
-import { aDevice } from "./device.js";
-import { daylio } from "./device.js";
+import { aDevice, daylio } from "./device.js";
 
 const column = (name, text, options) => readMoodFile(text, options).entries.map((entry) => entry[name]);
 const withDates = (...dates) => daylio(...dates.map((date) => `"${date}",20:00,good,,`));
