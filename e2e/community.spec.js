@@ -229,3 +229,14 @@ test("a long board and a long chat read on, page by page, to their beginning", a
   await say(page, "Back at the end");
   await expect(shown(page, "Back at the end")).toBeInViewport();
 });
+
+test("changing name doesn't dodge a block from a board that still shows the old one", async ({ page, server }) => {
+  const [ana, ben] = await Promise.all([joinCommunity(server), joinCommunity(server)]);
+  const board = await boardAt(ana, 5);
+  await postAs(ben, board, "Catch me if you can");
+  await openPlace(page, ana, board);
+  await button(page, `Report or block ${ben.handle}`).click();
+  await ben.put("/me/pseudonym", { handle: newHandle(), acceptedTerms: true }).expect(200);
+  await button(page, `Block ${ben.handle}`).click();
+  await expect(heading(page, "No posts here yet")).toBeVisible();
+});

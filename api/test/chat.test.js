@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@wellness/core";
 import { clientOf, PASSWORD } from "./support/client.js";
 import { spawnServer } from "./support/command.js";
-import { appointModerator, joinCommunity, openSocket, reportFromMany } from "./support/community.js";
+import { appointModerator, joinCommunity, newHandle, openSocket, reportFromMany } from "./support/community.js";
 import { POSTGRES_URL } from "./support/database.js";
 import { startTestServer } from "./support/server.js";
 
@@ -108,6 +108,14 @@ test("a deleted account's messages leave the open rooms that hold them", async (
   expect((await history(ben))[0]).toMatchObject({ id, text: "[deleted]", authorHandle: null });
   await elsewhere.say("Anything new?");
   expect(elsewhere.heard("stale")).toEqual([]);
+});
+
+test("a change of name reaches the open rooms that show the old one", async () => {
+  const [anas, bens, handle] = [await enter(ana), await enter(ben), newHandle()];
+  await anas.say("Hello");
+  await ana.put("/me/pseudonym", { handle, acceptedTerms: true }).expect(200);
+  await bens.until("stale");
+  expect((await history(ben))[0]).toMatchObject({ text: "Hello", authorHandle: handle });
 });
 
 test("a block silences someone in a room that is open, and in one opened later", async () => {

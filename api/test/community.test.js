@@ -37,6 +37,12 @@ describe("pseudonyms", () => {
     await pick(ana, "quiet owl").expect(200);
   });
 
+  test("asking for a taken name doesn't use up the day's ten changes", async () => {
+    for (let count = 0; count < 10; count++) await pick(ana, ben.handle).expect(409);
+    for (let count = 0; count < 10; count++) await pick(ana, newHandle()).expect(200);
+    await pick(ana, newHandle()).expect(429);
+  });
+
   test("of two people who ask for one name at once, one gets it", async () => {
     const handle = newHandle();
     expect((await Promise.all([pick(ana, handle), pick(ben, handle)])).map(({ status }) => status).sort()).toEqual([200, 409]);

@@ -114,6 +114,21 @@ test("a suspended handle can't write or rename, keeps self-care, and can be rein
   for (const attempt of tries) await attempt().expect(200);
 });
 
+test("a block or a suspension finds an item's author under a new name, and spares whoever took the old one", async () => {
+  const renamed = newHandle();
+  await author.put("/me/pseudonym", { handle: renamed, acceptedTerms: true }).expect(200);
+  const [blocker] = await Promise.all([joinCommunity(server), joinCommunity(server, author.handle)]);
+  const seen = `${author.handle}?item=${target.targetId}`;
+  expect((await blocker.put(`/me/blocks/${seen}`).expect(200)).body.blocked).toEqual([renamed]);
+  expect((await moderator.put(`/moderation/suspensions/${seen}`).expect(200)).body).toEqual({ handle: renamed, suspended: true });
+});
+
+test("deleting an item doesn't save its author from a block", async () => {
+  const blocker = await joinCommunity(server);
+  await author.delete(`/posts/${target.targetId}`).expect(200);
+  expect((await blocker.put(`/me/blocks/${author.handle}?item=${target.targetId}`).expect(200)).body.blocked).toEqual([author.handle]);
+});
+
 test("each action is recorded", async () => {
   for (const action of ["hide", "restore", "dismiss"]) await review(action);
   for (const method of ["put", "delete"]) await moderator[method](`/moderation/suspensions/${author.handle}`).expect(200);

@@ -25,9 +25,14 @@ export async function choosePseudonym(choice) {
   await useCommunity.refresh();
 }
 
-export async function setBlocked(handle, blocked) {
-  await useCommunity.save(await api[blocked ? "put" : "delete"](`/me/blocks/${encodeURIComponent(handle)}`));
+// A name on screen may be out of date, so something that they wrote says who is meant.
+const memberPath = (handle, itemId) => encodeURIComponent(handle) + (itemId ? `?item=${itemId}` : "");
+
+export async function setBlocked(handle, blocked, itemId) {
+  await useCommunity.save(await api[blocked ? "put" : "delete"](`/me/blocks/${memberPath(handle, itemId)}`));
 }
+
+export const setSuspended = (handle, suspended, itemId) => api[suspended ? "put" : "delete"](`/moderation/suspensions/${memberPath(handle, itemId)}`);
 
 export async function dismissNotice(id) {
   await api.delete(`/me/notices/${id}`);

@@ -1,6 +1,6 @@
 import { InputError } from "@wellness/core";
 import { and, eq } from "drizzle-orm";
-import { pseudonymNamed } from "./pseudonyms.js";
+import { pseudonymMeant } from "./pseudonyms.js";
 import { blocks, pseudonyms } from "./tables.js";
 
 const MOST_BLOCKS = 1000;
@@ -15,8 +15,8 @@ export const blockedBy = (db, userId) =>
 
 export const blockedHandles = async (db, userId) => (await blockedBy(db, userId)).map(({ handle }) => handle);
 
-export async function setBlocked({ db, live }, userId, handle, blocked) {
-  const { userId: blockedId } = await pseudonymNamed(db, handle);
+export async function setBlocked({ db, live }, userId, who, blocked) {
+  const { userId: blockedId } = await pseudonymMeant(db, who);
   if (blockedId === userId) throw new InputError("You can't block yourself.");
   if (blocked && (await db.$count(blocks, eq(blocks.userId, userId))) >= MOST_BLOCKS)
     throw new InputError(`You can block up to ${MOST_BLOCKS} members.`);

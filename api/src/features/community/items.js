@@ -56,6 +56,14 @@ export async function countReply(transaction, item, change) {
     .where(eq(items.id, item.parentId));
 }
 
+export async function groupsWrittenIn(db, userId) {
+  const groups = await db
+    .selectDistinct({ id: items.parentId })
+    .from(items)
+    .where(and(eq(items.authorId, userId), eq(items.kind, "message")));
+  return groups.map(({ id }) => id);
+}
+
 export async function requireBoard(context, id) {
   if (!(await publishedItem(context, "boards", id))) throw gone("board");
 }

@@ -12,12 +12,17 @@ export const byHandle = z.object({
     .regex(/^[^\0]+$/, "Must be a handle"),
 });
 
+export const byItem = z.object({
+  item: uuidSchema.optional().describe("Something written under the handle. Its author is meant, even after a change of name"),
+});
+
 const blockRoute = (method, blocked) => ({
   method,
   path: "/me/blocks/:handle",
   summary: blocked ? "Hides all that a handle writes from this member" : "Unblocks a handle",
   params: byHandle,
-  handle: ({ context, user, params }) => setBlocked(context, user.id, params.handle, blocked),
+  query: byItem,
+  handle: ({ context, user, params, query }) => setBlocked(context, user.id, { ...params, ...query }, blocked),
 });
 
 export const memberRoutes = [

@@ -4,7 +4,7 @@ import { HttpError } from "../../errors.js";
 import { findUserByEmail, updateUser } from "../accounts/users.js";
 import { lockItem, presentItem } from "./items.js";
 import { readPage } from "./paging.js";
-import { presentPseudonym, pseudonymNamed } from "./pseudonyms.js";
+import { presentPseudonym, pseudonymMeant } from "./pseudonyms.js";
 import { announceChange, setHidden } from "./reports.js";
 import { items, moderationActions, pseudonyms, reports } from "./tables.js";
 
@@ -66,8 +66,8 @@ export async function reviewItem(context, moderator, { targetType, targetId, act
   return presentItem(after);
 }
 
-export async function setSuspended(context, moderator, handle, suspended) {
-  const { userId } = await pseudonymNamed(context.db, handle);
+export async function setSuspended(context, moderator, who, suspended) {
+  const { userId } = await pseudonymMeant(context.db, who);
   if (userId === moderator.id) throw new HttpError(403, "forbidden", "Ask another moderator to do this.");
   return context.db.transaction(async (transaction) => {
     await record(transaction, context, moderator, { action: suspended ? "suspend" : "reinstate", subjectId: userId });

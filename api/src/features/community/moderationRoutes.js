@@ -1,6 +1,6 @@
 import { linkRequestSchema, reviewSchema } from "@wellness/core";
 import { z } from "zod";
-import { byHandle } from "./memberRoutes.js";
+import { byHandle, byItem } from "./memberRoutes.js";
 import { actionLog, reviewItem, reviewQueue, setRole, setSuspended, suspensions } from "./moderation.js";
 import { cursorQuery } from "./paging.js";
 import { refuseIfSuspended } from "./pseudonyms.js";
@@ -19,7 +19,8 @@ const suspensionRoute = (method, suspended) => ({
   path: "/moderation/suspensions/:handle",
   summary: suspended ? "Suspends a handle" : "Reinstates a handle",
   params: byHandle,
-  handle: ({ context, user, params }) => setSuspended(context, user, params.handle, suspended),
+  query: byItem,
+  handle: ({ context, user, params, query }) => setSuspended(context, user, { ...params, ...query }, suspended),
 });
 
 const roleRoute = {

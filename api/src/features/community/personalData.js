@@ -1,6 +1,6 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { blockedHandles } from "./blocks.js";
-import { presentItem, selectItems } from "./items.js";
+import { groupsWrittenIn, presentItem, selectItems } from "./items.js";
 import { presentPseudonym, pseudonymOf } from "./pseudonyms.js";
 import { hearts, items, reports } from "./tables.js";
 import { tombstone } from "./writing.js";
@@ -39,11 +39,8 @@ export async function eraseData(context, transaction, userId, afterCommit) {
     .set({ hearts: sql`${items.hearts} - 1` })
     .where(inArray(items.id, heartedBy(transaction, userId)));
   await transaction.delete(hearts).where(eq(hearts.userId, userId));
-  const groups = await transaction
-    .selectDistinct({ id: items.parentId })
-    .from(items)
-    .where(and(eq(items.authorId, userId), eq(items.kind, "message")));
+  const groups = await groupsWrittenIn(transaction, userId);
   await tombstone(transaction, eq(items.authorId, userId));
   // After a restore, accounts are erased again before chat has opened.
-  afterCommit(() => groups.forEach(({ id }) => context.live?.markStale(id)));
+  afterCommit(() => groups.forEach((id) => context.live?.markStale(id)));
 }

@@ -1,7 +1,8 @@
 import { handleKey, SUSPENDED_NOTICE } from "@wellness/core";
 import { eq } from "drizzle-orm";
 import { HttpError } from "../../errors.js";
-import { pseudonyms } from "./tables.js";
+import { groupsWrittenIn } from "./items.js";
+import { items, pseudonyms } from "./tables.js";
 
 const RENAMES = { name: "rename", points: 10, seconds: 24 * 3600 };
 const UNIQUE_VIOLATION = "23505";
@@ -13,7 +14,10 @@ export async function pseudonymOf(db, userId) {
   return pseudonym;
 }
 
-export async function pseudonymNamed(db, handle) {
+/** Who a member means: the author of the `item` that they saw, who may have changed name since, or else the holder of `handle`. */
+export async function pseudonymMeant(db, { handle, item }) {
+  const [written] = item ? await db.select({ authorId: items.authorId }).from(items).where(eq(items.id, item)) : [];
+  if (written?.authorId) return pseudonymOf(db, written.authorId);
   const [pseudonym] = await db
     .select()
     .from(pseudonyms)
@@ -36,9 +40,10 @@ export async function requireWriter(db, userId) {
 }
 
 /** Everything hangs on the account, not the handle, so a new name sheds no block, report or suspension. */
-export async function choosePseudonym({ db, limits, now }, userId, handle) {
+export async function choosePseudonym({ db, limits, live, now }, userId, handle) {
   const current = await refuseIfSuspended(db, userId);
-  if (current && current.handle !== handle) await limits.spend(RENAMES, userId);
+  const renaming = current && current.handle !== handle;
+  if (renaming) await limits.spend(RENAMES, userId);
   const fields = { handle, handleKey: handleKey(handle), termsAcceptedAt: new Date(now()) };
   try {
     const [chosen] = await db
@@ -46,9 +51,11 @@ export async function choosePseudonym({ db, limits, now }, userId, handle) {
       .values({ userId, ...fields })
       .onConflictDoUpdate({ target: pseudonyms.userId, set: fields })
       .returning();
+    if (renaming) for (const groupId of await groupsWrittenIn(db, userId)) live.markStale(groupId);
     return chosen;
   } catch (error) {
     if (error.cause?.code !== UNIQUE_VIOLATION) throw error;
+    if (renaming) await limits.refund(RENAMES, userId);
     throw new HttpError(409, "handle_taken", "That name, or one that looks like it, is taken. Try another.");
   }
 }

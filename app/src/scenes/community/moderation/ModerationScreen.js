@@ -6,11 +6,12 @@ import { EmptyState } from "../../../components/EmptyState";
 import { OfflineBanner } from "../../../components/Notice";
 import { Row } from "../../../components/Row";
 import { Screen } from "../../../components/Screen";
+import { setSuspended } from "../../../stores/community";
 import { useMomentWords } from "../parts/Byline";
 import { HandleRow } from "../parts/HandleRow";
 import { PagedList } from "../parts/PagedList";
 import { usePages } from "../parts/usePages";
-import { QueueCard, setSuspended } from "./QueueCard";
+import { QueueCard } from "./QueueCard";
 
 const DONE = { hide: "Hid", restore: "Restored", dismiss: "Dismissed reports on", suspend: "Suspended", reinstate: "Reinstated" };
 

@@ -5,9 +5,8 @@ import { ErrorNotice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { useAction } from "../../../components/useAction";
 import { api } from "../../../services/api";
+import { setSuspended } from "../../../stores/community";
 import { HiddenMark, useMomentWords } from "../parts/Byline";
-
-export const setSuspended = (handle, suspended) => api[suspended ? "put" : "delete"](`/moderation/suspensions/${encodeURIComponent(handle)}`);
 
 /** "harm, abuse × 2" */
 const tally = (reasons) =>
@@ -46,7 +45,7 @@ export function QueueCard({ entry, onChanged }) {
         variant="text"
         className="-my-2"
         disabled={busy}
-        onPress={() => run(() => setSuspended(author.handle, !author.suspended))}
+        onPress={() => run(() => setSuspended(author.handle, !author.suspended, targetId))}
       />
     </Card>
   );

@@ -26,7 +26,7 @@ function ReportSheet({ item, targetType, onClose, onChanged }) {
     onChanged();
   });
   const report = () => run(() => api.post("/reports", { ...target, reason }), "Thank you. A moderator will look at it.");
-  const block = () => run(() => setBlocked(item.authorHandle, true), `${item.authorHandle} is blocked. You can undo this in Profile.`);
+  const block = () => run(() => setBlocked(item.authorHandle, true, item.id), `${item.authorHandle} is blocked. You can undo this in Profile.`);
   const review = () =>
     run(() => api.post("/moderation/actions", { ...target, action: item.hidden ? "restore" : "hide" }), item.hidden ? "Restored" : "Hidden");
 
