@@ -240,3 +240,32 @@ test("changing name doesn't dodge a block from a board that still shows the old 
   await button(page, `Block ${ben.handle}`).click();
   await expect(heading(page, "No posts here yet")).toBeVisible();
 });
+
+test("on a small phone the resources card is in view beside a refusal, the offline banner or a notice", async ({ page, server, context }) => {
+  const ana = await joinCommunity(server);
+  const [board, group] = [await boardAt(ana, 6), await groupAt(ana, 3)];
+  const expectInView = (locator) => expect(locator).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openPlace(page, ana, board);
+  await button(page, "Write a post").click();
+  await field(page, "Your post").fill("I want to die. Call me on 202 555 0143");
+  await button(page, "Post").click();
+  await expectInView(shown(page, "To keep everyone anonymous"));
+  await expectInView(helpCard(page));
+
+  await button(page, "Back").click();
+  await button(page, "Back").click();
+  await page.getByRole("radio", { name: "Chat groups" }).click();
+  await button(page, group.topic).click();
+  await say(page, "I want to die");
+  const [{ id }] = (await ana.get(`/chat-groups/${group.id}/messages`)).body.messages;
+  await reportFromMany(server, { targetType: "message", targetId: id, reason: "harm" });
+  await expectInView(shown(page, "Your message is hidden"));
+  await expectInView(helpCard(page));
+
+  await field(page, "Write a message").fill("see example.com");
+  await button(page, "Send").click();
+  await expectInView(shown(page, "To keep everyone anonymous"));
+  await context.setOffline(true);
+  await expectInView(shown(page, "You're offline"));
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { goTo, killApp, launchApp, launchSignedIn, press, setOnline } from "./support/app";
 import { installFakeApi, refusal } from "./support/fakeApi";
 import { chatServer } from "./support/fakeSocket";
@@ -97,6 +98,19 @@ test("contact details never leave the phone", async () => {
   await press("Send");
   expect(await screen.findByText(/To keep everyone anonymous/)).toBeOnTheScreen();
   expect(chatServer.answers.message).not.toHaveBeenCalled();
+});
+
+test("a refusal puts the keyboard away so that it can be read, and a sent message doesn't", async () => {
+  await openChat();
+  const dismiss = jest.spyOn(Keyboard, "dismiss").mockClear();
+  await type("Write a message", "Hello");
+  await press("Send");
+  await screen.findByText("Hello");
+  expect(dismiss).not.toHaveBeenCalled();
+  await type("Write a message", "see example.com");
+  await press("Send");
+  await screen.findByText(/To keep everyone anonymous/);
+  expect(dismiss).toHaveBeenCalled();
 });
 
 test("a room shows its count and messages, each once, and drops what is hidden", async () => {

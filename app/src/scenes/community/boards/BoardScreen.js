@@ -4,7 +4,6 @@ import { useState } from "react";
 import { Button } from "../../../components/Button";
 import { Segments } from "../../../components/Choices";
 import { EmptyState } from "../../../components/EmptyState";
-import { HelpCard } from "../../../components/HelpCard";
 import { OfflineBanner } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
@@ -26,9 +25,9 @@ function Posts({ board, offerHelp, navigation }) {
   const [sheet, select] = useItemSheet(pages.reload);
   const header = (
     <>
-      {offerHelp && <HelpCard />}
-      <OfflineBanner>You can write a post now, and send it when you're back online.</OfflineBanner>
-      <MemberNotices />
+      <MemberNotices crisis={offerHelp}>
+        <OfflineBanner>You can write a post now, and send it when you're back online.</OfflineBanner>
+      </MemberNotices>
       <Text tone="hint">{board.description}</Text>
       <Segments label="Order" options={SORTS} value={sort} onChange={setSort} />
     </>

@@ -26,10 +26,11 @@ export function NewPostScreen({ navigation, route }) {
   );
   return (
     <Screen title="New post" footer={footer}>
+      {/* Below the field, the keyboard or a refusal would cover it. */}
+      {draft.crisis && <HelpCard>{null}</HelpCard>}
       <OfflineBanner>Your draft is kept on this device. Post it when you're back online.</OfflineBanner>
       <SuspendedNotice />
       <Field label="Your post" placeholder="What's on your mind?" multiline autoFocus style={FIELD} {...draft.field} />
-      {draft.crisis && <HelpCard />}
       <Text variant="caption" tone="hint">
         It goes to {board.topic}, as {pseudonym?.handle}. Any member can read it, so leave out anything that could identify you.
       </Text>

@@ -3,7 +3,6 @@ import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { IconButton } from "../../../components/Button";
 import { Field } from "../../../components/Field";
-import { HelpCard } from "../../../components/HelpCard";
 import { ErrorNotice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { useTextScale } from "../../../components/textScale";
@@ -50,10 +49,10 @@ export function Conversation({ label, draft, closed, banner, children, ...screen
       <View className="flex-1">{children}</View>
       <ScrollView style={NOTICES} keyboardShouldPersistTaps="handled">
         <View className="gap-2 px-4 pb-3">
-          {draft.crisis && <HelpCard>{null}</HelpCard>}
-          <ErrorNotice error={draft.error} />
-          {banner}
-          <MemberNotices />
+          <MemberNotices crisis={draft.crisis} brief>
+            {banner}
+            <ErrorNotice error={draft.error} />
+          </MemberNotices>
         </View>
       </ScrollView>
     </Screen>

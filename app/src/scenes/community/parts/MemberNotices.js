@@ -15,12 +15,17 @@ export function SuspendedNotice() {
   return <Notice title="You can't post for now">{SUSPENDED_NOTICE}</Notice>;
 }
 
-/** Tells the member of their hidden items, and of a suspension. */
-export function MemberNotices() {
+/**
+ * Tells the member of their hidden items, and of a suspension. One resources card leads, for a harm report or for `crisis` words,
+ * and `children` follow it. `brief` leaves out the card's explanation where room is short.
+ */
+export function MemberNotices({ crisis, brief, children }) {
   const notices = useCommunity((state) => state.notices);
+  const harm = notices.some((notice) => notice.harm);
   return (
     <>
-      {notices.some(({ harm }) => harm) && <HelpCard title="Someone is worried about you" />}
+      {(harm || crisis) && <HelpCard title={harm ? "Someone is worried about you" : undefined}>{brief ? null : undefined}</HelpCard>}
+      {children}
       {notices.map(({ id, targetType, excerpt, hiddenBy }) => (
         <Notice
           key={id}

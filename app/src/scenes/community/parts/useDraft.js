@@ -1,5 +1,6 @@
 import { countCharacters, reasonToBlock, screenText, WRITING_LIMITS } from "@wellness/core";
 import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
 import { useAction } from "../../../components/useAction";
 import { showFailure } from "../../../services/toast";
 import { keepCommunityDraft, refreshCommunityQuietly, useCommunityDrafts, usePseudonym } from "../../../stores/community";
@@ -46,6 +47,9 @@ export function useDraft(kind, parentId, deliver, { connected = true } = {}) {
     const typed = useCommunityDrafts.getState().drafts[place]?.text ?? "";
     if (typed.startsWith(text)) await setText(typed.slice(text.length).trimStart());
   });
+
+  // On a small phone the keyboard leaves no room to read why nothing was sent.
+  useEffect(() => void (sending.error && Keyboard.dismiss()), [sending.error]);
 
   const [length, limit] = [countCharacters(text.trim()), WRITING_LIMITS[kind]];
   const count = `${length.toLocaleString("en-US")} of ${limit.toLocaleString("en-US")} characters`;
