@@ -1,7 +1,7 @@
 import { items } from "../src/features/community/tables.js";
 import { aCheckIn } from "./support/client.js";
 import { runCommand } from "./support/command.js";
-import { appointModerator, joinCommunity, newHandle, reportFromMany } from "./support/community.js";
+import { appointModerator, joinCommunity, newHandle, openSocket, reportFromMany } from "./support/community.js";
 import { startTestServer } from "./support/server.js";
 
 let server, moderator, author, reader, board, target;
@@ -50,6 +50,19 @@ test("the author is told until they have seen it, and offered help if it was rep
   await reportFromMany(server, target, 2);
   await review("restore");
   expect(await notices()).toMatchObject([{ harm: true, hiddenBy: null }]);
+});
+
+test("a harm report that comes after the hiding still brings the offer of help, once", async () => {
+  await reportFromMany(server, target);
+  const room = await openSocket(server.url, author.token);
+  await report(reader, "harm").expect(200);
+  const [held, told] = [await notices(), await room.until("notice").finally(() => room.socket.close())];
+  expect([...held, told]).toMatchObject([{ harm: true }, { harm: true }]);
+
+  await author.delete(`/me/notices/${target.targetId}`).expect(200);
+  await report(reader, "harm").expect(200);
+  await reportFromMany(server, { ...target, reason: "harm" }, 1);
+  expect(await notices()).toEqual([]);
 });
 
 test("a hidden reply leaves its post's count, and returns to it", async () => {

@@ -17,12 +17,17 @@ export async function setHidden(transaction, item, hiddenBy) {
   return { ...item, hiddenBy, notice };
 }
 
+/** A first harm report can come after the item was hidden, from a screen that still showed it. */
+async function offerHelp(transaction, item) {
+  await transaction.update(items).set({ notice: "harm" }).where(eq(items.id, item.id));
+  return { ...item, notice: "harm" };
+}
+
 /** Tells live rooms and the author, once the change is committed. */
 export function announceChange({ live }, before, after) {
-  if (before.hiddenBy === after.hiddenBy) return;
-  if (!after.hiddenBy) return live.show(after);
-  live.remove(after);
-  live.notifyAuthor(after);
+  const moved = before.hiddenBy !== after.hiddenBy;
+  if (moved) live[after.hiddenBy ? "remove" : "show"](after);
+  if (after.hiddenBy && (moved || before.notice !== after.notice)) live.notifyAuthor(after);
 }
 
 /** One report for each person and item, for good: reporting again after a dismissal changes nothing. */
@@ -34,17 +39,21 @@ export async function reportItem(context, user, { targetType, targetId, reason }
     if (item.authorId === user.id) throw new InputError(`You can't report your own ${targetType}, but you can delete it.`);
 
     const status = item.hiddenBy === "moderator" ? "actioned" : "open";
-    await transaction
+    const [added] = await transaction
       .insert(reports)
       .values({ itemId: item.id, reporterId: user.id, reason, status, createdAt: new Date(context.now()) })
-      .onConflictDoNothing();
+      .onConflictDoNothing()
+      .returning();
     const all = await transaction.select().from(reports).where(eq(reports.itemId, item.id));
     // Deleted accounts don't count, or one person could make three reports by signing up again.
     const people = all.filter((each) => each.status === "open" && each.reporterId).length;
-    const mustHide = !item.hiddenBy && people >= REPORTS_TO_HIDE;
+    const isFirstForHarm = added?.reason === "harm" && all.filter((each) => each.reason === "harm" && each.status !== "dismissed").length === 1;
+    let after = item;
+    if (!item.hiddenBy && people >= REPORTS_TO_HIDE) after = await setHidden(transaction, item, "reports");
+    else if (item.hiddenBy && isFirstForHarm) after = await offerHelp(transaction, item);
     return {
       before: item,
-      after: mustHide ? await setHidden(transaction, item, "reports") : item,
+      after,
       report: all.find(({ reporterId }) => reporterId === user.id),
     };
   });
