@@ -172,3 +172,54 @@ test("a socket that the server ends with its session leads to sign-in", async ()
   await act(async () => chatServer.socket.drop("io server disconnect"));
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 });
+
+describe("a moderator", () => {
+  const author = { handle: "SlowHeron", suspended: false };
+  const entry = { id: "1", targetType: "post", targetId: "1", text: "Buy my tea", author, reasons: ["spam"], reportedAt: "2026-05-04T09:00:00.000Z" };
+  const suspensions = () => fake.calls.filter(({ path }) => path.startsWith("/moderation/suspensions/"));
+  let queue;
+  beforeEach(() => {
+    queue = [entry];
+    fake.account(undefined, { roles: ["moderator"] });
+    fake.on("GET /moderation/queue", () => ({ queue }));
+    fake.on("POST /moderation/actions", () => queue.pop());
+    fake.on("PUT /moderation/suspensions/:handle", () => ({}));
+  });
+
+  async function hideFromQueue() {
+    await launchSignedIn(fake);
+    await goTo("Moderation");
+    await press("Hide");
+    await screen.findByText("Nothing to review");
+  }
+
+  test("can still suspend the author after hiding their post", async () => {
+    await hideFromQueue();
+    await press("Suspend");
+    await screen.findByText("SlowHeron is suspended.");
+    expect(suspensions()).toMatchObject([{ method: "PUT", query: { item: "1" } }]);
+  });
+
+  test("isn't prompted to suspend someone who may be at risk", async () => {
+    queue = [{ ...entry, harm: true, reasons: ["harm"] }];
+    await hideFromQueue();
+    await screen.findByText("Hid a post by SlowHeron.");
+    expect(screen.queryByRole("button", { name: "Suspend" })).toBeNull();
+  });
+
+  test("can suspend someone in a room without waiting for a report", async () => {
+    await openChat();
+    await press("Report or block SlowHeron");
+    await press("Suspend as moderator");
+    await screen.findByText(/SlowHeron is suspended/);
+    expect(suspensions()).toMatchObject([{ method: "PUT", path: "/moderation/suspensions/SlowHeron" }]);
+  });
+
+  test("who is suspended is offered no queue", async () => {
+    standing.pseudonym.suspended = true;
+    await launchSignedIn(fake);
+    await press("Community", "tab");
+    await screen.findByText("You can't post for now");
+    expect(screen.queryByText("Review what was reported")).toBeNull();
+  });
+});

@@ -5,6 +5,7 @@ import { ErrorNotice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { useAction } from "../../../components/useAction";
 import { api } from "../../../services/api";
+import { showFailure, showToast } from "../../../services/toast";
 import { setSuspended } from "../../../stores/community";
 import { HiddenMark, useMomentWords } from "../parts/Byline";
 
@@ -18,7 +19,18 @@ const tally = (reasons) =>
 export function QueueCard({ entry, onChanged }) {
   const { targetType, targetId, text, hidden, author, harm, reasons, reportedAt } = entry;
   const { run, busy, error } = useAction((call) => call().then(onChanged));
-  const review = (action) => () => run(() => api.post("/moderation/actions", { targetType, targetId, action }));
+  const review = (action) => api.post("/moderation/actions", { targetType, targetId, action });
+  const suspend = () =>
+    setSuspended(author.handle, true, targetId)
+      .then(() => showToast(`${author.handle} is suspended.`))
+      .then(onChanged, showFailure);
+
+  async function hide() {
+    await review("hide");
+    // The card goes, and its Suspend button with it. Someone who may be at risk is never put forward for that.
+    showToast(`Hid a ${targetType} by ${author.handle}.`, { action: !harm && !author.suspended && { label: "Suspend", onPress: suspend } });
+  }
+
   return (
     <Card surface={harm ? "amber" : "plain"}>
       <View>
@@ -31,13 +43,13 @@ export function QueueCard({ entry, onChanged }) {
       <Text>{text}</Text>
       <ErrorNotice error={error} />
       <View className="flex-row flex-wrap gap-2">
-        <Button label={hidden ? "Keep hidden" : "Hide"} className="grow" disabled={busy} onPress={review("hide")} />
+        <Button label={hidden ? "Keep hidden" : "Hide"} className="grow" disabled={busy} onPress={() => run(hide)} />
         <Button
           label={hidden ? "Restore" : "Dismiss"}
           variant="outlined"
           className="grow"
           disabled={busy}
-          onPress={review(hidden ? "restore" : "dismiss")}
+          onPress={() => run(() => review(hidden ? "restore" : "dismiss"))}
         />
       </View>
       <Button

@@ -9,7 +9,7 @@ import { Text } from "../../../components/Text";
 import { useAction } from "../../../components/useAction";
 import { api } from "../../../services/api";
 import { showToast } from "../../../services/toast";
-import { setBlocked } from "../../../stores/community";
+import { setBlocked, setSuspended } from "../../../stores/community";
 import { useIsMine } from "./Byline";
 import { useIsModerator } from "./useIsModerator";
 
@@ -29,6 +29,8 @@ function ReportSheet({ item, targetType, onClose, onChanged }) {
   const block = () => run(() => setBlocked(item.authorHandle, true, item.id), `${item.authorHandle} is blocked. You can undo this in Profile.`);
   const review = () =>
     run(() => api.post("/moderation/actions", { ...target, action: item.hidden ? "restore" : "hide" }), item.hidden ? "Restored" : "Hidden");
+  const suspend = () =>
+    run(() => setSuspended(item.authorHandle, true, item.id), `${item.authorHandle} is suspended. You can undo this in Moderation.`);
 
   return (
     <Sheet open title={`Report this ${targetType}`} onClose={onClose}>
@@ -44,6 +46,7 @@ function ReportSheet({ item, targetType, onClose, onChanged }) {
       <Button label="Send report" disabled={!reason} busy={busy} onPress={report} />
       <Button label={`Block ${item.authorHandle}`} variant="outlined" onPress={block} />
       {isModerator && <Button label={item.hidden ? "Restore as moderator" : "Hide as moderator"} variant="text" onPress={review} />}
+      {isModerator && <Button label="Suspend as moderator" variant="text" onPress={suspend} />}
     </Sheet>
   );
 }

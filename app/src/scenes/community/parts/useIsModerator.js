@@ -1,3 +1,8 @@
+import { usePseudonym } from "../../../stores/community";
 import { useUser } from "../../../stores/session";
 
-export const useIsModerator = () => Boolean(useUser()?.roles.includes("moderator"));
+/** The server lets nobody moderate while they are suspended. */
+export function useIsModerator() {
+  const suspended = usePseudonym()?.suspended;
+  return Boolean(useUser()?.roles.includes("moderator")) && !suspended;
+}
