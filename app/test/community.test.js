@@ -131,6 +131,15 @@ test("a room shows its count and messages, each once, and drops what is hidden",
   expect(screen.getByText("Someone is worried about you")).toBeOnTheScreen();
 });
 
+test("line breaks can't fill a room, while paragraphs and every word stay", async () => {
+  const drawn = (pattern) => screen.getByText(pattern).props.children;
+  history.push(aMessage(`One\ntwo${"\n ".repeat(200)}\nthree`, 2), aMessage("x\n".repeat(249) + "x", 3));
+  await openChat();
+  expect(drawn(/^One/)).toBe("One\ntwo\n\nthree");
+  expect(drawn(/^x\s/).split("\n")).toHaveLength(21);
+  expect(drawn(/^x\s/).match(/x/g)).toHaveLength(250);
+});
+
 test("a room that the server calls stale is read again", async () => {
   await openChat();
   history = [{ ...history[0], text: "[deleted]", authorHandle: null }];

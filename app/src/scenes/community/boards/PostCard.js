@@ -12,6 +12,7 @@ import { showFailure } from "../../../services/toast";
 import { useOnline } from "../../../stores/surroundings";
 import { useColours } from "../../../theme/useColours";
 import { Byline, HiddenMark } from "../parts/Byline";
+import { WrittenText } from "../parts/WrittenText";
 
 const TALLY = "min-h-[44px] min-w-[44px] flex-row items-center gap-1.5";
 const PREVIEW_LINES = 6;
@@ -40,9 +41,9 @@ export function PostCard({ post, onOpen, onChange, onSelect }) {
       <Byline item={post} targetType="post" onSelect={onSelect} />
       <HiddenMark item={post} />
       <Opener onPress={onOpen}>
-        <Text numberOfLines={onOpen && PREVIEW_LINES} tone={post.authorHandle ? "ink" : "hint"}>
+        <WrittenText kind="post" deleted={!post.authorHandle} numberOfLines={onOpen && PREVIEW_LINES}>
           {post.body}
-        </Text>
+        </WrittenText>
       </Opener>
       <View className="-mt-2 flex-row flex-wrap gap-x-3">
         <HeartButton post={post} onChange={onChange} />

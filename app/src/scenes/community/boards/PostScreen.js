@@ -9,6 +9,7 @@ import { useItemSheet } from "../parts/ItemSheet";
 import { PagedList } from "../parts/PagedList";
 import { useDraft } from "../parts/useDraft";
 import { usePages } from "../parts/usePages";
+import { WrittenText } from "../parts/WrittenText";
 import { PostCard } from "./PostCard";
 
 function ReplyCard({ reply, onSelect }) {
@@ -16,7 +17,9 @@ function ReplyCard({ reply, onSelect }) {
     <Card surface="tint" className="ml-4 pt-3">
       <Byline item={reply} targetType="reply" onSelect={onSelect} />
       <HiddenMark item={reply} />
-      <Text tone={reply.authorHandle ? "ink" : "hint"}>{reply.body}</Text>
+      <WrittenText kind="reply" deleted={!reply.authorHandle}>
+        {reply.body}
+      </WrittenText>
     </Card>
   );
 }

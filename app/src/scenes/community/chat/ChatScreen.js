@@ -10,6 +10,7 @@ import { Conversation } from "../parts/Conversation";
 import { useItemSheet } from "../parts/ItemSheet";
 import { PagedList } from "../parts/PagedList";
 import { useDraft } from "../parts/useDraft";
+import { WrittenText } from "../parts/WrittenText";
 import { useChatGroup } from "./useChatGroup";
 
 // Someone who has scrolled back keeps their place as messages arrive.
@@ -31,7 +32,9 @@ const Bubble = memo(function Bubble({ message, onSelect }) {
           </Text>
         </View>
         <HiddenMark item={message} />
-        <Text tone={message.authorHandle ? "ink" : "hint"}>{message.text}</Text>
+        <WrittenText kind="message" deleted={!message.authorHandle}>
+          {message.text}
+        </WrittenText>
       </View>
       <ItemButton item={message} targetType="message" onSelect={onSelect} />
     </View>

@@ -8,6 +8,7 @@ import { api } from "../../../services/api";
 import { showFailure, showToast } from "../../../services/toast";
 import { setSuspended } from "../../../stores/community";
 import { HiddenMark, useMomentWords } from "../parts/Byline";
+import { WrittenText } from "../parts/WrittenText";
 
 /** "harm, abuse × 2" */
 const tally = (reasons) =>
@@ -40,7 +41,7 @@ export function QueueCard({ entry, onChanged }) {
         </Text>
       </View>
       <HiddenMark item={entry} />
-      <Text>{text}</Text>
+      <WrittenText kind={targetType}>{text}</WrittenText>
       <ErrorNotice error={error} />
       <View className="flex-row flex-wrap gap-2">
         <Button label={hidden ? "Keep hidden" : "Hide"} className="grow" disabled={busy} onPress={() => run(hide)} />
