@@ -49,6 +49,7 @@ test("a taken pseudonym is explained, and a free one opens the boards", async ()
   await press("Join the community");
   expect(await screen.findByText("That name is taken.")).toBeOnTheScreen();
   await type("Pseudonym", "Free Fern");
+  expect(screen.queryByText("That name is taken.")).toBeNull();
   await press("Join the community");
   expect(await screen.findByText("Long nights")).toBeOnTheScreen();
 });
@@ -182,6 +183,70 @@ test("a socket that the server ends with its session leads to sign-in", async ()
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 });
 
+test.each([
+  [{ status: "dismissed", reason: "spam" }, /has already looked at it/],
+  [{ status: "open", reason: "other" }, /You've already reported this/],
+])("a second report is not passed off as a new one: %j", async (stored, words) => {
+  fake.on("POST /reports", () => stored);
+  await openChat();
+  await press("Report or block SlowHeron");
+  await press("Spam or selling", "radio");
+  await press("Send report");
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+describe("a post's page", () => {
+  const createdAt = "2026-05-04T09:00:00.000Z";
+  const notHere = refusal(404, "not_found", "This post is no longer here.");
+  let post, replies;
+  beforeEach(() => {
+    [post, replies] = [{ id: "1", authorHandle: "QuietFern", body: "Awake again", hearts: 0, hearted: false, replyCount: 0, createdAt }, []];
+    fake.on("GET /posts/:id", () => (post ? { post, replies, cursor: null } : Promise.reject(notHere)));
+  });
+
+  async function openPost() {
+    await launchSignedIn(fake);
+    await goTo("Board", { board });
+    await goTo("Post", { board, postId: "1" });
+    await screen.findByText("Awake again");
+  }
+
+  test.each([
+    ["is deleted", () => ({})],
+    ["turns out to be deleted already", () => Promise.reject(notHere)],
+  ])("leads back to the board when the post %s", async (_how, answer) => {
+    fake.on("DELETE /posts/:id", () => ((post = null), answer()));
+    await openPost();
+    await press("Delete your post");
+    await press("Delete");
+    expect(await screen.findByRole("button", { name: "Write a post" })).toBeOnTheScreen();
+  });
+
+  test("counts a reply once when its first answer was lost", async () => {
+    fake.on("POST /posts/:id/replies", ({ body }) => {
+      if (replies.length > 0) return replies[0];
+      [post.replyCount, replies] = [1, [{ ...body, authorHandle: "QuietFern", createdAt }]];
+      throw refusal(502, "bad_reply", "No answer");
+    });
+    await openPost();
+    await type("Write a reply", "Still awake");
+    await press("Send");
+    await screen.findByText("No answer");
+    await setOnline(fake, false);
+    await setOnline(fake, true);
+    await screen.findByText("1 reply");
+    await press("Send");
+    await waitFor(() => expect(screen.queryByDisplayValue("Still awake")).toBeNull());
+    expect(screen.getByText("1 reply")).toBeOnTheScreen();
+  });
+
+  test("says why the replies that it counts aren't shown", async () => {
+    post.replyCount = 2;
+    await openPost();
+    expect(screen.getByText(/from members you've blocked/)).toBeOnTheScreen();
+  });
+});
+
 describe("a moderator", () => {
   const author = { handle: "SlowHeron", suspended: false };
   const entry = { id: "1", targetType: "post", targetId: "1", text: "Buy my tea", author, reasons: ["spam"], reportedAt: "2026-05-04T09:00:00.000Z" };
@@ -222,6 +287,12 @@ describe("a moderator", () => {
     await press("Suspend as moderator");
     await screen.findByText(/SlowHeron is suspended/);
     expect(suspensions()).toMatchObject([{ method: "PUT", path: "/moderation/suspensions/SlowHeron" }]);
+  });
+
+  test("is told when an item was deleted meanwhile, and its card goes", async () => {
+    fake.on("POST /moderation/actions", () => (queue.pop(), Promise.reject(refusal(404, "not_found", "This post is no longer here."))));
+    await hideFromQueue();
+    expect(screen.getByText("This post is no longer here.")).toBeOnTheScreen();
   });
 
   test("who is suspended is offered no queue", async () => {

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { HANDLE_LENGTH, pseudonymSchema } from "@wellness/core";
-import { useContext } from "react";
+import { useContext, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../../components/Button";
@@ -33,16 +33,20 @@ export function PseudonymForm({ title, onSaved }) {
   const large = useLargeText();
   const current = usePseudonym();
   const online = useOnline();
+  const [tried, setTried] = useState(null);
   const form = useForm(pseudonymSchema, { handle: current?.handle ?? "", acceptedTerms: Boolean(current) }, async (choice) => {
+    setTried(form.values.handle);
     await choosePseudonym(choice);
     onSaved?.();
   });
   const { acceptedTerms } = form.values;
   // What is wrong may have scrolled out of sight. The button is pinned, unless large text leaves no room for that above the dock.
   const missing = form.errors.acceptedTerms ?? (form.errors.handle && "Have another look at your pseudonym");
+  // "That name is taken" is not true of the next one typed.
+  const refusal = tried === form.values.handle ? form.error : null;
   const action = (
     <>
-      <ErrorNotice error={form.error ?? (missing && { message: missing })} />
+      <ErrorNotice error={refusal ?? (missing && { message: missing })} />
       <Button label={current ? "Save" : "Join the community"} disabled={!online} busy={form.busy} onPress={form.submit} />
     </>
   );

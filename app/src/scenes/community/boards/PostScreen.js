@@ -2,6 +2,7 @@ import { useMemo, useRef } from "react";
 import { Card } from "../../../components/Card";
 import { OfflineBanner } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
+import { useLeave } from "../../../components/useLeave";
 import { api } from "../../../services/api";
 import { Byline, HiddenMark } from "../parts/Byline";
 import { Conversation } from "../parts/Conversation";
@@ -24,17 +25,21 @@ function ReplyCard({ reply, onSelect }) {
   );
 }
 
-export function PostScreen({ route }) {
+export function PostScreen({ navigation, route }) {
   const { board, postId } = route.params;
   const pages = usePages(`/posts/${postId}`, "replies");
   const replies = useMemo(() => [...pages.items].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)), [pages.items]);
-  const [sheet, select] = useItemSheet(pages.reload);
+  const leave = useLeave();
+  // Deleting the post, or blocking its author, leaves nothing here to stay for.
+  const [sheet, select] = useItemSheet(async () => (await pages.reload())?.status === 404 && navigation.isFocused() && leave());
   const list = useRef(null);
   const justReplied = useRef(false);
   const post = pages.reply?.post;
 
   const draft = useDraft("reply", postId, async ({ id, text }) => {
     const reply = await api.post(`/posts/${postId}/replies`, { id, body: text });
+    // After a lost answer, a reload may have brought the reply in, and counted it.
+    if (pages.items.some((held) => held.id === id)) return;
     justReplied.current = true;
     pages.put(reply);
     pages.amend((page) => ({ ...page, post: { ...page.post, replyCount: page.post.replyCount + 1 } }));
@@ -60,7 +65,7 @@ export function PostScreen({ route }) {
         header={post && <PostCard post={post} onChange={(changed) => pages.amend((page) => ({ ...page, post: changed }))} onSelect={select} />}
         empty={
           <Text tone="hint" className="text-center">
-            No replies yet. A few kind words can mean a lot.
+            {post?.replyCount > 0 ? "The replies here are from members you've blocked." : "No replies yet. A few kind words can mean a lot."}
           </Text>
         }
         draw={(reply) => <ReplyCard reply={reply} onSelect={select} />}

@@ -8,6 +8,7 @@ import { api } from "../../../services/api";
 import { showFailure, showToast } from "../../../services/toast";
 import { setSuspended } from "../../../stores/community";
 import { HiddenMark, useMomentWords } from "../parts/Byline";
+import { unlessGone } from "../parts/unlessGone";
 import { WrittenText } from "../parts/WrittenText";
 
 /** "harm, abuse × 2" */
@@ -19,7 +20,7 @@ const tally = (reasons) =>
 
 export function QueueCard({ entry, onChanged }) {
   const { targetType, targetId, text, hidden, author, harm, reasons, reportedAt } = entry;
-  const { run, busy, error } = useAction((call) => call().then(onChanged));
+  const { run, busy, error } = useAction((call) => call().catch(unlessGone).then(onChanged));
   const review = (action) => api.post("/moderation/actions", { targetType, targetId, action });
   const suspend = () =>
     setSuspended(author.handle, true, targetId)

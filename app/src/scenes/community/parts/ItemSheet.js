@@ -11,26 +11,46 @@ import { api } from "../../../services/api";
 import { showToast } from "../../../services/toast";
 import { setBlocked, setSuspended } from "../../../stores/community";
 import { useIsMine } from "./Byline";
+import { unlessGone } from "./unlessGone";
 import { useIsModerator } from "./useIsModerator";
 
 const PATHS = { post: "/posts", reply: "/replies", message: "/messages" };
+
+/** Each person's first report stands, so a second changes nothing. */
+function describeReport(stored, reason) {
+  if (stored.status !== "open") return "Thank you. A moderator has already looked at it.";
+  return stored.reason === reason ? "Thank you. A moderator will look at it." : "You've already reported this. A moderator will look at it.";
+}
 
 function ReportSheet({ item, targetType, onClose, onChanged }) {
   const [reason, setReason] = useState(null);
   const isModerator = useIsModerator();
   const target = { targetType, targetId: item.id };
-  const { run, busy, error } = useAction(async (call, outcome) => {
-    await call();
+  const { run, busy, error } = useAction(async (call, describe) => {
+    await call().then((reply) => showToast(describe(reply)), unlessGone);
     onClose();
-    showToast(outcome);
     onChanged();
   });
-  const report = () => run(() => api.post("/reports", { ...target, reason }), "Thank you. A moderator will look at it.");
-  const block = () => run(() => setBlocked(item.authorHandle, true, item.id), `${item.authorHandle} is blocked. You can undo this in Profile.`);
+  const report = () =>
+    run(
+      () => api.post("/reports", { ...target, reason }),
+      (stored) => describeReport(stored, reason),
+    );
+  const block = () =>
+    run(
+      () => setBlocked(item.authorHandle, true, item.id),
+      () => `${item.authorHandle} is blocked. You can undo this in Profile.`,
+    );
   const review = () =>
-    run(() => api.post("/moderation/actions", { ...target, action: item.hidden ? "restore" : "hide" }), item.hidden ? "Restored" : "Hidden");
+    run(
+      () => api.post("/moderation/actions", { ...target, action: item.hidden ? "restore" : "hide" }),
+      () => (item.hidden ? "Restored" : "Hidden"),
+    );
   const suspend = () =>
-    run(() => setSuspended(item.authorHandle, true, item.id), `${item.authorHandle} is suspended. You can undo this in Moderation.`);
+    run(
+      () => setSuspended(item.authorHandle, true, item.id),
+      () => `${item.authorHandle} is suspended. You can undo this in Moderation.`,
+    );
 
   return (
     <Sheet open title={`Report this ${targetType}`} onClose={onClose}>
@@ -54,7 +74,11 @@ function ReportSheet({ item, targetType, onClose, onChanged }) {
 function ItemSheet(props) {
   const { item, targetType, onClose, onChanged } = props;
   if (!useIsMine(item)) return <ReportSheet {...props} />;
-  const remove = () => api.delete(`${PATHS[targetType]}/${item.id}`).then(() => void onChanged());
+  const remove = () =>
+    api
+      .delete(`${PATHS[targetType]}/${item.id}`)
+      .catch(unlessGone)
+      .then(() => void onChanged());
   return (
     <ConfirmSheet open title={`Delete your ${targetType}?`} confirmLabel="Delete" onConfirm={remove} onClose={onClose}>
       {`This can't be undone.${item.replyCount > 0 ? " The replies will stay." : ""}`}

@@ -28,6 +28,7 @@ function createPages(path, name) {
       store.setState({ error, loading: false, ...(error.status === 404 && { reply: null, items: [], cursor: null }) });
     }
     changesSinceRead = null;
+    return store.getState().error;
   }
 
   function change(edit) {
@@ -36,7 +37,7 @@ function createPages(path, name) {
   }
 
   const actions = {
-    /** Reads again as many pages as are held, which also drops whatever was hidden or deleted meanwhile. */
+    /** Reads again as many pages as are held, which also drops whatever was hidden or deleted meanwhile. Gives the error, if any. */
     reload: () => read(pagesHeld, { items: [], cursor: null }),
     loadMore() {
       const state = store.getState();
