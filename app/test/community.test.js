@@ -130,6 +130,7 @@ test("a room shows its count and messages, each once, and drops what is hidden",
   await fromServer("notice", standing.notices[0]);
   expect(await screen.findByText("Your message is hidden")).toBeOnTheScreen();
   expect(screen.getByText("Someone is worried about you")).toBeOnTheScreen();
+  expect(screen.getByText(/okay to say that you're struggling/)).toBeOnTheScreen();
 });
 
 test("line breaks can't fill a room, while paragraphs and every word stay", async () => {
@@ -169,10 +170,12 @@ test("a dropped room disables sending, then catches up without losing a message 
 test("a suspended handle gets a notice, and keeps its words", async () => {
   await openChat();
   standing.pseudonym.suspended = true;
+  standing.notices = [{ id: "1", targetType: "message", excerpt: "Rude", hiddenBy: "moderator", harm: false }];
   chatServer.answers.message = () => ({ error: { code: "suspended", message: "Suspended" } });
   await type("Write a message", "Hello");
   await press("Send");
   expect(await screen.findByText(/A moderator has suspended your pseudonym/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/You can't post for now|Your message is hidden/)[0]).toHaveTextContent("You can't post for now");
   expect(screen.getByDisplayValue("Hello")).toBeOnTheScreen();
 });
 

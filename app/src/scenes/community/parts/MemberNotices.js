@@ -10,6 +10,9 @@ const WHY = {
   moderator: "A moderator hid it.",
 };
 
+// Without this, having a disclosure hidden reads as being told off for it.
+const NO_BLAME = "It's always okay to say that you're struggling.";
+
 export function SuspendedNotice() {
   if (!usePseudonym()?.suspended) return null;
   return <Notice title="You can't post for now">{SUSPENDED_NOTICE}</Notice>;
@@ -21,22 +24,22 @@ export function SuspendedNotice() {
  */
 export function MemberNotices({ crisis, brief, children }) {
   const notices = useCommunity((state) => state.notices);
-  const harm = notices.some((notice) => notice.harm);
+  const worried = notices.some(({ harm }) => harm);
   return (
     <>
-      {(harm || crisis) && <HelpCard title={harm ? "Someone is worried about you" : undefined}>{brief ? null : undefined}</HelpCard>}
+      {(worried || crisis) && <HelpCard title={worried ? "Someone is worried about you" : undefined}>{brief ? null : undefined}</HelpCard>}
       {children}
-      {notices.map(({ id, targetType, excerpt, hiddenBy }) => (
+      <SuspendedNotice />
+      {notices.map(({ id, targetType, excerpt, hiddenBy, harm }) => (
         <Notice
           key={id}
           icon={EyeOff}
           title={`Your ${targetType} ${hiddenBy ? "is hidden" : "is back"}`}
           action={{ label: "Got it", onPress: () => dismissNotice(id).catch(showFailure) }}
         >
-          {`“${excerpt}” ${WHY[hiddenBy] ?? "It was hidden for a while, and a moderator has restored it."}`}
+          {`“${excerpt}” ${WHY[hiddenBy] ?? "It was hidden for a while, and a moderator has restored it."}${harm ? ` ${NO_BLAME}` : ""}`}
         </Notice>
       ))}
-      <SuspendedNotice />
     </>
   );
 }
