@@ -1,7 +1,7 @@
 import { items } from "../src/features/community/tables.js";
 import { aCheckIn } from "./support/client.js";
 import { runCommand } from "./support/command.js";
-import { appointModerator, joinCommunity, newHandle, reportFromMany } from "./support/community.js";
+import { appointModerator, joinCommunity, newHandle, openSocket, reportFromMany } from "./support/community.js";
 import { startTestServer } from "./support/server.js";
 
 let server, moderator, author, reader, board, target;
@@ -50,6 +50,19 @@ test("the author is told until they have seen it, and offered help if it was rep
   await reportFromMany(server, target, 2);
   await review("restore");
   expect(await notices()).toMatchObject([{ harm: true, hiddenBy: null }]);
+});
+
+test("a harm report that comes after the hiding still brings the offer of help, once", async () => {
+  await reportFromMany(server, target);
+  const room = await openSocket(server.url, author.token);
+  await report(reader, "harm").expect(200);
+  const [held, told] = [await notices(), await room.until("notice").finally(() => room.socket.close())];
+  expect([...held, told]).toMatchObject([{ harm: true }, { harm: true }]);
+
+  await author.delete(`/me/notices/${target.targetId}`).expect(200);
+  await report(reader, "harm").expect(200);
+  await reportFromMany(server, { ...target, reason: "harm" }, 1);
+  expect(await notices()).toEqual([]);
 });
 
 test("a hidden reply leaves its post's count, and returns to it", async () => {
@@ -112,6 +125,21 @@ test("a suspended handle can't write or rename, keeps self-care, and can be rein
 
   await moderator.delete(suspension).expect(200);
   for (const attempt of tries) await attempt().expect(200);
+});
+
+test("a block or a suspension finds an item's author under a new name, and spares whoever took the old one", async () => {
+  const renamed = newHandle();
+  await author.put("/me/pseudonym", { handle: renamed, acceptedTerms: true }).expect(200);
+  const [blocker] = await Promise.all([joinCommunity(server), joinCommunity(server, author.handle)]);
+  const seen = `${author.handle}?item=${target.targetId}`;
+  expect((await blocker.put(`/me/blocks/${seen}`).expect(200)).body.blocked).toEqual([renamed]);
+  expect((await moderator.put(`/moderation/suspensions/${seen}`).expect(200)).body).toEqual({ handle: renamed, suspended: true });
+});
+
+test("deleting an item doesn't save its author from a block", async () => {
+  const blocker = await joinCommunity(server);
+  await author.delete(`/posts/${target.targetId}`).expect(200);
+  expect((await blocker.put(`/me/blocks/${author.handle}?item=${target.targetId}`).expect(200)).body.blocked).toEqual([author.handle]);
 });
 
 test("each action is recorded", async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { goTo, killApp, launchApp, launchSignedIn, press, setOnline } from "./support/app";
 import { installFakeApi, refusal } from "./support/fakeApi";
 import { chatServer } from "./support/fakeSocket";
@@ -48,6 +49,7 @@ test("a taken pseudonym is explained, and a free one opens the boards", async ()
   await press("Join the community");
   expect(await screen.findByText("That name is taken.")).toBeOnTheScreen();
   await type("Pseudonym", "Free Fern");
+  expect(screen.queryByText("That name is taken.")).toBeNull();
   await press("Join the community");
   expect(await screen.findByText("Long nights")).toBeOnTheScreen();
 });
@@ -99,6 +101,19 @@ test("contact details never leave the phone", async () => {
   expect(chatServer.answers.message).not.toHaveBeenCalled();
 });
 
+test("a refusal puts the keyboard away so that it can be read, and a sent message doesn't", async () => {
+  await openChat();
+  const dismiss = jest.spyOn(Keyboard, "dismiss").mockClear();
+  await type("Write a message", "Hello");
+  await press("Send");
+  await screen.findByText("Hello");
+  expect(dismiss).not.toHaveBeenCalled();
+  await type("Write a message", "see example.com");
+  await press("Send");
+  await screen.findByText(/To keep everyone anonymous/);
+  expect(dismiss).toHaveBeenCalled();
+});
+
 test("a room shows its count and messages, each once, and drops what is hidden", async () => {
   await openChat();
   chatServer.socket.options.auth(({ token }) => expect(fake.sessions.has(token)).toBe(true));
@@ -115,6 +130,16 @@ test("a room shows its count and messages, each once, and drops what is hidden",
   await fromServer("notice", standing.notices[0]);
   expect(await screen.findByText("Your message is hidden")).toBeOnTheScreen();
   expect(screen.getByText("Someone is worried about you")).toBeOnTheScreen();
+  expect(screen.getByText(/okay to say that you're struggling/)).toBeOnTheScreen();
+});
+
+test("line breaks can't fill a room, while paragraphs and every word stay", async () => {
+  const drawn = (pattern) => screen.getByText(pattern).props.children;
+  history.push(aMessage(`One\ntwo${"\n ".repeat(200)}\nthree`, 2), aMessage("x\n".repeat(249) + "x", 3));
+  await openChat();
+  expect(drawn(/^One/)).toBe("One\ntwo\n\nthree");
+  expect(drawn(/^x\s/).split("\n")).toHaveLength(21);
+  expect(drawn(/^x\s/).match(/x/g)).toHaveLength(250);
 });
 
 test("a room that the server calls stale is read again", async () => {
@@ -145,10 +170,12 @@ test("a dropped room disables sending, then catches up without losing a message 
 test("a suspended handle gets a notice, and keeps its words", async () => {
   await openChat();
   standing.pseudonym.suspended = true;
+  standing.notices = [{ id: "1", targetType: "message", excerpt: "Rude", hiddenBy: "moderator", harm: false }];
   chatServer.answers.message = () => ({ error: { code: "suspended", message: "Suspended" } });
   await type("Write a message", "Hello");
   await press("Send");
   expect(await screen.findByText(/A moderator has suspended your pseudonym/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/You can't post for now|Your message is hidden/)[0]).toHaveTextContent("You can't post for now");
   expect(screen.getByDisplayValue("Hello")).toBeOnTheScreen();
 });
 
@@ -157,4 +184,125 @@ test("a socket that the server ends with its session leads to sign-in", async ()
   fake.sessions.clear();
   await act(async () => chatServer.socket.drop("io server disconnect"));
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
+
+test.each([
+  [{ status: "dismissed", reason: "spam" }, /has already looked at it/],
+  [{ status: "open", reason: "other" }, /You've already reported this/],
+])("a second report is not passed off as a new one: %j", async (stored, words) => {
+  fake.on("POST /reports", () => stored);
+  await openChat();
+  await press("Report or block SlowHeron");
+  await press("Spam or selling", "radio");
+  await press("Send report");
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+describe("a post's page", () => {
+  const createdAt = "2026-05-04T09:00:00.000Z";
+  const notHere = refusal(404, "not_found", "This post is no longer here.");
+  let post, replies;
+  beforeEach(() => {
+    [post, replies] = [{ id: "1", authorHandle: "QuietFern", body: "Awake again", hearts: 0, hearted: false, replyCount: 0, createdAt }, []];
+    fake.on("GET /posts/:id", () => (post ? { post, replies, cursor: null } : Promise.reject(notHere)));
+  });
+
+  async function openPost() {
+    await launchSignedIn(fake);
+    await goTo("Board", { board });
+    await goTo("Post", { board, postId: "1" });
+    await screen.findByText("Awake again");
+  }
+
+  test.each([
+    ["is deleted", () => ({})],
+    ["turns out to be deleted already", () => Promise.reject(notHere)],
+  ])("leads back to the board when the post %s", async (_how, answer) => {
+    fake.on("DELETE /posts/:id", () => ((post = null), answer()));
+    await openPost();
+    await press("Delete your post");
+    await press("Delete");
+    expect(await screen.findByRole("button", { name: "Write a post" })).toBeOnTheScreen();
+  });
+
+  test("counts a reply once when its first answer was lost", async () => {
+    fake.on("POST /posts/:id/replies", ({ body }) => {
+      if (replies.length > 0) return replies[0];
+      [post.replyCount, replies] = [1, [{ ...body, authorHandle: "QuietFern", createdAt }]];
+      throw refusal(502, "bad_reply", "No answer");
+    });
+    await openPost();
+    await type("Write a reply", "Still awake");
+    await press("Send");
+    await screen.findByText("No answer");
+    await setOnline(fake, false);
+    await setOnline(fake, true);
+    await screen.findByText("1 reply");
+    await press("Send");
+    await waitFor(() => expect(screen.queryByDisplayValue("Still awake")).toBeNull());
+    expect(screen.getByText("1 reply")).toBeOnTheScreen();
+  });
+
+  test("says why the replies that it counts aren't shown", async () => {
+    post.replyCount = 2;
+    await openPost();
+    expect(screen.getByText(/from members you've blocked/)).toBeOnTheScreen();
+  });
+});
+
+describe("a moderator", () => {
+  const author = { handle: "SlowHeron", suspended: false };
+  const entry = { id: "1", targetType: "post", targetId: "1", text: "Buy my tea", author, reasons: ["spam"], reportedAt: "2026-05-04T09:00:00.000Z" };
+  const suspensions = () => fake.calls.filter(({ path }) => path.startsWith("/moderation/suspensions/"));
+  let queue;
+  beforeEach(() => {
+    queue = [entry];
+    fake.account(undefined, { roles: ["moderator"] });
+    fake.on("GET /moderation/queue", () => ({ queue }));
+    fake.on("POST /moderation/actions", () => queue.pop());
+    fake.on("PUT /moderation/suspensions/:handle", () => ({}));
+  });
+
+  async function hideFromQueue() {
+    await launchSignedIn(fake);
+    await goTo("Moderation");
+    await press("Hide");
+    await screen.findByText("Nothing to review");
+  }
+
+  test("can still suspend the author after hiding their post", async () => {
+    await hideFromQueue();
+    await press("Suspend");
+    await screen.findByText("SlowHeron is suspended.");
+    expect(suspensions()).toMatchObject([{ method: "PUT", query: { item: "1" } }]);
+  });
+
+  test("isn't prompted to suspend someone who may be at risk", async () => {
+    queue = [{ ...entry, harm: true, reasons: ["harm"] }];
+    await hideFromQueue();
+    await screen.findByText("Hid a post by SlowHeron.");
+    expect(screen.queryByRole("button", { name: "Suspend" })).toBeNull();
+  });
+
+  test("can suspend someone in a room without waiting for a report", async () => {
+    await openChat();
+    await press("Report or block SlowHeron");
+    await press("Suspend as moderator");
+    await screen.findByText(/SlowHeron is suspended/);
+    expect(suspensions()).toMatchObject([{ method: "PUT", path: "/moderation/suspensions/SlowHeron" }]);
+  });
+
+  test("is told when an item was deleted meanwhile, and its card goes", async () => {
+    fake.on("POST /moderation/actions", () => (queue.pop(), Promise.reject(refusal(404, "not_found", "This post is no longer here."))));
+    await hideFromQueue();
+    expect(screen.getByText("This post is no longer here.")).toBeOnTheScreen();
+  });
+
+  test("who is suspended is offered no queue", async () => {
+    standing.pseudonym.suspended = true;
+    await launchSignedIn(fake);
+    await press("Community", "tab");
+    await screen.findByText("You can't post for now");
+    expect(screen.queryByText("Review what was reported")).toBeNull();
+  });
 });

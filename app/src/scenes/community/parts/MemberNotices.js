@@ -10,28 +10,36 @@ const WHY = {
   moderator: "A moderator hid it.",
 };
 
+// Without this, having a disclosure hidden reads as being told off for it.
+const NO_BLAME = "It's always okay to say that you're struggling.";
+
 export function SuspendedNotice() {
   if (!usePseudonym()?.suspended) return null;
   return <Notice title="You can't post for now">{SUSPENDED_NOTICE}</Notice>;
 }
 
-/** Tells the member of their hidden items, and of a suspension. */
-export function MemberNotices() {
+/**
+ * Tells the member of their hidden items, and of a suspension. One resources card leads, for a harm report or for `crisis` words,
+ * and `children` follow it. `brief` leaves out the card's explanation where room is short.
+ */
+export function MemberNotices({ crisis, brief, children }) {
   const notices = useCommunity((state) => state.notices);
+  const worried = notices.some(({ harm }) => harm);
   return (
     <>
-      {notices.some(({ harm }) => harm) && <HelpCard title="Someone is worried about you" />}
-      {notices.map(({ id, targetType, excerpt, hiddenBy }) => (
+      {(worried || crisis) && <HelpCard title={worried ? "Someone is worried about you" : undefined}>{brief ? null : undefined}</HelpCard>}
+      {children}
+      <SuspendedNotice />
+      {notices.map(({ id, targetType, excerpt, hiddenBy, harm }) => (
         <Notice
           key={id}
           icon={EyeOff}
           title={`Your ${targetType} ${hiddenBy ? "is hidden" : "is back"}`}
           action={{ label: "Got it", onPress: () => dismissNotice(id).catch(showFailure) }}
         >
-          {`“${excerpt}” ${WHY[hiddenBy] ?? "It was hidden for a while, and a moderator has restored it."}`}
+          {`“${excerpt}” ${WHY[hiddenBy] ?? "It was hidden for a while, and a moderator has restored it."}${harm ? ` ${NO_BLAME}` : ""}`}
         </Notice>
       ))}
-      <SuspendedNotice />
     </>
   );
 }
