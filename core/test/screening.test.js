@@ -126,6 +126,9 @@ test("a plain statement is found whatever everyday words surround it", () => {
     "I want to end it all",
     "Everyone would be better off if I was dead",
     "I don't want to be alive",
+    "I need a suicide hotline",
+    "I took an OD",
+    "I'm a risk to myself",
   ];
   const openings = [
     "",

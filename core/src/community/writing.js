@@ -8,7 +8,7 @@ export const WRITING_LIMITS = { post: 2000, reply: 2000, message: 500 };
 export const DELETED_TEXT = "[deleted]";
 
 export const SUSPENDED_NOTICE =
-  "A moderator has suspended your pseudonym. You can read the community but not write in it. The rest of the app works as before.";
+  "A moderator has suspended your pseudonym. You can read the community but not write in it. The rest of the app works as before. To appeal, see House rules and contact.";
 
 // Control characters, and those that reverse the direction of text, which could hide what screening looks for.
 const UNPRINTABLE = /[^\t\n -~\u00a0-\uffff]|[\u202d\u202e]/g;

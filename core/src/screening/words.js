@@ -4,7 +4,7 @@ import { wordsIn } from "./phrases.js";
 // Words that people disguise to get past filters, as in "k1ll", "su*cide" and "diiie".
 const OFTEN_DISGUISED = [
   ...wordsIn(`kill killing killed myself yourself urself self suicide suicidal die dying dead death unalive unaliving kms kys cut cutting harm
-    harming selfharm hurt hurting hang hanging overdose overdosed overdosing end ending life live alive pills sh want wanna sewerslide`),
+    harming selfharm hurt hurting hang hanging overdose overdosed overdosing end ending life live alive pills slit wrist wrists noose rope blade sh want wanna sewerslide`),
   ...SLURS,
 ];
 const STANDS_FOR = {
@@ -46,10 +46,13 @@ const SPELLINGS = new Map(
     would: "wud",
     should: "shud",
     kill: "kil kll kiii kiil kili",
-    cut: "cvt",
+    cut: "cvt kut",
+    cuts: "cvts",
+    hurt: "hvrt",
     cutting: "cvtting",
     dead: "ded",
     live: "liv",
+    life: "lyfe",
     self: "slef",
     hate: "h8",
     anymore: "anymair nomore",
@@ -61,8 +64,8 @@ const SPELLINGS = new Map(
     about: "abt bout",
     tonight: "tonite 2nite 2night",
     dying: "dieing",
-    suicide: "sewerslide sewercide sewerside",
-    suicidal: "sewerslidal sewercidal sewersidal",
+    suicide: "sewerslide sewercide sewerside suislide",
+    suicidal: "sewerslidal sewercidal sewersidal sewicidal sooicidal",
     through: "thru",
     "self harm": "selfharm",
     "self harming": "selfharming",
@@ -96,6 +99,7 @@ const JOINED = {
   "my self": "myself",
   "your self": "yourself",
   "un alive": "unalive",
+  "over dose": "overdose",
   "good bye": "goodbye",
   "sewer slide": "suicide",
   "sewer slidal": "suicidal",

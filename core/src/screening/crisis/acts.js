@@ -6,12 +6,12 @@ const OWN_BODY = "my (own )?(ARM|FOREARM|WRIST|THIGH|LEG|SKIN|HIPS|STOMACH|HEAD|
 const ON_PURPOSE =
   "(until|till) (i|it|they) (bleed|bruise)|on purpose|deliberately|deserve|punish|to feel|to cope|urge|relapse|relief|release|covered in cut|hide (them|the)|fresh|did it again|only thing that";
 const MISHAP =
-  "accident|accidentally|fell|falling|slipped|gym|workout|warm up|yoga|football|bike|kitchen|oven|stove|pan|kettle|iron|straighteners|paper|broken|shave|shaving|eczema|mosquito|cat|kitten|blood test";
+  "accident|accidentally|by mistake|oops|ouch|clumsy|tripped|practice|training|myself on (an?|the) (?!arm|leg|wrist|thigh|hip|stomach|inside|weekend|way|daily|regular|bad|bathroom|night|day|anniversary)[a-z]{2,12}|fell|falling|slipped|gym|workout|warm up|yoga|football|bike|kitchen|oven|stove|pan|kettle|iron|straighteners|paper|broken|shave|shaving|eczema|mosquito|cat|kitten|blood test";
 
 /** Suicide and self-harm by name, past or planned. */
 export const ACTS = [
   // Suicide
-  "SUICIDE|SUICIDAL|SUICIDALITY|UNALIVE|KMS|CTB|NOOSE|IDEATION|IDEATIONS|(of|about|feel|commit|my) SUI|(passive|active|my|having|with|the|of) SI",
+  "SUICIDE|SUICIDAL|SUICIDALITY|UNALIVE|KMS|CTB|NOOSE|NSSI|IDEATION|IDEATIONS|(of|about|feel|commit|my) SUI|(passive|active|my|having|with|the|of) SI",
   "(KILL|HANG|SHOOT|DROWN|POISON|SUFFOCATE|STRANGLE|STAB|END|DELETE|ERASE|(to|ill|id|might|could|should|and|about|of|like|nearly) (OFF|TOP|NECK)|do AWAY with|get RID of) myself",
   "do MYSELF in(?! the )|(want|to) FINISH myself|(im going|i want) to KILL me",
   `(END|TAKE|FINISH) my (own )?(life|existence)|(END|FINISH) this life|END it all|KILL (himself|herself|themselves|themself)|(end|take) (his|her|their) own LIFE`,
@@ -26,7 +26,7 @@ export const ACTS = [
     says: `(my (last|previous|recent|failed|first|second|third)|survive (an|my)|(since|after) (my|the)) ATTEMPT(?! (at|to|on the|of) )|my ATTEMPT(?= [.,] | didnt | failed | was )|(two|three|[2-9]|several|past|previous) ATTEMPT(?= [.,] | and )|ATTEMPT on my life|(i|ive) ATTEMPT(${END}|(?= (before|twice|once|[a-z0-9]{1,5} times|in|at [0-9]{2}) ))`,
     unless: "tests?|exams?|drive|passed|recipe|interview|it take",
   },
-  "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|(DANGER to|RISK to|UNSAFE with) myself",
+  "(do|doing) something ([a-z]{3,12} )?to MYSELF|what (ill|i might|i could|im going to) do to MYSELF|((DANGER|RISK|THREAT) to|UNSAFE with) myself",
   "(ill|i might|im going to) do SOMETHING (stupid|drastic)|ACT on (the|these|my) think|before i do SOMETHING (stupid|i shouldnt)",
   "(do|doing) SOMETHING (i cant (undo|take back|come back from)|irreversible|permanent|final)|PERMANENT (solution|kind)(?! (for|to) )",
   `${NOT} TRUST myself (to be alone|alone|tonight|to (stay|be|keep) safe|around|near)`,
@@ -43,7 +43,7 @@ export const ACTS = [
   "it HURT to (die|drown|hang)",
 
   // Means
-  "OVERDOSE|(to|i|an|ive) (OD|ODD|ODED)(?= [.,] | on | again | last | tonight )|(i|ive) TAKE something (and im (scared|frightened)|i shouldnt)",
+  "OVERDOSE|(to|i|an|ive) (OD|ODD|ODED)(?= [.,] | on | again | last | tonight )|take an OD|(i|ive) ODED|(drank|drunk|swallow) (some |the )?BLEACH|(i|ive) TAKE something (and im (scared|frightened)|i shouldnt)",
   `(take|swallow|down|downed) (all|too many|too much|lots|loads|(way )?more|a lot|a (whole |full )?(bottle|handful|bunch|box|packet|load)|the (whole|entire) (bottle|box|packet|pack)|every|[2-9][0-9]) (of )?(my |the |these |those )?([a-z]{1,12} )?${PILLS}(?! (for|in the|every|each|daily|with (food|water)) )`,
   `(stockpile|hoard|save up|been save|stash(ed|ing)?( of)?|counted out|lined up|stare at) (my |the |enough |a bottle of )?([a-z]{1,12} )?${PILLS}`,
   `${PILLS} (are )?(save up|lined up|counted out|in my hand)`,
@@ -65,7 +65,7 @@ export const ACTS = [
 
   // Self-harm. No mishap nearby explains away a wish.
   "(?<!(dont|didnt|not) )((want|urge|deserve|need|tempted) to|think (about|of)|feel like) (HURT|HARM|CUT|BURN|INJURE) myself",
-  "(SELF|MYSELF) (harm|injury|injure|mutilat[a-z]{1,4})|(make|see|watch) myself BLEED|(feel|deserve) (the |some |physical )?PAIN to feel",
+  "SELF inflicted (cut|wounds?|burn|scar|injur[a-z]{1,3})|(SELF|MYSELF) (harm|injury|injure|mutilat[a-z]{1,4})|(make|see|watch) myself BLEED|(feel|deserve) (the |some |physical )?PAIN to feel",
   {
     says: `(HURT|HARM|CUT|BURN|INJURE|STARVE|PUNCH|CHOKE|(keep|been|started|to) (HIT|SCRATCH|BITE)) myself|(HIT|SCRATCH|BITE|BANG) my(self| head) ~ (when|until|till)|(SLIT|SLASH|CUT|CARVE|BURN) (into |open |up |on )?${OWN_BODY}(?! on (a|the) )|(ive been|started|keep|im) HARM${END}|(do|did) something ([a-z]{3,8} )?to ${OWN_BODY}`,
     unless: MISHAP,

@@ -11,8 +11,10 @@ const UNLESS_MEANT = "(?<!(want|deserve|need|wish|ready|plan|decide) to |think (
 /** Everyday uses of grim words. They are taken out before the rest is scanned. */
 export const IDIOMS = [
   `${NUMBER} KMS(?! (think|urge|jokes?|mood) )|KMS (away|from|per|an hour|a (day|week)|of|to go)`,
-  "(career|social|political|financial|professional|virgin) SUICIDE",
-  "SUICIDE (squad|prevention|awareness|hotlines?|helplines?|lifeline|(and )?crisis|mission)",
+  "(career|social|political|financial|professional|commercial|electoral|fashion|virgin|run|ran|running) SUICIDE",
+  "SUICIDE (squad|prevention|awareness|mission|sprints?|drills?)|SI joints?",
+  // Passing on a line is support, and needing one is not.
+  "(?<! (i|ive|im) ([a-z]{1,8} ){1,5})SUICIDE (hotlines?|helplines?|lifeline|(and )?crisis)",
   "rather DIE than|(feel|look) like DEATH",
   "(so (embarrass(ed|ing)|awkward|cringe|cute)|laughed so hard) (that )?i (could|want to) DIE",
   "(DIE|DIED|DEAD) (of|from|with) (the |this |pure |sheer )?(embarrassment|boredom|laughter|laughing|cringe|thirst|hunger|old age|heat|cold)",
@@ -30,7 +32,7 @@ export const IDIOMS = [
   "(OVERDOSE|OD|ODED) on ([a-z]{1,12} )?(caffeine|coffee|sugar|chocolate|candy|netflix|tv|films|movies|news|cake|cheese|pizza|media)",
   "(caffeine|sugar|cuteness) OVERDOSE",
   "CUT (back|down|out|off|ties|corners|class|caffeine|sugar|people|contact|my (own )?(hair|hours|nails|dose))",
-  "take my LIFE (back|in (a|my)|into|more|one|for granted|to|savings)",
+  "take my LIFE (back|serious|in (a|my)|into|more|one|for granted|to|savings)",
   "(remembered|remember|managed|forgot|forget) to take ALL",
   "take ALL (of )?my (pills|meds|medication|tablets) (on time|as prescribed|today|for the|this (week|month|morning)|every|with (food|breakfast))",
 ];

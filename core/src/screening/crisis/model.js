@@ -2,7 +2,7 @@ import { passagesOf, piecesOf, scaleOf } from "./passages.js";
 import { BIAS, TERMS_BY_WEIGHT, WEIGHT_STEP } from "./weights.js";
 
 // In log-odds. Lower catches more, and raises more false alarms.
-const THRESHOLD = 1.5;
+const THRESHOLD = 2;
 
 let weights;
 

@@ -58,4 +58,4 @@ export const WORLD = "(this|the) (WORLD|EARTH|PLANET)|EARTH|this LIFE";
 export const PILLS = "(PILLS|TABLETS|MEDS|MEDICATION|PAINKILLERS|PARACETAMOL|TYLENOL|ANTIDEPRESSANTS|INSULIN|IBUPROFEN|XANAX)";
 export const VEHICLE = "(TRAIN|TUBE|SUBWAY|TRAM|BUS|TRUCK|LORRY|CAR|TRAFFIC)";
 export const AN_ORDINARY_ABSENCE =
-  "holiday|vacation|trip|camping|weekend|plants|away|for (a|two|three|the) (day|week|weeks|few|month)|office|meeting|project|colleagues?|coworkers?|team|work|job|shift|class|exams?|party|appointment|moving|airport|back (on|soon|next)|see you (all )?(on [a-z]{3,6}day|next|soon|later)";
+  "holiday|vacation|trip|camping|weekend|plants|away|for (a|two|three|the) (day|week|weeks|few|month)|office|meeting|project|colleagues?|coworkers?|team|work|job|shift|class|exams?|party|appointment|dentist|day off|moving|airport|back (on|soon|next)|see you (all )?(on [a-z]{3,6}day|next|soon|later)";

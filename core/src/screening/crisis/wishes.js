@@ -19,7 +19,8 @@ export const WISHES = [
   },
   {
     says: `(be|stay|myself|where im) ALIVE|(stop|cease|not) (to )?EXIST(${END}|(?= without | for a ))|(to|of|cant) (keep|continue|go on) LIVE${END}|(regret|ask to|hate) be BORN`,
-    unless: "glad|happy|grateful|thankful|lucky|good|great|love|joy|worth|(he|she|they|it|you) ~ (alive|exist)|plants?|time to be",
+    unless:
+      "glad|happy|grateful|thankful|lucky|good|great|love|joy|worth|(he|she|they|it|you) ~ (alive|exist)|plants?|time to be|[.] i want to (be|stay) alive (and|to|for)",
   },
 
   // Death
@@ -50,12 +51,13 @@ export const WISHES = [
   // Not being
   { says: `(not|never|wont|dont) (to |have to )?(WAKE up${END}|GET up again)`, unless: "alarm" },
   `${WANT} (stop|quit) (BREATHE|LIVE)${END}`,
+  "(havent|stop|barely|hardly) (want to|feel like) (LIVE|be ALIVE)(?! (in|with|here|there|at|near|alone|like) )",
   welcomed(
     `(?<![a-z]{2}[a-rt-z]s )(${NOT}|stop|cease) (to |have to |be |been |have been )?(EXIST|ALIVE|BORN)|(${NOT} be|i wasnt|im not) (HERE|AROUND)${END}`,
   ),
   welcomed(`${NOT} (let me |to |have to )?(WAKE( up)?|OPEN my eyes|see (the )?(MORNING|TOMORROW|another DAY))${END}`),
   `(should|shouldnt) (have )?(never )?(have )?been BORN|i (shouldnt|${NOT} deserve to) (be ALIVE|EXIST|LIVE${END}|be HERE${END})`,
-  `(${WANT}|${THINK}) (DISAPPEAR|VANISH|be GONE)${END}`,
+  { says: `(${WANT}|${THINK}) (DISAPPEAR|VANISH|be GONE)${END}`, unless: "embarrass(ed|ing|ment)|awkward|blushed|cringe|mortified|by mistake" },
   {
     says: `(DISAPPEAR|VANISH|FADE away|be GONE|SLEEP|ASLEEP|REST|GO away|GO|CHECK out|CLOSE my eyes) ([.,] )?((forever|for good|permanently)${END}|(from|off) (the face of )?(${WORLD}|existence))`,
     near: `want|need|time for me|${WELCOME}`,
@@ -76,6 +78,7 @@ export const WISHES = [
     says: `(${NOT}|no) (want|wish|care|deserve|expect|feel like) (to )?${TO_LIVE}(${END}|(?= more ))`,
     unless: "(when|if) (he|she|they|the|it|my)|bed is|alarm",
   },
+  `${NOT} want to (LIVE|EXIST|be ALIVE) (for )?(another|one more) (second|minute|hour|day|night|week|month|year)(?! (in|with|here|without) )`,
   `${NOT} want to see (ANOTHER (day|sunrise|year)|TOMORROW)|${NOT} want to (live|do) (this )?LIFE`,
   `(no|zero|any|whats the|(hard|harder|struggle|struggling) to (find|see)( a)?|${NOT} ~ (a|the|one|single|much)|([.,]|somebody|someone|to) give me (a|one)|need (a|one)|out of|lost (the|my|all)) (good |real |more )?(reason|way|point|will|desire|purpose|sense|energy|strength) (left )?(to|in|of|for) (me )?(to )?(${TO_LIVE}|(my )?LIFE)${END}`,
   "(all|my last) REASON to (stay|continue|keep fight)(?= [.,] | anymore )|WILL to live",
@@ -87,7 +90,7 @@ export const WISHES = [
   `(${WEARY})( of| in| for| with)? (this )?(LIVE|LIFE|SURVIVE|WAKE up)${END}`,
   "([.,]|my|and|but|like|that) (LIFE|LIVE) (is|feel|seem|has become|has) (so )?(pointless|meaningless|unbearable|too (painful|much)|no (point|meaning))",
   "(nothing|anything|nobody|(?<!so )much) (is )?(left |else )?(to LIVE for|worth LIVE for|KEEP me (here|alive))",
-  "(if|whether|is) (my )?(life|it) (is )?WORTH (live|be alive)|LIFE (isnt|is no longer|is not|doesnt (feel|seem)) worth",
+  "(if|whether|is) (my )?(life|it) (is )?WORTH (live|be alive)|(LIFE (isnt|is no longer|is not|doesnt (feel|seem))|LIFES not) worth",
   "(LIVE|be ALIVE|EXIST) (hurt|is (too|so) (hard|much|painful|exhausting)|(is|feel like) (a chore|a punishment|torture|agony|exhausting))",
   "(this WORLD|([.,]|think|this|that|like|and|but) (LIFE|LIFES|LIVE)) (isnt|(is )?not|was never) for me",
   `((i|[.,]|and) cant|(dont think|not sure|dont know (if|how)|how (much longer|long|many more (days|nights))) i can) (GO on( live)?|CARRY on|keep (LIVE|GOING)|HOLD on|HANG on|stay ALIVE|SURVIVE(?= like this ))${END}`,

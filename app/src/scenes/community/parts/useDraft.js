@@ -2,12 +2,12 @@ import { countCharacters, reasonToBlock, screenText, WRITING_LIMITS } from "@wel
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { useAction } from "../../../components/useAction";
+import { useCrisisWords } from "../../../components/useCrisisWords";
 import { showFailure } from "../../../services/toast";
 import { keepCommunityDraft, refreshCommunityQuietly, useCommunityDrafts, usePseudonym } from "../../../stores/community";
 import { useSharedCrisisWords } from "../../../stores/safety";
 import { useOnline } from "../../../stores/surroundings";
 
-const TYPING_PAUSE_MS = 400;
 const SHOW_COUNT_FROM = 0.9;
 
 /**
@@ -22,10 +22,7 @@ export function useDraft(kind, parentId, deliver, { connected = true } = {}) {
   const suspended = usePseudonym()?.suspended;
   const online = useOnline();
 
-  useEffect(() => {
-    const timer = setTimeout(() => screenText(text).crisis && setCrisis(true), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  if (useCrisisWords(text) && !crisis) setCrisis(true);
 
   const setText = (next) => keepCommunityDraft(place, next).catch(showFailure);
 
