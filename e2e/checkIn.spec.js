@@ -172,3 +172,12 @@ test("a draft that is open in two tabs loses the words of neither", async ({ pag
   const notes = async () => (await storedRecords(member, "checkIn")).map((checkIn) => checkIn.note).sort();
   await expect.poll(notes).toEqual(["begun here", "rewritten there"]);
 });
+
+test("the help card that a note brings is in sight, with the note", async ({ page, member }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, member);
+  await page.getByRole("radio", { name: "1 of 5" }).click();
+  const note = page.getByRole("textbox", { name: "Note" });
+  await note.fill("I gave my guitar away today, I won't be needing it where I'm going");
+  for (const part of [button(page, "Talk to someone now"), note]) await expect(part).toBeInViewport({ ratio: 1 });
+});

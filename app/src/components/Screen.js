@@ -37,7 +37,7 @@ function Footer({ onHeight, children }) {
  * A tab has no back arrow, nor has a screen with `onBack={null}`. `band` is drawn inside the header.
  * With `scroll={false}` the children fill the space, for a FlatList.
  */
-export function Screen({ title, onBack, help = true, headerFill, band, footer, scroll = true, children }) {
+export function Screen({ title, onBack, help = true, headerFill, band, footer, scroll = true, scrollRef, children }) {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const leave = useLeave();
   const { bottom } = useSafeAreaInsets();
@@ -51,7 +51,7 @@ export function Screen({ title, onBack, help = true, headerFill, band, footer, s
       </Header>
       {scroll ? (
         <>
-          <KeyboardAwareScrollView style={FILL} tabIndex={0} bottomOffset={footerHeight + 24} keyboardShouldPersistTaps="handled">
+          <KeyboardAwareScrollView ref={scrollRef} style={FILL} tabIndex={0} bottomOffset={footerHeight + 24} keyboardShouldPersistTaps="handled">
             <View className="gap-4 p-4" style={{ paddingBottom: footer ? 24 : bottomRoom }}>
               {children}
             </View>

@@ -1,6 +1,7 @@
 import { checkInFormLimits, countCharacters, feelingWord, feelingsFor, usualTags } from "@wellness/core";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useState } from "react";
+import { useRef, useState } from "react";
+import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { ChipPicker } from "../../components/ChipPicker";
 import { Field } from "../../components/Field";
@@ -22,7 +23,8 @@ import { WhenField } from "./WhenField";
 // A whole note of the usual size, and the end of a long imported one.
 const SCREENED_AS_TYPED = 2000;
 
-function NoteField({ note, limit, error, onChange }) {
+function NoteField({ note, limit, error, onChange, onHelpShown }) {
+  const [opened] = useState(note);
   const length = countCharacters(note);
   const soundsLikeCrisis = useCrisisWords(note.slice(-SCREENED_AS_TYPED));
   const hint =
@@ -30,7 +32,11 @@ function NoteField({ note, limit, error, onChange }) {
   return (
     <>
       <Field label="Note" placeholder="Anything you'd like to remember" multiline value={note} hint={hint} error={error} onChangeText={onChange} />
-      {soundsLikeCrisis && <HelpCard />}
+      {soundsLikeCrisis && (
+        <View onLayout={() => note !== opened && onHelpShown()}>
+          <HelpCard>{null}</HelpCard>
+        </View>
+      )}
     </>
   );
 }
@@ -39,6 +45,9 @@ export function CheckInScreen({ navigation, route }) {
   const { form, original, resumed, errors, change, startOver, dropDraft, save } = useCheckInForm(route.params ?? {});
   const [usual] = useState(() => usualTags(listRecords("checkIn")));
   const leave = useLeave();
+  const scroller = useRef(null);
+  // The note ends the form, so the card under it would appear out of sight.
+  const showHelp = () => scroller.current.scrollToEnd();
   const limits = checkInFormLimits(original);
 
   function moveOn(stored) {
@@ -60,7 +69,7 @@ export function CheckInScreen({ navigation, route }) {
   const footer = <SaveButton save={() => save({ tags: withTypedTag(form, usual, limits.tags) })} onSaved={moveOn} error={error} />;
 
   return (
-    <Screen title={original ? "Edit check-in" : "Check in"} headerFill={MOOD_COLOURS[form.mood]?.fill} footer={footer}>
+    <Screen title={original ? "Edit check-in" : "Check in"} headerFill={MOOD_COLOURS[form.mood]?.fill} footer={footer} scrollRef={scroller}>
       {resumed && <Notice action={{ label: original ? "Drop these changes" : "Start over", onPress: startOver }}>We kept what you'd started.</Notice>}
       <MoodPicker label="Your mood" value={form.mood} onChange={(mood) => change({ mood })} />
       <WhenField value={form.when} editing={Boolean(original)} error={errors.when} onChange={(when) => change({ when })} />
@@ -74,7 +83,7 @@ export function CheckInScreen({ navigation, route }) {
         onChange={(feelings) => change({ feelings })}
       />
       <TagsField form={form} usual={usual} limit={limits.tags} onChange={change} />
-      <NoteField note={form.note} limit={limits.note} error={errors.note} onChange={(note) => change({ note })} />
+      <NoteField note={form.note} limit={limits.note} error={errors.note} onChange={(note) => change({ note })} onHelpShown={showHelp} />
       {original && <Button label="Delete check-in" variant="text" icon={Trash} busy={deleting.busy} onPress={deleting.run} />}
     </Screen>
   );
