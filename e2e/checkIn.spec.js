@@ -177,7 +177,6 @@ test("the help card that a note brings is in sight, with the note", async ({ pag
   await page.setViewportSize({ width: 320, height: 568 });
   await signIn(page, member);
   await page.getByRole("radio", { name: "1 of 5" }).click();
-  const note = page.getByRole("textbox", { name: "Note" });
-  await note.fill("I gave my guitar away today, I won't be needing it where I'm going");
-  for (const part of [button(page, "Talk to someone now"), note]) await expect(part).toBeInViewport({ ratio: 1 });
+  await note(page).fill("I gave my guitar away today, I won't be needing it where I'm going");
+  for (const part of [button(page, "Talk to someone now"), note(page)]) await expect(part).toBeInViewport({ ratio: 1 });
 });
