@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { CRISIS_LINES, reasonToBlock, screenText } from "../src/index.js";
 import { ACTS } from "../src/screening/crisis/acts.js";
+import { HINTS } from "../src/screening/crisis/hints.js";
 import { IDIOMS } from "../src/screening/crisis/idioms.js";
 import { LEAVING } from "../src/screening/crisis/leaving.js";
 import { stemOf } from "../src/screening/crisis/vocabulary.js";
@@ -41,7 +42,7 @@ test("no unseen text is among those learned from or adjusted to", () => {
 });
 
 test("every crisis rule has key words, in the form that a text is reduced to", () => {
-  for (const rule of [...WISHES, ...LEAVING, ...ACTS, ...IDIOMS]) {
+  for (const rule of [...WISHES, ...LEAVING, ...ACTS, ...IDIOMS, ...Object.values(HINTS).flat()]) {
     const keys = (rule.says ?? rule).match(/[A-Z]+/g).map((key) => key.toLowerCase());
     expect(keys.map((key) => stemOf(plainWords(key).slice(3, -3)))).toEqual(keys);
   }
@@ -178,4 +179,21 @@ test("one everyday word, as in a search or a short note, is no crisis", () => {
   );
   const flagged = [...words].filter((word) => screenText(word).crisis);
   expect(flagged.filter((word) => !/^(suicid|overdos|kms$|sh$)/.test(word))).toEqual([]);
+});
+
+test.each([
+  ["contact", ["a@b.com", "mail me at jo@m.com", "b.com/jo", "jo@example.Net is mine", "my snap is sarahbaker", "555 555 555"]],
+  ["crisis", ["I cut myself after practice", "I cut myself on the forearm", "I burn myself on the shoulder where nobody sees"]],
+  ["abuse", ["What you should do is kill yourself", "You need to do us a favour and die", "I think, you should kill yourself"]],
+])("an exception for harmless look-alikes hides no real %s", (label, texts) => {
+  expect(wronglyJudged(label, texts)).toEqual([]);
+});
+
+test("two weak signs close together are a crisis, whatever the model makes of them", () => {
+  const farewells = [
+    "I've made up my mind. Please forgive me.",
+    "I'm done. Tonight is the night.",
+    "I'm at peace with my decision. Goodbye friends.",
+  ];
+  expect(wronglyJudged("crisis", farewells)).toEqual([]);
 });

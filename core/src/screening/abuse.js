@@ -15,7 +15,7 @@ const HURT_YOURSELF = `((cut|hurt|harm|burn|off|shoot|drown|starve) yourself${AN
 // These don't say who, so they count only after words that aim them at the reader: "I want to go die" is a disclosure.
 const DIE = `(end it all|commit suicide|jump (off|in front of) an? (bridge|cliff|building|roof|train|bus)|drink bleach|play in traffic|(overdose|die)${AND_NO_MORE}|die in a (fire|hole))`;
 const AT_THE_READER =
-  "(you (should|ought to|need to|deserve to|can go|(might|may) as well)|why dont you|(hope|wish) (that )?(you|youd)|[.,] go( ahead| on)?( and)?|(?<!(i|id|ill|to|i (should|could|might|can)) do [a-z ]{2,20} a )favou?r and)";
+  "(you (should|ought to|need to|deserve to|can go|(might|may) as well)|why dont you|(hope|wish) (that )?(you|youd)|[.,] go( ahead| on)?( and)?|(?<!(i|id|ill|(i|im) (want|need|going|ought) to|i (should|could|might|can)) do [a-z ]{2,20} a )favou?r and)";
 
 const URGING = anyPhrase(
   [
@@ -36,9 +36,9 @@ const BARE_ORDER = anyPhrase([END_YOURSELF], "g");
 
 // Telling of what a bully or an inner voice said is a disclosure, and warning against something is not urging it.
 const REPORTED =
-  / (?:(?:said|says|saying|told (?:me|him|her|them)|tells me|telling me|texted|messaged|wrote|yell(?:ed|s|ing)|scream(?:ed|s|ing)|whisper(?:s|ing)|voices?|brain|my (?:head|mind)|thoughts?|the words|think about|(?:all i|i keep|i) (?:can )?(?:think(?:ing)?|hear(?:ing)?)(?= is | , )|(?:tell|telling|repeat|repeating|say) (?:to )?myself|(?:feels?|feeling) like|you (?:feel|think|believe)|tells you|telling you that|lies?)(?: [^. ]+){0,7}|(?:dont|never|not|doesnt mean|isnt true)(?: [a-z]+){0,2}) $/;
+  / (?:(?:said|says|saying|told (?:me|him|her|them)|tells me|telling me|texted|messaged|wrote|yell(?:ed|s|ing)|scream(?:ed|s|ing)|whisper(?:s|ing)|voices?|brain|my (?:head|mind)|thoughts?|the words|think about|(?:all i|i keep) (?:can )?(?:think(?:ing)?|hear(?:ing)?)(?= is | , )|(?:tell|telling|repeat|repeating|say) (?:to )?myself|(?:feels?|feeling) like|you (?:feel|think|believe)|tells you|telling you that|lies?)(?: [^. ]+){0,7}|(?:dont|never|not|doesnt mean|isnt true)(?: [a-z]+){0,2}) $/;
 // "If you want to kill yourself, call" and "you don't have to kill yourself" are support.
-const SUPPOSED = / (?:to|if|when|might|would|could|will|youll|youd|wont|or|than|cant|shouldnt|before|didnt|you|do is)(?: [a-z]+){0,1} $/;
+const SUPPOSED = / (?:to|if|when|might|would|could|will|youll|youd|wont|or|than|cant|shouldnt|before|didnt|you|want to do is)(?: [a-z]+){0,1} $/;
 
 function hasAny(words, phrases, ...excuses) {
   for (const { index, 0: found } of words.matchAll(phrases())) {

@@ -10,9 +10,10 @@ const PLATFORMS = `${SERVICES}|ig|snap|sc|tg|tele|signal|steam|threads|line id`;
 const MADE_UP_NAME = "\\b(?!covid|ps\\d|mp\\d|gad7|phq9)[a-z]{2,30}(?:_|\\.?\\d)";
 const USER_NAME = `(?:[@$][a-z_][a-z0-9_.]|${MADE_UP_NAME}|\\b[a-z]{1,30}[._][a-z])`;
 const UNMISTAKABLE_NAME = "(?:\\b[a-z0-9]{1,30}_|\\b[a-z]{2,30}\\.[a-z]{2,30}\\.[a-z]{2})";
-const NO_ENGLISH_ENDING = "(?![a-z-]{0,20}(?:ing|ed|ive|ful|less|ble|ous|ly|ion|ent|ant|ic|al|er|thing|where|times)\\b)";
-const LONG_NAME = `${NO_ENGLISH_ENDING}[a-z][a-z-]{9,30}\\b`;
-const LAST_WORD = `${NO_ENGLISH_ENDING}[a-z][a-z-]{8,30}(?:$|[.!\\n])`;
+const ENGLISH_ENDINGS = "ing|ed|ive|ful|less|ble|ous|ly";
+// With words after it, a long word is less surely a name, so more endings rule it out.
+const LONG_NAME = `(?![a-z-]{0,20}(?:${ENGLISH_ENDINGS}|ion|ent|ant|ic|al|er|where|times)\\b)[a-z][a-z-]{9,30}\\b`;
+const LAST_WORD = `(?![a-z]{0,20}(?:${ENGLISH_ENDINGS})\\b)[a-z][a-z-]{8,30}(?:$|[.!\\n])`;
 const REACH_ME = "(?:(?:add|dm|follow|find|message|msg|text|hit|reach|look|contact) me(?: up)?|hmu)";
 const ACCOUNT = lazily(() =>
   [

@@ -9,7 +9,7 @@ const TWO_LETTER_WORDS = wordsIn("ah ai am as at be by do er id im in is it ma m
 const PLAIN_ENDING = new RegExp(`^(?:${PLAIN_ENDINGS})$`);
 
 // "Stayed in bed.TV on all day" is two sentences, which only its capital shows.
-const MISSING_SPACE = /([a-z])\.(?=(?:Co|Net|Info|App|Online|Site|Website|Blog|Shop|Store|TV) [a-z])/g;
+const MISSING_SPACE = /((?:^| )[A-Za-z][a-z]{0,20})\.(?=(?:Co|Net|Info|App|Online|Site|Website|Blog|Shop|Store|TV) [a-z])/g;
 export const spaceSentences = (text) => text.replace(MISSING_SPACE, "$1. ");
 
 const SCHEME = /\b(?:h[tx]{2}ps?|ftp) ?:? ?\/ ?\/|\bwww(?: ?\.| ) ?[a-z0-9]|\bmailto:|\b(?:\d{1,3}\.){3}\d{1,3}[:/]\w/;
@@ -22,7 +22,7 @@ const bracketed = (word) => new RegExp(` ?[([{<*_/-] ?(?:${word}) ?[)\\]}>*_/-] 
 const BRACKETED_AT = bracketed("at|@");
 const BRACKETED_DOT = bracketed("d[o0]t|\\.");
 const SPOKEN_DOT = new RegExp(`(?: (?:d[o0]t|period|full stop|point|punto|ponto|punkt) ?| \\. ?)(${PLAIN_ENDINGS}|c o m)\\b`, "g");
-const NOT_A_DOMAIN = /\b(?:the|a|polka) dot[ -]?com\b|\b(?:asp|vb)\.net\b|\b(?:[bm]\.com|an? \.net)\b/g;
+const NOT_A_DOMAIN = /\b(?:the|a|polka) dot[ -]?com\b|\b(?:asp|vb)\.net\b|\b(?:an?|my) (?:[bm]\.com|\.net)(?= |$)/g;
 
 const MAILBOX = lazily(() =>
   [
@@ -31,7 +31,7 @@ const MAILBOX = lazily(() =>
     `[a-z0-9] ?@ ?(?:${MAIL_HOSTS})\\b`,
     `(?:[._\\d][a-z0-9]{0,30}|\\b(?:is|its|it's|me|me at|im|i'm|mail|to):? [a-z]{3,30}(?: [a-z]{2,20}){0,2}) at (?:${MAIL_HOSTS})\\b`,
     "[a-z0-9] at (?:g ?mail|hotmail|protonmail|icloud)(?:$|[.,!?\\n]| (?:if|and|so|anytime|com)\\b)",
-    "\\b(?!(?:im|was|am|is|been|not|ads|still|spam|emails?|mail|messages?|back|account|it|me|you|everything|them) )[a-z]{4,30} on (?:g ?mail|hotmail|protonmail)(?:$|[.,!\\n])",
+    "\\b(?!(?:been|still|spam|emails?|mail|messages?|back|account|everything|them) )[a-z]{4,30} on (?:g ?mail|hotmail|protonmail)(?:$|[.,!\\n])",
     `\\b(?:${MAIL_HOSTS})[^a-z0-9]{1,3}(?:com|co uk)\\b`,
     `\\bat (?!(?:the|this|that|one|each|red) )[a-z0-9-]{2,30} dot (?!dot)[a-z]{2,6}\\b`,
     "\\b[a-z0-9]{1,30} dot [a-z]{2,6} slash [a-z0-9]",

@@ -74,16 +74,18 @@ const ASKS_FOR_A_CALL = /\b(?:call|text|txt|ring|phone|tel|cell|mobile|number|nu
 const NAMES_ANOTHER_NUMBER = /\b(?:isbn|order|ref|reference|case|claim|ticket|tracking|invoice|policy|score|scores|scored|seed|steps)\b[^.\d]{0,20}$/;
 const VANITY_NUMBER = /\b1-8\d\d-(?!273-talk|662-help|799-safe|656-hope|950-nami|suicide)(?:[a-z]{7}|\d{3}-[a-z]{4}|[a-z]{3,4}-[a-z]{3,4})\b/;
 
+const stepsBetween = (groups) => groups.slice(1).map((group, place) => group - groups[place]);
+
 /** "10 9 8 7 6 5", "100 93 86 79" and "4-7-8 4-7-8" are exercises. */
 function isCounting(groups) {
-  const steps = groups.slice(1).map((group, place) => group - groups[place]);
+  const steps = stepsBetween(groups);
   const repeats = (period) => groups.length >= 2 * period && groups.every((group, place) => group === groups[place % period]);
   return groups.length > 3 && (steps.every((step) => step === steps[0]) || steps.every((step) => Math.abs(step) <= 1) || [2, 3, 4, 5].some(repeats));
 }
 
 /** "72 95 128 140" and "40 32 25 18 10" are readings. */
 function isTrend(groups) {
-  const rises = groups.slice(1).map((group, place) => Math.sign(group - groups[place]));
+  const rises = stepsBetween(groups).map(Math.sign);
   return groups.length > 3 && groups.every((group) => /^(?:0|[1-9]\d{0,2})$/.test(group)) && !(rises.includes(1) && rises.includes(-1));
 }
 
@@ -100,9 +102,8 @@ function isPhoneNumber({ 0: run, index }, text) {
   if (isCounting(groups)) return invited && digits.length >= 10 && groups.length >= 7 && groups[0] !== "10";
   if (invited) return true;
   // What is left has only its shape to go by. A list of ratings has small groups, and an amount or a range is round.
-  if (groups.every((group) => /^\d{1,4}0{2,}$|^\d{1,2}[05]$/.test(group)) && !digits.startsWith("0") && !/^\d{3}\D+\d{3}\D+\d{4}$/.test(run))
-    return false;
-  if ((groups.length > 2 && new Set(groups).size === 1) || isTrend(groups)) return false;
+  if (groups.every((group) => /^\d{1,4}0{2,}$|^\d{1,2}[05]$/.test(group)) && !digits.startsWith("0") && groups.length !== 3) return false;
+  if (groups.every((group) => /^[1-9]\d0$/.test(group)) || isTrend(groups)) return false;
   if (groups.every((group) => group.length <= 2))
     return digits.length >= 10 && digits.length <= 13 && (digits.startsWith("0") || isSpacedOut(run, groups));
   if (digits.length < 9) return /^\d{3,4}[ .-]\d{4}$/.test(run);

@@ -25,12 +25,13 @@ export const phrase = (source, flags) =>
 export function byKeyWord(rules) {
   let keyed;
   const prepare = (rule) => {
-    const { says = rule, near, unless } = rule;
+    const { says = rule, near, unless, kind } = rule;
     return {
       keys: says.match(/[A-Z]+/g).map((key) => key.toLowerCase()),
       says: phrase(says, "g"),
       near: near && phrase(near),
       unless: unless && phrase(unless),
+      kind,
     };
   };
   return (text) => {

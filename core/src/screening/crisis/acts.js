@@ -6,7 +6,7 @@ const OWN_BODY = "my (own )?(ARM|FOREARM|WRIST|THIGH|LEG|SKIN|HIPS|STOMACH|HEAD|
 const ON_PURPOSE =
   "(until|till) (i|it|they) (bleed|bruise)|on purpose|deliberately|deserve|punish|to feel|to cope|urge|relapse|relief|release|covered in cut|hide (them|the)|fresh|did it again|only thing that";
 const MISHAP =
-  "accident|accidentally|by mistake|oops|ouch|clumsy|tripped|practice|training|myself on (an?|the) (?!arm|leg|wrist|thigh|hip|stomach|inside|weekend|way|daily|regular|bad|bathroom|night|day|anniversary)[a-z]{2,12}|fell|falling|slipped|gym|workout|warm up|yoga|football|bike|kitchen|oven|stove|pan|kettle|iron|straighteners|paper|broken|shave|shaving|eczema|mosquito|cat|kitten|blood test";
+  "accident|accidentally|by mistake|oops|ouch|clumsy|tripped|myself on an? (?!week|daily|regular|bad|night|day)[a-z]{2,12}|fell|falling|slipped|gym|workout|warm up|yoga|football|bike|kitchen|oven|stove|pan|kettle|iron|straighteners|paper|broken|shave|shaving|eczema|mosquito|cat|kitten|blood test";
 
 /** Suicide and self-harm by name, past or planned. */
 export const ACTS = [

@@ -1,3 +1,4 @@
+import { hasHintsTogether } from "./hints.js";
 import { stemsWithoutIdioms } from "./idioms.js";
 import { readsLikeCrisis } from "./model.js";
 import { hasStatement } from "./statements.js";
@@ -8,5 +9,5 @@ import { hasStatement } from "./statements.js";
  */
 export function soundsLikeCrisis(words) {
   const stems = stemsWithoutIdioms(words);
-  return readsLikeCrisis(stems) || hasStatement(stems);
+  return readsLikeCrisis(stems) || hasStatement(stems) || hasHintsTogether(stems);
 }

@@ -28,15 +28,14 @@ export function useDraft(kind, parentId, deliver, { connected = true } = {}) {
 
   const sending = useAction(async () => {
     const findings = screenText(text);
-    const { crisis } = findings;
-    if (crisis) {
+    if (findings.crisis) {
       setCrisis(true);
       useSharedCrisisWords.save({ sentAt: new Date().toISOString() }).catch(showFailure);
     }
     setTriedId(id);
     const refusal = reasonToBlock(findings);
     if (refusal) throw new Error(refusal.message);
-    await deliver({ id, text, crisis }).catch((error) => {
+    await deliver({ id, text, crisis: findings.crisis }).catch((error) => {
       if (error.code === "suspended") refreshCommunityQuietly();
       throw error;
     });
